@@ -1,0 +1,23 @@
+# The tools have their own module, so that their dependencies do not constrain the server's.
+GO_TOOL := go tool -modfile=tools/go.mod
+GENERATED_FILE := internal/api/openapi/openapi.gen.go
+
+.PHONY: build test lint generate check-generated
+
+build:
+	go build -o bin/ ./cmd/...
+
+test:
+	go test -race -timeout 30m ./...
+
+lint: check-generated
+	go mod tidy -diff
+	$(GO_TOOL) golangci-lint run
+
+generate:
+	$(GO_TOOL) oapi-codegen -config internal/api/openapi/codegen.yaml openapi.yaml
+
+check-generated:
+	@previous_checksum=$$(cksum < $(GENERATED_FILE)) && $(MAKE) --silent generate && \
+	test "$$previous_checksum" = "$$(cksum < $(GENERATED_FILE))" || \
+	{ echo "$(GENERATED_FILE) did not match openapi.yaml; commit the regenerated file" >&2; exit 1; }
