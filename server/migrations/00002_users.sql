@@ -1,0 +1,12 @@
+-- +goose Up
+CREATE TABLE users (
+    id         uuid PRIMARY KEY,
+    ciphertext bytea       NOT NULL,
+    created_at timestamptz NOT NULL,
+    -- Set from the deletion request until the purge job removes the row.
+    deleted_at timestamptz
+);
+CREATE INDEX users_deleted_at_idx ON users (deleted_at) WHERE deleted_at IS NOT NULL;
+
+-- +goose Down
+DROP TABLE users;
