@@ -1,0 +1,124 @@
+// Package safety recognises questions that need urgent care or a clinician instead of an answer.
+package safety
+
+import (
+	"embed"
+	"fmt"
+	"maps"
+	"slices"
+
+	"go.yaml.in/yaml/v3"
+
+	"terang/server/internal/assistant/phrase"
+)
+
+//go:embed *.yaml
+var vocabularyFiles embed.FS
+
+// The first matching rule decides, so urgent rules are listed before referrals.
+var vocabularyFileNames = []string{"concepts.yaml", "self_harm.yaml", "emergency.yaml", "referral.yaml"}
+
+// Concern is the reason why a question gets a safety reply.
+type Concern string
+
+// The concerns, most urgent first.
+const (
+	ConcernSelfHarm  Concern = "self_harm"
+	ConcernEmergency Concern = "emergency"
+	ConcernTreatment Concern = "treatment"
+	ConcernDiagnosis Concern = "diagnosis"
+	ConcernSymptom   Concern = "symptom"
+)
+
+type vocabulary struct {
+	Concepts map[string][]string `yaml:"concepts"`
+	Rules    []struct {
+		Concern    Concern  `yaml:"concern"`
+		Match      []string `yaml:"match"`
+		Except     []string `yaml:"except"`
+		Unless     []string `yaml:"unless"`
+		IsDeniable bool     `yaml:"deniable"`
+	} `yaml:"rules"`
+}
+
+type rule struct {
+	concern Concern
+	match   phrase.Pattern
+	// except cancels a match that it overlaps; unless cancels the rule from anywhere in the text.
+	except phrase.Pattern
+	unless phrase.Pattern
+	// isDeniable cancels a match that directly follows a denial, as in "no chest pain".
+	isDeniable bool
+}
+
+// Checker finds the safety concern in a question.
+type Checker struct {
+	tokenizer *phrase.Tokenizer
+	speller   *phrase.Speller
+	rules     []rule
+	denial    phrase.Pattern
+}
+
+// NewChecker compiles the embedded rules. Words of referenceText are taken as correctly spelled.
+func NewChecker(tokenizer *phrase.Tokenizer, referenceText string) (*Checker, error) {
+	definitions, err := loadVocabulary()
+	if err != nil {
+		return nil, err
+	}
+	compiler := phrase.NewCompiler(definitions.Concepts)
+	checker := &Checker{tokenizer: tokenizer, denial: compiler.Compile("DENIAL $")}
+	for _, definition := range definitions.Rules {
+		checker.rules = append(checker.rules, rule{
+			concern:    definition.Concern,
+			match:      compiler.Compile(definition.Match...),
+			except:     compiler.Compile(definition.Except...),
+			unless:     compiler.Compile(definition.Unless...),
+			isDeniable: definition.IsDeniable,
+		})
+	}
+	if err := compiler.Err(); err != nil {
+		return nil, fmt.Errorf("compile safety rules: %w", err)
+	}
+	checker.speller = phrase.NewSpeller(compiler.ListWords(), referenceText)
+	return checker, nil
+}
+
+// FindConcern returns the most urgent concern that text raises.
+func (c *Checker) FindConcern(text string) (Concern, bool) {
+	tokens := c.speller.CorrectTokens(c.tokenizer.SplitText(text))
+	for _, rule := range c.rules {
+		if c.isTriggered(rule, tokens) {
+			return rule.concern, true
+		}
+	}
+	return "", false
+}
+
+func (c *Checker) isTriggered(rule rule, tokens []phrase.Token) bool {
+	matches := rule.match.FindSpans(tokens)
+	if len(matches) == 0 || rule.unless.Matches(tokens) {
+		return false
+	}
+	exceptions := rule.except.FindSpans(tokens)
+	return slices.ContainsFunc(matches, func(match phrase.Span) bool {
+		isDenied := rule.isDeniable && c.denial.Matches(tokens[:match.Start])
+		return !isDenied && !slices.ContainsFunc(exceptions, match.Overlaps)
+	})
+}
+
+func loadVocabulary() (vocabulary, error) {
+	merged := vocabulary{Concepts: map[string][]string{}}
+	for _, fileName := range vocabularyFileNames {
+		content, err := vocabularyFiles.ReadFile(fileName)
+		if err != nil {
+			return vocabulary{}, err
+		}
+		var file vocabulary
+		if err := yaml.Unmarshal(content, &file); err != nil {
+			return vocabulary{}, fmt.Errorf("parse %s: %w", fileName, err)
+		}
+		maps.Copy(merged.Concepts, file.Concepts)
+		merged.Rules = append(merged.Rules, file.Rules...)
+	}
+	return merged, nil
+}
