@@ -2,22 +2,10 @@
 // pages as images. Nothing that it reads is written to disk.
 package document
 
+import "terang/server/internal/document/geometry"
+
 // Box is an axis-aligned rectangle whose origin is the top left corner.
-type Box struct {
-	X, Y, Width, Height float64
-}
-
-// Right returns the x coordinate of the right edge.
-func (b Box) Right() float64 { return b.X + b.Width }
-
-// Bottom returns the y coordinate of the bottom edge.
-func (b Box) Bottom() float64 { return b.Y + b.Height }
-
-// Union returns the smallest box that contains b and other.
-func (b Box) Union(other Box) Box {
-	x, y := min(b.X, other.X), min(b.Y, other.Y)
-	return Box{X: x, Y: y, Width: max(b.Right(), other.Right()) - x, Height: max(b.Bottom(), other.Bottom()) - y}
-}
+type Box = geometry.Box
 
 // Word is a run of characters without whitespace.
 type Word struct {

@@ -1,0 +1,95 @@
+package document
+
+import (
+	"cmp"
+	"context"
+	"os"
+	"path/filepath"
+	"runtime"
+	"time"
+
+	"golang.org/x/sync/semaphore"
+
+	"terang/server/internal/document/pdf"
+)
+
+const (
+	defaultPDFTimeout = 30 * time.Second
+	defaultOCRTimeout = 90 * time.Second
+)
+
+// Options configures a Reader. Every field has a default.
+type Options struct {
+	// CacheDirectory keeps PDFium's compiled code, and no document content, between runs. The
+	// default is terang/pdfium in the user's cache directory, if that is writable.
+	CacheDirectory string
+	// TesseractPath is the Tesseract executable. The default is "tesseract" on PATH.
+	TesseractPath string
+	// Parallelism bounds the pages in OCR, and the Tesseract processes, across all calls. The
+	// default is GOMAXPROCS.
+	Parallelism int
+	// PDFTimeout bounds one operation on a PDF. The default is 30 seconds.
+	PDFTimeout time.Duration
+	// OCRTimeout bounds one Tesseract process. The default is 90 seconds.
+	OCRTimeout time.Duration
+}
+
+// Reader inspects, reads and renders files. It is safe for concurrent use; a process needs one.
+type Reader struct {
+	pdfEngine *pdf.Engine
+	// pixelSemaphore bounds the pixels of the images that are decoded at once.
+	pixelSemaphore       *semaphore.Weighted
+	recognitionSemaphore *semaphore.Weighted
+	renderSemaphore      *semaphore.Weighted
+}
+
+// NewReader returns a Reader. It loads PDFium when it first opens a PDF.
+func NewReader(options Options) (*Reader, error) {
+	parallelism := cmp.Or(options.Parallelism, runtime.GOMAXPROCS(0))
+	if options.CacheDirectory == "" {
+		options.CacheDirectory = createDefaultCacheDirectory()
+	}
+	pdfEngine, err := pdf.NewEngine(pdf.EngineOptions{
+		CacheDirectory: options.CacheDirectory,
+		// Recognition and rendering take at most a third each, so a text PDF waits for neither.
+		MaxInstanceCount: 3 * parallelism,
+		Timeout:          cmp.Or(options.PDFTimeout, defaultPDFTimeout),
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &Reader{
+		pdfEngine:            pdfEngine,
+		pixelSemaphore:       semaphore.NewWeighted(MaxPixelCount),
+		recognitionSemaphore: semaphore.NewWeighted(int64(parallelism)),
+		renderSemaphore:      semaphore.NewWeighted(int64(parallelism)),
+	}, nil
+}
+
+// Preload loads PDFium now, so that the first PDF does not wait for it.
+func (r *Reader) Preload() error {
+	return r.pdfEngine.Preload()
+}
+
+// Close releases PDFium. No other call may be in progress.
+func (r *Reader) Close() error {
+	return r.pdfEngine.Close()
+}
+
+func (r *Reader) withPDF(ctx context.Context, data []byte, password string, use func(*pdf.Document) error) error {
+	return translatePDFError(r.pdfEngine.WithDocument(ctx, data, password, use), password)
+}
+
+// createDefaultCacheDirectory returns "" where the user has no writable cache directory, as in a
+// read-only container.
+func createDefaultCacheDirectory() string {
+	userDirectory, err := os.UserCacheDir()
+	if err != nil {
+		return ""
+	}
+	directory := filepath.Join(userDirectory, "terang", "pdfium")
+	if err := os.MkdirAll(directory, 0o700); err != nil {
+		return ""
+	}
+	return directory
+}
