@@ -8,13 +8,17 @@ source:
 biomarkers:
   - code: ldh
     name: Lactate dehydrogenase (LDH)
-    sentence_name: Lactate dehydrogenase (LDH)
+    sentence_name: LDH
     specimen: serum_or_plasma
     loinc: 14804-9
-    aliases: [Lactate dehydrogenase (LDH)]
+    aliases: [Lactate dehydrogenase (LDH), LDH, LD, Lactate Dehydrogenase, Lactic Dehydrogenase,
+      Lactic Acid Dehydrogenase, "LDH, Total"]
     canonical_unit: U/L
     other_units: [{unit: IU/L, factor: 1}, {unit: ukat/L, factor: 60}]
     direction: range
+    benign_flags: [low]
+    default_range: {low: 120, high: 250}
+    plausible_range: {low: 10, high: 30000}
     source:
       title: Lactate Dehydrogenase (LDH) Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -22,13 +26,15 @@ biomarkers:
 
   - code: amylase
     name: Amylase
-    sentence_name: Amylase
+    sentence_name: amylase
     specimen: serum_or_plasma
     loinc: 1798-8
-    aliases: [Amylase]
+    aliases: [Amylase, "Amylase, Total", Total Amylase, Alpha Amylase, Amylase Level]
     canonical_unit: U/L
     other_units: [{unit: IU/L, factor: 1}, {unit: ukat/L, factor: 60}]
     direction: range
+    default_range: {low: 28, high: 110}
+    plausible_range: {low: 1, high: 20000}
     source:
       title: Amylase Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -36,13 +42,16 @@ biomarkers:
 
   - code: lipase
     name: Lipase
-    sentence_name: Lipase
+    sentence_name: lipase
     specimen: serum_or_plasma
     loinc: 3040-3
-    aliases: [Lipase]
+    aliases: [Lipase, Lipase Level, Pancreatic Lipase]
     canonical_unit: U/L
     other_units: [{unit: IU/L, factor: 1}, {unit: ukat/L, factor: 60}]
     direction: range
+    benign_flags: [low]
+    default_range: {low: 13, high: 60}
+    plausible_range: {low: 1, high: 40000}
     source:
       title: Lipase Tests
       publisher: MedlinePlus (US National Library of Medicine)
@@ -50,13 +59,18 @@ biomarkers:
 
   - code: creatine_kinase
     name: Creatine kinase (CK)
-    sentence_name: Creatine kinase (CK)
+    sentence_name: creatine kinase
     specimen: serum_or_plasma
     loinc: 2157-6
-    aliases: [Creatine kinase (CK)]
+    aliases: [Creatine kinase (CK), CK, CPK, Creatine Kinase, Creatine Phosphokinase, "Creatine Kinase, Total",
+      Total Creatine Kinase, "CK, Total", Total CK, "CPK, Total", Creatinine Kinase]
     canonical_unit: U/L
     other_units: [{unit: IU/L, factor: 1}, {unit: ukat/L, factor: 60}]
     direction: range
+    benign_flags: [low]
+    female_range: {low: 25, high: 200}
+    male_range: {low: 40, high: 320}
+    plausible_range: {low: 3, high: 300000}
     source:
       title: Creatine Kinase
       publisher: MedlinePlus (US National Library of Medicine)

@@ -8,13 +8,19 @@ source:
 biomarkers:
   - code: vitamin_d_25_oh
     name: Vitamin D (25-hydroxy, total)
-    sentence_name: Vitamin D (25-hydroxy, total)
+    sentence_name: vitamin D
     specimen: serum_or_plasma
     loinc: 62292-8
-    aliases: ["Vitamin D (25-hydroxy, total)"]
+    aliases: ["Vitamin D (25-hydroxy, total)", Vitamin D, Vit D, "Vitamin D, Total", Total Vitamin D, 25-OH Vitamin D,
+      25-OH Vit D, 25(OH)D, 25-OHD, "25-OH Vitamin D, Total", Total 25-OH Vitamin D, 25-Hydroxy Vitamin D,
+      25-Hydroxyvitamin D, "25-Hydroxy Vitamin D, Total", "25-Hydroxyvitamin D, Total", Total 25-Hydroxyvitamin D,
+      "Vitamin D, 25-Hydroxy", "Vitamin D, 25-OH", "Vit D, 25-OH", "Vitamin D, 25-OH, Total", Vitamin D Total (25-OH),
+      "Vitamin D Total, 25-Hydroxy", Vitamin D Level]
     canonical_unit: ng/mL
     other_units: [{unit: ug/L, factor: 1}, {unit: nmol/L, factor: 0.4006}]
-    direction: range
+    direction: higher_better
+    default_range: {low: 30, high: 100}
+    plausible_range: {low: 1, high: 500}
     source:
       title: Vitamin D Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -22,13 +28,16 @@ biomarkers:
 
   - code: vitamin_b12
     name: Vitamin B12
-    sentence_name: Vitamin B12
+    sentence_name: vitamin B12
     specimen: serum_or_plasma
     loinc: 14685-2
-    aliases: [Vitamin B12]
+    aliases: [Vitamin B12, B12, Vit B12, Vitamin B-12, Vit B-12, Cobalamin, Cyanocobalamin, Vitamin B12 (Cobalamin),
+      Vitamin B12 (Cyanocobalamin), Total B12, Total Vitamin B12, Vitamin B12 Level]
     canonical_unit: pmol/L
     other_units: [{unit: pg/mL, factor: 0.7378}, {unit: ng/L, factor: 0.7378}]
     direction: range
+    default_range: {low: 145, high: 700}
+    plausible_range: {low: 10, high: 15000}
     source:
       title: Vitamin B Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -36,13 +45,16 @@ biomarkers:
 
   - code: folate
     name: Folate
-    sentence_name: Folate
+    sentence_name: folate
     specimen: serum_or_plasma
     loinc: 14732-2
-    aliases: [Folate]
+    aliases: [Folate, Folic Acid, Folate (Folic Acid), Vitamin B9, Folate Level]
     canonical_unit: nmol/L
     other_units: [{unit: ng/mL, factor: 2.266}, {unit: ug/L, factor: 2.266}]
-    direction: range
+    direction: higher_better
+    benign_flags: [high]
+    default_range: {low: 9}
+    plausible_range: {low: 0.5, high: 250}
     source:
       title: Vitamin B Test
       publisher: MedlinePlus (US National Library of Medicine)

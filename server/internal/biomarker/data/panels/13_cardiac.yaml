@@ -8,13 +8,16 @@ source:
 biomarkers:
   - code: homocysteine
     name: Homocysteine
-    sentence_name: Homocysteine
+    sentence_name: homocysteine
     specimen: serum_or_plasma
     loinc: 13965-9
-    aliases: [Homocysteine]
+    aliases: [Homocysteine, Hcy, tHcy, Total Homocysteine, "Homocysteine, Total", Homocyst(e)ine]
     canonical_unit: umol/L
     other_units: [{unit: mg/L, factor: 7.397}]
-    direction: range
+    direction: lower_better
+    benign_flags: [low]
+    default_range: {high: 15}
+    plausible_range: {low: 0.5, high: 500}
     source:
       title: Homocysteine Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -22,13 +25,19 @@ biomarkers:
 
   - code: hs_troponin_i
     name: High-sensitivity troponin I
-    sentence_name: High-sensitivity troponin I
+    sentence_name: high-sensitivity troponin I
     specimen: serum_or_plasma
     loinc: 89579-7
-    aliases: [High-sensitivity troponin I]
+    aliases: [High-sensitivity troponin I, hs Troponin I, hs-TnI, hsTnI, hs-cTnI, hs Trop I,
+      "Troponin I, High Sensitivity", Troponin I (hs), High Sensitive Troponin I, "Troponin I, High Sensitive",
+      High Sensitivity Cardiac Troponin I]
     canonical_unit: ng/L
     other_units: [{unit: pg/mL, factor: 1}, {unit: ng/mL, factor: 1000}, {unit: ug/L, factor: 1000}]
-    direction: range
+    direction: lower_better
+    benign_flags: [low]
+    female_range: {high: 16}
+    male_range: {high: 34}
+    plausible_range: {low: 0, high: 500000}
     source:
       title: Troponin Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -36,13 +45,18 @@ biomarkers:
 
   - code: hs_troponin_t
     name: High-sensitivity troponin T
-    sentence_name: High-sensitivity troponin T
+    sentence_name: high-sensitivity troponin T
     specimen: serum_or_plasma
     loinc: 67151-1
-    aliases: [High-sensitivity troponin T]
+    aliases: [High-sensitivity troponin T, hs Troponin T, hs-TnT, hsTnT, hs-cTnT, hs Trop T,
+      "Troponin T, High Sensitivity", Troponin T (hs), High Sensitive Troponin T, "Troponin T, High Sensitive",
+      High Sensitivity Cardiac Troponin T, "Troponin T, 5th Generation"]
     canonical_unit: ng/L
     other_units: [{unit: pg/mL, factor: 1}, {unit: ng/mL, factor: 1000}, {unit: ug/L, factor: 1000}]
-    direction: range
+    direction: lower_better
+    benign_flags: [low]
+    default_range: {high: 14}
+    plausible_range: {low: 0, high: 100000}
     source:
       title: Troponin Test
       publisher: MedlinePlus (US National Library of Medicine)
@@ -53,10 +67,15 @@ biomarkers:
     sentence_name: NT-proBNP
     specimen: serum_or_plasma
     loinc: 33762-6
-    aliases: [NT-proBNP]
+    aliases: [NT-proBNP, NT-pro BNP, NTproBNP, proBNP, Pro-BNP, N-Terminal proBNP, N-Terminal pro-BNP,
+      "proBNP, N-Terminal", N-Terminal pro B-Type Natriuretic Peptide, N-Terminal pro Brain Natriuretic Peptide,
+      NT-pro B-Type Natriuretic Peptide]
     canonical_unit: pg/mL
     other_units: [{unit: ng/L, factor: 1}, {unit: pmol/L, factor: 8.457}]
-    direction: range
+    direction: lower_better
+    benign_flags: [low]
+    default_range: {high: 125}
+    plausible_range: {low: 0, high: 200000}
     source:
       title: Natriuretic Peptide Tests (BNP, NT-proBNP)
       publisher: MedlinePlus (US National Library of Medicine)

@@ -8,11 +8,17 @@ source:
 biomarkers:
   - code: hiv_ag_ab
     name: HIV antigen/antibody screen
-    sentence_name: HIV antigen/antibody screen
+    sentence_name: HIV screen
     specimen: serum_or_plasma
     loinc: 56888-1
-    aliases: [HIV antigen/antibody screen]
-    direction: range
+    aliases: [HIV antigen/antibody screen, HIV, HIV Screen, HIV Screening, HIV Ag/Ab, HIV Ab/Ag, HIV Ag/Ab Combo,
+      HIV Ag/Ab Screen, HIV Combo, HIV Antigen/Antibody, HIV Antibody, HIV Ab, Anti-HIV, Anti-HIV 1/2, HIV 1/2,
+      HIV I & II, HIV I & II Antibody, HIV 1/2 Antibody, HIV 1/2 Antibodies, HIV 1 and 2 Antibodies, HIV 1/2 Ag/Ab,
+      HIV 1/2 Ag/Ab Combo, HIV 1/2 Antigen/Antibody, "HIV Ag/Ab, 4th Generation", HIV Ab/p24 Ag Screen]
+    assay_units: [S/CO, COI, index]
+    direction: lower_better
+    benign_flags: [low]
+    qualitative_scheme: negative_expected
     is_sensitive: true
     source:
       title: HIV Screening Test
@@ -21,11 +27,33 @@ biomarkers:
 
   - code: syphilis_antibody
     name: Syphilis (Treponema pallidum) antibody
-    sentence_name: Syphilis (Treponema pallidum) antibody
+    sentence_name: syphilis antibody
     specimen: serum_or_plasma
     loinc: 22587-0
-    aliases: [Syphilis (Treponema pallidum) antibody]
-    direction: range
+    aliases: [Syphilis (Treponema pallidum) antibody, Syphilis, Syphilis Antibody, Syphilis Ab, Syphilis Screen,
+      Syphilis Serology, Syphilis TP, Syphilis TP Ab, Syphilis TP Antibody, Syphilis IgG, Syphilis Total Antibody,
+      Syphilis EIA, Treponema pallidum Antibody, Treponema pallidum Antibodies, Treponema pallidum Ab,
+      T. pallidum Antibody, T. pallidum Ab, Treponemal Antibody, Anti-TP, TP Antibody, TPHA, TPPA]
+    assay_units: [S/CO, COI, index, titre]
+    direction: lower_better
+    benign_flags: [low]
+    qualitative_scheme: negative_expected
+    is_sensitive: true
+    source:
+      title: Syphilis
+      publisher: MedlinePlus (US National Library of Medicine)
+      url: https://medlineplus.gov/syphilis.html
+
+  - code: syphilis_rpr
+    name: Syphilis screen (RPR or VDRL)
+    sentence_name: syphilis RPR or VDRL screen
+    specimen: serum_or_plasma
+    aliases: [Syphilis screen (RPR or VDRL), RPR, VDRL, RPR/VDRL, VDRL/RPR, Rapid Plasma Reagin, RPR Screen,
+      RPR Titre, RPR Titer, VDRL Test, Syphilis RPR, Syphilis VDRL, VD (RPR)]
+    assay_units: [titre]
+    direction: lower_better
+    benign_flags: [low]
+    qualitative_scheme: negative_expected
     is_sensitive: true
     source:
       title: Syphilis
@@ -34,12 +62,34 @@ biomarkers:
 
   - code: h_pylori_igg
     name: Helicobacter pylori IgG antibody
-    sentence_name: Helicobacter pylori IgG antibody
+    sentence_name: H. pylori antibody
     specimen: serum_or_plasma
     loinc: 17859-0
-    aliases: [Helicobacter pylori IgG antibody]
-    direction: range
+    aliases: [Helicobacter pylori IgG antibody, H. pylori IgG, H. pylori Antibody, H. pylori Ab,
+      H. pylori IgG Antibody, "H. pylori Ab, IgG", H. pylori Serology, Anti-H. pylori IgG, Helicobacter pylori IgG,
+      Helicobacter pylori Antibody, Helicobacter pylori Ab, "Helicobacter pylori Antibody, IgG",
+      Helicobacter pylori Serology]
+    assay_units: [U/mL, AU/mL, index, S/CO, COI]
+    direction: lower_better
+    benign_flags: [low]
+    qualitative_scheme: negative_expected
     source:
       title: Helicobacter pylori (H. pylori) Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/helicobacter-pylori-h-pylori-tests/
+
+  - code: rubella_igg
+    name: Rubella IgG antibody
+    sentence_name: rubella antibody
+    specimen: serum_or_plasma
+    loinc: 8014-3
+    aliases: [Rubella IgG antibody, Rubella IgG, Rubella IgG Ab, "Rubella Antibody, IgG", "Rubella Antibodies, IgG",
+      "Rubella Ab, IgG", Rubella Virus IgG, Anti-Rubella IgG]
+    canonical_unit: IU/mL
+    other_units: [{unit: kIU/L, factor: 1}]
+    assay_units: [index]
+    direction: higher_better
+    benign_flags: [high]
+    default_range: {low: 10}
+    plausible_range: {low: 0, high: 10000}
+    qualitative_scheme: positive_expected
