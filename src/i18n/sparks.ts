@@ -1,0 +1,1 @@
+export const sparks = {} as const;

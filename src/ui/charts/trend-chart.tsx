@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import { formatMonthYear } from '@/i18n/dates';
+
+import { playSelectionHaptic } from '../haptics';
+import { useTheme } from '../theme';
+import type { Tone } from '../tokens';
+import { ChartDot } from './chart-dot';
+import { ChartFrame } from './chart-frame';
+import type { ChartPoint } from './chart-point';
+import { createBandProps } from './reference-band';
+import type { Band } from './scale';
+import { useChartTheme } from './use-chart-theme';
+
+/** With more points than this, full-size dots would overlap. */
+const DENSE_POINT_COUNT = 20;
+
+interface TrendChartProps {
+  /** The chart's text summary. */
+  accessibilityLabel: string;
+  /** Oldest first. */
+  points: ChartPoint[];
+  band?: Band;
+  tone?: Tone;
+  height?: number;
+  selectedIndex?: number;
+  onSelect?: (index: number) => void;
+  formatDateLabel?: (date: Date) => string;
+  formatValueLabel?: (value: number) => string;
+}
+
+export function TrendChart({
+  accessibilityLabel,
+  points,
+  band,
+  tone = 'accent',
+  height = 220,
+  selectedIndex,
+  onSelect,
+  formatDateLabel = formatMonthYear,
+  formatValueLabel = String,
+}: TrendChartProps): ReactElement {
+  const { colors } = useTheme();
+  const chartTheme = useChartTheme();
+  const dotRadius = points.length > DENSE_POINT_COUNT ? 2 : 5;
+  const getDotTone = (index: number): Tone => points[index]?.tone ?? tone;
+
+  function selectPoint({ index }: { index: number }): void {
+    playSelectionHaptic();
+    onSelect?.(index);
+  }
+
+  return (
+    <ChartFrame accessibilityLabel={accessibilityLabel} height={height}>
+      {(width) => (
+        <LineChart
+          {...createBandProps(points, band ?? {}, colors.accentFill)}
+          data={points}
+          xKey="date"
+          series={[{ yKey: 'value', color: colors[`${tone}Fill`], strokeWidth: 2.5 }]}
+          width={width}
+          height={height}
+          theme={chartTheme}
+          curve="monotone"
+          area={!band}
+          areaFill={{ fromOpacity: 0.18, toOpacity: 0 }}
+          showHorizontalGridLines
+          formatXLabel={(date) => formatDateLabel(new Date(date))}
+          formatYLabel={formatValueLabel}
+          selectedIndex={selectedIndex}
+          crosshair={{ color: colors.borderStrong, strokeWidth: 1, opacity: 1 }}
+          tooltip={false}
+          interaction={
+            onSelect
+              ? { mode: 'tap', deselectOnOutsidePress: false, onSelect: selectPoint }
+              : 'none'
+          }
+          renderDot={({ x, y, dataIndex }) => (
+            <ChartDot x={x} y={y} radius={dotRadius} tone={getDotTone(dataIndex)} />
+          )}
+          renderActiveDot={({ x, y, dataIndex }) => (
+            <ChartDot x={x} y={y} radius={7} tone={getDotTone(dataIndex)} isHighlighted />
+          )}
+        />
+      )}
+    </ChartFrame>
+  );
+}

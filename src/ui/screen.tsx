@@ -1,0 +1,159 @@
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenBannerContext } from './screen-banner';
+import { NavigationBar, ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useBottomClearance } from './screen-insets';
+import { spacing } from './tokens';
+import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
+
+/** Scroll offset, in points, at which the large title has left the viewport. */
+const TITLE_COLLAPSE_OFFSET = 60;
+
+export type ScreenScrollRef = KeyboardAwareScrollViewRef;
+
+function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const banner = use(ScreenBannerContext);
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: Math.max(insets.top, spacing.cardGap) }}
+    >
+      {banner}
+      {children}
+    </View>
+  );
+}
+
+function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useBottomClearance() + spacing.cardGap;
+  return (
+    <View className="gap-2 bg-background px-gutter pt-3" style={{ paddingBottom }}>
+      {children}
+    </View>
+  );
+}
+
+interface FixedScreenProps {
+  children: ReactNode;
+  /** Pinned above the tab bar, home indicator or keyboard. */
+  footer?: ReactNode;
+}
+
+/** A screen without gutter or scrolling, for a virtualised list, a chat or a viewer. */
+export function FixedScreen({ children, footer }: FixedScreenProps): ReactElement {
+  const bottomClearance = useBottomClearance();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomClearance}
+      style={{ flex: 1 }}
+    >
+      <ScreenFrame>
+        <View className="flex-1">{children}</View>
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      </ScreenFrame>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollContentProps extends FixedScreenProps {
+  onRefresh?: RefreshHandler;
+  scrollRef?: Ref<ScreenScrollRef>;
+}
+
+function ScrollContent({
+  children,
+  footer,
+  onRefresh,
+  scrollRef,
+  onScroll,
+}: ScrollContentProps & Pick<ScrollViewProps, 'onScroll'>): ReactElement {
+  const bottomClearance = useBottomClearance();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(bottomClearance);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight - bottomClearance + spacing.touch}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onScroll={onScroll}
+      >
+        <View
+          className="gap-card-gap px-gutter"
+          style={{ paddingBottom: spacing.gutter + (footer ? 0 : bottomClearance) }}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomClearance }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ScreenFooter>{footer}</ScreenFooter>
+        </KeyboardStickyView>
+      ) : null}
+    </>
+  );
+}
+
+type TabScreenProps = ScreenHeaderProps & ScrollContentProps;
+
+export function TabScreen({
+  title,
+  overline,
+  subtitle,
+  actions,
+  children,
+  ...content
+}: TabScreenProps): ReactElement {
+  return (
+    <ScreenFrame>
+      <ScrollContent {...content}>
+        <ScreenHeader title={title} overline={overline} subtitle={subtitle} actions={actions} />
+        {children}
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
+
+export function StackScreen({
+  title,
+  overline,
+  subtitle,
+  actions,
+  onBack,
+  children,
+  ...content
+}: TabScreenProps & { onBack?: () => void }): ReactElement {
+  const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
+  return (
+    <ScreenFrame>
+      <NavigationBar
+        title={isTitleCollapsed ? title : undefined}
+        actions={actions}
+        onBack={onBack}
+      />
+      <ScrollContent
+        {...content}
+        onScroll={(event) =>
+          setIsTitleCollapsed(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET)
+        }
+      >
+        <ScreenHeader title={title} overline={overline} subtitle={subtitle} />
+        {children}
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}

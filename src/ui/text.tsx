@@ -1,0 +1,68 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+const variantClasses = {
+  display: 'font-manrope-extrabold text-display',
+  title: 'font-manrope-extrabold text-title',
+  heading: 'font-manrope-extrabold text-heading',
+  label: 'font-manrope-bold text-label',
+  body: 'font-manrope text-body',
+  overline: 'font-manrope-bold text-overline',
+  caption: 'font-manrope text-caption',
+  badge: 'font-manrope-bold text-caption',
+  micro: 'font-manrope-bold text-micro',
+};
+
+const colorClasses = {
+  primary: 'text-primary',
+  secondary: 'text-secondary',
+  tertiary: 'text-tertiary',
+  inverse: 'text-inverse',
+  accent: 'text-accent',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  info: 'text-info',
+  pattern: 'text-pattern',
+  neutral: 'text-neutral',
+};
+
+export type TextVariant = keyof typeof variantClasses;
+export type TextColor = keyof typeof colorClasses;
+
+// Beyond these multipliers a single long word no longer fits a 320-point screen.
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  micro: 1.2,
+};
+
+const tabularStyle: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export interface TextProps extends Omit<NativeTextProps, 'style'> {
+  variant?: TextVariant;
+  color?: TextColor;
+  /** Uses tabular figures, so that values align in a column. */
+  isNumeric?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  isNumeric = false,
+  className,
+  ...textProps
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      className={clsx(variantClasses[variant], colorClasses[color], className)}
+      style={isNumeric ? tabularStyle : undefined}
+      {...textProps}
+    />
+  );
+}
