@@ -19,6 +19,11 @@ biomarkers:
     benign_flags: [low]
     default_range: {high: 5.19}
     plausible_range: {low: 0.5, high: 40}
+    explanation:
+      measures: Total cholesterol adds up all the cholesterol in your blood, including the LDL and HDL kinds.
+      high: High total cholesterol can relate to saturated fat in the diet, family tendency or an underactive thyroid, and sometimes simply to a high HDL.
+      low: Low total cholesterol is usually not a concern, and often reflects diet, genes or cholesterol-lowering medicine.
+      influences: Total cholesterol rises in pregnancy and after menopause, and can dip for some weeks after an illness.
 
   - code: ldl_cholesterol
     name: LDL cholesterol
@@ -37,6 +42,11 @@ biomarkers:
     benign_flags: [low]
     default_range: {high: 3.39}
     plausible_range: {low: 0.05, high: 30}
+    explanation:
+      measures: LDL cholesterol, often called bad cholesterol, is the kind that can build up in artery walls over many years.
+      high: High LDL cholesterol can relate to saturated fat, family tendency or an underactive thyroid, and over time is linked with heart disease and stroke.
+      low: Low LDL cholesterol is generally seen as good for the heart and arteries.
+      influences: Saturated fat, fibre, body weight, genes and medicines such as statins all sway LDL cholesterol.
 
   - code: hdl_cholesterol
     name: HDL cholesterol
@@ -52,6 +62,11 @@ biomarkers:
     benign_flags: [high]
     default_range: {low: 1}
     plausible_range: {low: 0.05, high: 6}
+    explanation:
+      measures: HDL cholesterol, often called good cholesterol, is the kind being carried back to the liver for removal.
+      high: High HDL cholesterol is generally seen as favourable, and often reflects genes or regular exercise.
+      low: Low HDL cholesterol can relate to inactivity, smoking, extra weight around the waist or high triglycerides.
+      influences: Regular aerobic activity and stopping smoking tend to lift HDL cholesterol, and women usually have more of it than men.
 
   - code: non_hdl_cholesterol
     name: Non-HDL cholesterol
@@ -71,6 +86,11 @@ biomarkers:
       title: "Cholesterol Levels: What You Need to Know"
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/cholesterollevelswhatyouneedtoknow.html
+    explanation:
+      measures: Non-HDL cholesterol is total cholesterol minus HDL, so it covers every kind that can settle in the arteries.
+      high: High non-HDL cholesterol reflects raised LDL, raised triglycerides or both, and over the years is linked with narrowed arteries.
+      low: Low non-HDL cholesterol means little of the artery-clogging kind is circulating, which is generally favourable.
+      influences: Non-HDL cholesterol responds to long-term diet and weight, and is barely changed by a recent meal.
 
   - code: vldl_cholesterol
     name: VLDL cholesterol
@@ -86,6 +106,11 @@ biomarkers:
     benign_flags: [low]
     default_range: {high: 0.78}
     plausible_range: {low: 0, high: 15}
+    explanation:
+      measures: VLDL cholesterol is the cholesterol in particles that carry triglycerides out from your liver.
+      high: High VLDL cholesterol goes with high triglycerides, and can relate to sugary foods, alcohol or extra weight.
+      low: Low VLDL cholesterol simply reflects low triglycerides and is not usually a concern.
+      influences: Most labs estimate VLDL cholesterol from triglycerides, so eating before the test can raise it.
 
   - code: triglycerides
     name: Triglycerides
@@ -104,6 +129,11 @@ biomarkers:
       title: Triglycerides Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/triglycerides-test/
+    explanation:
+      measures: Triglycerides are the fat that your body makes from spare calories and carries in the blood for energy.
+      high: High triglycerides can relate to sweet drinks, refined starches, alcohol, extra weight or raised blood sugar.
+      low: Low triglycerides usually reflect an active lifestyle or a lean diet and are rarely a concern.
+      influences: Triglycerides rise for several hours after a meal, and alcohol the night before can lift them too.
 
   - code: cholesterol_hdl_ratio
     name: Total cholesterol/HDL ratio
@@ -121,6 +151,11 @@ biomarkers:
     benign_flags: [low]
     default_range: {high: 4.99}
     plausible_range: {low: 1, high: 40}
+    explanation:
+      measures: The total cholesterol/HDL ratio compares all of your cholesterol with the protective HDL part.
+      high: A high total cholesterol/HDL ratio means HDL makes up a small share, a pattern linked with heart disease over time.
+      low: A low total cholesterol/HDL ratio means a good share of your cholesterol is HDL, which is favourable.
+      influences: The total cholesterol/HDL ratio moves when either number does, so exercise, smoking and diet all play a part.
 
   - code: ldl_hdl_ratio
     name: LDL/HDL ratio
@@ -134,14 +169,19 @@ biomarkers:
     benign_flags: [low]
     default_range: {high: 3.5}
     plausible_range: {low: 0.02, high: 30}
+    explanation:
+      measures: The LDL/HDL ratio weighs the cholesterol that can build up in arteries against the kind being cleared away.
+      high: A high LDL/HDL ratio can come from raised LDL, low HDL or both, so the two results are worth reading separately.
+      low: A low LDL/HDL ratio is generally a favourable balance for the arteries.
+      influences: Cholesterol-lowering medicine and changes in activity or saturated fat can shift the LDL/HDL ratio.
 
   - code: apolipoprotein_a1
     name: Apolipoprotein A1
     sentence_name: apolipoprotein A1
     specimen: serum_or_plasma
     loinc: 1869-7
-    aliases: [Apolipoprotein A1, Apo A1, ApoA1, Apo A-1, Apo A-I, ApoA-I, Apolipoprotein A-1, Apolipoprotein A-I,
-      Apolipoprotein AI, Apolipoprotein A1 (Apo A1)]
+    aliases: [Apolipoprotein A1, Apo A1, Apolipoprotein A, ApoA1, Apo A-1, Apo A-I, ApoA-I, Apolipoprotein A-1,
+      Apolipoprotein A-I, Apolipoprotein AI, Apolipoprotein A1 (Apo A1)]
     canonical_unit: g/L
     other_units: [{unit: mg/dL, factor: 0.01}]
     direction: higher_better
@@ -149,6 +189,11 @@ biomarkers:
     female_range: {low: 1.25}
     male_range: {low: 1.1}
     plausible_range: {low: 0.05, high: 4}
+    explanation:
+      measures: Apolipoprotein A1 is the main protein in HDL, the particles that carry cholesterol away from the arteries.
+      high: High apolipoprotein A1 usually goes with high HDL and is generally seen as favourable.
+      low: Low apolipoprotein A1 can relate to smoking, extra weight, raised blood sugar or family tendency.
+      influences: Exercise, pregnancy and oestrogen tend to raise apolipoprotein A1.
 
   - code: apolipoprotein_b
     name: Apolipoprotein B
@@ -167,21 +212,31 @@ biomarkers:
       title: Apolipoprotein B100
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/ency/article/003502.htm
+    explanation:
+      measures: Apolipoprotein B reflects the number of particles that can leave cholesterol in artery walls, as each one carries a single copy.
+      high: High apolipoprotein B means many such particles, which is linked with heart disease over time even when LDL looks fine.
+      low: Low apolipoprotein B is generally favourable, and is expected with cholesterol-lowering medicine.
+      influences: Genes, saturated fat, weight and thyroid function sway apolipoprotein B, while fasting makes little difference.
 
   - code: apob_apoa1_ratio
     name: Apolipoprotein B/A1 ratio
     sentence_name: apolipoprotein B/A1 ratio
     specimen: serum_or_plasma
     loinc: 1874-7
-    aliases: [Apolipoprotein B/A1 ratio, Apo B/A1 Ratio, Apo B/A1, Apo B/Apo A1, Apo B/Apo A1 Ratio, ApoB/ApoA1,
-      ApoB/ApoA1 Ratio, ApoB/A1 Ratio, Apo B/A-1 Ratio, Apolipoprotein B/A1, Apolipoprotein B/A-I Ratio,
-      Apolipoprotein B/Apolipoprotein A1 Ratio]
+    aliases: [Apolipoprotein B/A1 ratio, Apo B/A1 Ratio, Apolipoprotein B/A Ratio, Apo B/A1, Apo B/Apo A1,
+      Apo B/Apo A1 Ratio, ApoB/ApoA1, ApoB/ApoA1 Ratio, ApoB/A1 Ratio, Apo B/A-1 Ratio, Apolipoprotein B/A1,
+      Apolipoprotein B/A-I Ratio, Apolipoprotein B/Apolipoprotein A1 Ratio]
     canonical_unit: ratio
     direction: lower_better
     benign_flags: [low]
     female_range: {high: 0.8}
     male_range: {high: 0.9}
     plausible_range: {low: 0.05, high: 6}
+    explanation:
+      measures: The apolipoprotein B/A1 ratio compares particles that deliver cholesterol to the arteries with those that take it away.
+      high: A high apolipoprotein B/A1 ratio means delivery outweighs removal, a pattern that studies link with heart disease.
+      low: A low apolipoprotein B/A1 ratio is generally a good sign for artery health.
+      influences: Activity, smoking, weight and statins can each move the apolipoprotein B/A1 ratio.
 
   - code: lipoprotein_a_molar
     name: Lipoprotein(a), molar
@@ -198,6 +253,11 @@ biomarkers:
       title: Lipoprotein (a) Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/lipoprotein-a-blood-test/
+    explanation:
+      measures: Lipoprotein(a) in nmol/L counts the particles of an LDL-like cholesterol carrier whose level is set mostly by your genes.
+      high: A high lipoprotein(a) particle count runs in families and is linked with heart and artery disease, so doctors weigh it with your other heart results.
+      low: A low lipoprotein(a) particle count is favourable and tends to stay that way for life.
+      influences: Diet and exercise barely change lipoprotein(a), and a result in nmol/L cannot be converted reliably to mg/dL.
 
   - code: lipoprotein_a_mass
     name: Lipoprotein(a), mass
@@ -215,3 +275,8 @@ biomarkers:
       title: Lipoprotein (a) Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/lipoprotein-a-blood-test/
+    explanation:
+      measures: Lipoprotein(a) by mass is the weight in your blood of a sticky, largely inherited form of cholesterol particle.
+      high: A high lipoprotein(a) mass is usually inherited rather than due to lifestyle, and is linked with narrowing of the arteries and the aortic valve.
+      low: A low lipoprotein(a) mass is the most common result and is not a concern.
+      influences: Menopause and kidney conditions can raise lipoprotein(a) mass a little, and it cannot be compared directly with a result in nmol/L.

@@ -20,6 +20,11 @@ biomarkers:
     default_range: {low: 3.88, high: 6.0}
     plausible_range: {low: 0.5, high: 80}
     critical_limits: {low: 2.8, high: 26.9}
+    explanation:
+      measures: Fasting glucose is the sugar in your blood after at least eight hours without food.
+      high: High fasting glucose can relate to prediabetes or diabetes, which doctors confirm with a second test rather than one reading.
+      low: Low fasting glucose can relate to a very long fast, alcohol or diabetes medicines.
+      influences: Anything but water before the test, poor sleep, illness and steroid medicines can raise fasting glucose.
 
   - code: glucose
     name: Glucose (random or timing not stated)
@@ -37,6 +42,11 @@ biomarkers:
     default_range: {low: 3.88, high: 7.79}
     plausible_range: {low: 0.5, high: 120}
     critical_limits: {low: 2.8, high: 26.9}
+    explanation:
+      measures: Glucose is the sugar that fuels your body, and this test shows its level at the moment blood was taken.
+      high: High glucose may only reflect a recent meal, but can also relate to prediabetes or diabetes, which a fasting test or HbA1c helps to clarify.
+      low: Low glucose can relate to missed meals, hard exercise, alcohol or medicines that lower blood sugar.
+      influences: Glucose depends heavily on when and what you last ate, and it falls in a sample that waits too long.
 
   - code: glucose_ogtt_2h
     name: Glucose, 2 hours after 75 g load
@@ -54,6 +64,11 @@ biomarkers:
     default_range: {low: 3.88, high: 7.79}
     plausible_range: {low: 0.5, high: 80}
     critical_limits: {low: 2.8, high: 26.9}
+    explanation:
+      measures: Two-hour glucose shows how well your body has cleared a standard sugary drink from the blood.
+      high: High two-hour glucose means sugar is cleared slowly, which can relate to prediabetes or diabetes, including diabetes in pregnancy.
+      low: Low two-hour glucose can happen when the body releases more insulin than the drink needed.
+      influences: Walking about during the wait, recent illness or a very low-carbohydrate diet beforehand can sway two-hour glucose.
 
   - code: hba1c
     name: HbA1c
@@ -75,6 +90,11 @@ biomarkers:
       title: Hemoglobin A1C (HbA1c) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/hemoglobin-a1c-hba1c-test/
+    explanation:
+      measures: HbA1c reflects your average blood sugar over the past two to three months.
+      high: High HbA1c means blood sugar has been running higher, which can relate to prediabetes or diabetes.
+      low: Low HbA1c is seldom a concern, though it can reflect red cells being replaced faster than usual.
+      influences: Diet, activity and weight move HbA1c over months, while low iron, thalassaemia, pregnancy or recent blood loss can make it misleading.
 
   - code: estimated_average_glucose
     name: Estimated average glucose
@@ -94,6 +114,11 @@ biomarkers:
       title: Hemoglobin A1C (HbA1c) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/hemoglobin-a1c-hba1c-test/
+    explanation:
+      measures: Estimated average glucose restates your HbA1c in the units that a home glucose meter uses.
+      high: "A high estimated average glucose says the same as a high HbA1c: blood sugar has been raised over recent months."
+      low: A low estimated average glucose follows from a low HbA1c and does not show whether you have had sugar dips.
+      influences: Estimated average glucose is calculated rather than measured, so anything that distorts HbA1c distorts it too.
 
   - code: insulin
     name: Insulin
@@ -114,6 +139,11 @@ biomarkers:
       title: Insulin in Blood
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/insulin-in-blood/
+    explanation:
+      measures: Insulin is the hormone from your pancreas that moves sugar out of the blood and into cells.
+      high: High fasting insulin can mean the body needs more of it to keep sugar steady, which is known as insulin resistance.
+      low: Low insulin is common in lean, active people, but alongside high glucose it can mean the pancreas is making too little.
+      influences: Insulin climbs several times over after food, so the usual range applies only to a fasting sample.
 
   - code: c_peptide
     name: C-peptide
@@ -130,6 +160,11 @@ biomarkers:
       title: C-Peptide Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/c-peptide-test/
+    explanation:
+      measures: C-peptide is released together with insulin, so it shows how much insulin your own pancreas makes.
+      high: High C-peptide can relate to insulin resistance, or to the kidneys clearing it more slowly.
+      low: Low C-peptide can follow a long fast, or can mean the pancreas is producing little insulin.
+      influences: A recent meal raises C-peptide, so it is read beside a glucose result from the same sample.
 
   - code: homa_ir
     name: HOMA-IR
@@ -148,3 +183,8 @@ biomarkers:
       title: Insulin in Blood
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/insulin-in-blood/
+    explanation:
+      measures: HOMA-IR is a score, worked out from fasting glucose and insulin, that estimates how well your body responds to insulin.
+      high: A high HOMA-IR suggests insulin resistance, which can relate to weight around the waist, inactivity or polycystic ovary syndrome.
+      low: A low HOMA-IR usually means your body responds well to insulin.
+      influences: HOMA-IR is only meaningful after a proper fast, and its cut-off differs between labs and populations.

@@ -2,9 +2,9 @@ code: kidney
 name: Kidney function
 sentence_name: kidney
 source:
-  title: How to Understand Your Lab Results
+  title: Kidney Tests
   publisher: MedlinePlus (US National Library of Medicine)
-  url: https://medlineplus.gov/lab-tests/how-to-understand-your-lab-results/
+  url: https://medlineplus.gov/kidneytests.html
 biomarkers:
   - code: creatinine
     name: Creatinine
@@ -23,6 +23,11 @@ biomarkers:
       title: Creatinine Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/creatinine-test/
+    explanation:
+      measures: Creatinine is a waste product from your muscles, and its level shows how well the kidneys are clearing it.
+      high: High creatinine can relate to dehydration, a muscular build or the kidneys filtering more slowly.
+      low: Low creatinine usually reflects a smaller muscle mass or pregnancy.
+      influences: A large meat meal, creatine supplements and hard exercise can raise creatinine for a day or so.
 
   - code: egfr
     name: eGFR
@@ -44,6 +49,11 @@ biomarkers:
       title: eGFR and GFR Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/estimated-glomerular-filtration-rate-egfr-and-gfr-tests/
+    explanation:
+      measures: The eGFR is an estimate of how much blood your kidneys filter each minute.
+      high: A higher eGFR generally means the kidneys are filtering well.
+      low: A low eGFR can be temporary, as with dehydration, and doctors consider a kidney condition when it stays low for three months or more.
+      influences: The eGFR falls gradually with age, and a muscular build or creatine supplements can make it look lower than it is.
 
   - code: urea
     name: Urea
@@ -60,6 +70,11 @@ biomarkers:
       title: BUN (Blood Urea Nitrogen)
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bun-blood-urea-nitrogen/
+    explanation:
+      measures: Urea is the waste left when your body breaks down protein, and the kidneys pass it into urine.
+      high: High urea can relate to drinking too little, a high-protein diet or slower kidney filtering.
+      low: Low urea can relate to eating little protein, drinking a lot of water or pregnancy.
+      influences: Urea follows your recent protein and fluid intake, so it varies more from day to day than creatinine.
 
   - code: urea_nitrogen
     name: Blood urea nitrogen (BUN)
@@ -76,6 +91,11 @@ biomarkers:
       title: BUN (Blood Urea Nitrogen)
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bun-blood-urea-nitrogen/
+    explanation:
+      measures: Blood urea nitrogen, or BUN, measures the nitrogen part of urea, a protein waste that the kidneys remove.
+      high: High blood urea nitrogen can relate to dehydration, plenty of dietary protein or reduced kidney function.
+      low: Low blood urea nitrogen is rarely a concern, and can reflect a low-protein diet or, less often, a liver condition.
+      influences: Water tablets, steroid medicines and protein shakes can push blood urea nitrogen up.
 
   - code: uric_acid
     name: Uric acid
@@ -94,6 +114,11 @@ biomarkers:
       title: Uric Acid Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/uric-acid-test/
+    explanation:
+      measures: Uric acid forms when your body breaks down purines, which come from your own cells and from some foods.
+      high: High uric acid is linked with gout and kidney stones, although many people with a raised level never have either.
+      low: Low uric acid is seldom a concern, and is expected with medicines for gout.
+      influences: Beer, sweet drinks, organ meats, seafood, fasting and water tablets can raise uric acid.
 
   - code: cystatin_c
     name: Cystatin C
@@ -111,6 +136,11 @@ biomarkers:
       title: eGFR and GFR Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/estimated-glomerular-filtration-rate-egfr-and-gfr-tests/
+    explanation:
+      measures: Cystatin C is a small protein that the kidneys filter out, giving a view of kidney function that depends little on muscle.
+      high: High cystatin C can mean the kidneys are filtering more slowly.
+      low: Low cystatin C generally goes with good kidney filtering.
+      influences: Thyroid conditions, steroid medicines, smoking and extra weight can change cystatin C without any change in the kidneys.
 
   - code: bun_creatinine_ratio
     name: BUN/creatinine ratio
@@ -127,6 +157,11 @@ biomarkers:
       title: BUN (Blood Urea Nitrogen)
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bun-blood-urea-nitrogen/
+    explanation:
+      measures: The BUN/creatinine ratio compares two waste products to help explain why either of them has changed.
+      high: A high BUN/creatinine ratio most often relates to dehydration or a high-protein diet, and sometimes to bleeding in the gut.
+      low: A low BUN/creatinine ratio can relate to a low protein intake or a large muscle mass.
+      influences: The BUN/creatinine ratio swings with fluids and meals, and means little when both results are in range.
 
   - code: urine_albumin
     name: Urine albumin (microalbumin)
@@ -146,6 +181,11 @@ biomarkers:
       title: Microalbumin Creatinine Ratio
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/microalbumin-creatinine-ratio/
+    explanation:
+      measures: Urine albumin looks for small amounts of a blood protein that healthy kidneys mostly hold back.
+      high: High urine albumin can be an early sign of strain on the kidneys, for example from raised blood sugar or blood pressure.
+      low: Little or no urine albumin is the expected result.
+      influences: Concentrated urine, fever, a urine infection and hard exercise can raise urine albumin for a short time.
 
   - code: urine_creatinine
     name: Urine creatinine
@@ -163,6 +203,11 @@ biomarkers:
       title: Creatinine Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/creatinine-test/
+    explanation:
+      measures: Urine creatinine shows how concentrated a urine sample is, so that other results can be adjusted for it.
+      high: High urine creatinine usually just means a concentrated sample or a muscular build.
+      low: Low urine creatinine usually just means the sample was dilute.
+      influences: Urine creatinine varies widely with how much you drank and the time of day.
 
   - code: urine_albumin_creatinine_ratio
     name: Urine albumin/creatinine ratio
@@ -185,3 +230,8 @@ biomarkers:
       title: Microalbumin Creatinine Ratio
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/microalbumin-creatinine-ratio/
+    explanation:
+      measures: The urine albumin/creatinine ratio shows how much protein leaks through your kidneys, allowing for how dilute the urine is.
+      high: A high urine albumin/creatinine ratio can relate to early kidney changes from diabetes or high blood pressure, and is usually repeated to confirm.
+      low: A low urine albumin/creatinine ratio means very little protein is leaking, which is what labs expect.
+      influences: Exercise in the previous day, a period or an infection can lift the urine albumin/creatinine ratio, and a first morning sample is the most reliable.

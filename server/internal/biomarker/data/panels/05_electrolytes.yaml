@@ -18,6 +18,11 @@ biomarkers:
     default_range: {low: 135, high: 145}
     plausible_range: {low: 95, high: 200}
     critical_limits: {low: 126, high: 155}
+    explanation:
+      measures: Sodium is a salt that controls your body's water balance and helps nerves and muscles to work.
+      high: High sodium usually means the body is short of water, rather than that you ate too much salt.
+      low: Low sodium can relate to drinking a great deal of water, vomiting, diarrhoea or a heart, kidney or hormone condition.
+      influences: Water tablets, some antidepressants and long spells of heavy sweating can shift sodium.
 
   - code: potassium
     name: Potassium
@@ -31,6 +36,11 @@ biomarkers:
     default_range: {low: 3.5, high: 5.1}
     plausible_range: {low: 1, high: 11}
     critical_limits: {low: 2.9, high: 6.0}
+    explanation:
+      measures: Potassium is a mineral that keeps your heartbeat steady and your muscles working.
+      high: High potassium can relate to slower kidney function, supplements or some blood pressure medicines.
+      low: Low potassium can relate to vomiting, diarrhoea or water tablets.
+      influences: Potassium can read falsely high if you clench your fist during the draw or red cells break in the tube.
 
   - code: chloride
     name: Chloride
@@ -43,6 +53,11 @@ biomarkers:
     direction: range
     default_range: {low: 96, high: 108}
     plausible_range: {low: 55, high: 160}
+    explanation:
+      measures: Chloride is a salt that works with sodium to balance your body's fluids and acidity.
+      high: High chloride can relate to dehydration, diarrhoea or the way the kidneys handle acid.
+      low: Low chloride can relate to vomiting, water tablets or holding extra fluid.
+      influences: Chloride usually moves in step with sodium, and a recent saline drip can raise it.
 
   - code: bicarbonate
     name: Bicarbonate
@@ -56,6 +71,11 @@ biomarkers:
     direction: range
     default_range: {low: 22, high: 30}
     plausible_range: {low: 2, high: 65}
+    explanation:
+      measures: Bicarbonate, sometimes printed as carbon dioxide, keeps your blood from becoming too acidic.
+      high: High bicarbonate can relate to vomiting, water tablets or a long-term breathing condition.
+      low: Low bicarbonate can relate to diarrhoea, a kidney condition or a build-up of acid in the body.
+      influences: Bicarbonate escapes from an opened or delayed sample, which can make it read slightly low.
 
   - code: anion_gap
     name: Anion gap
@@ -71,6 +91,11 @@ biomarkers:
       title: Anion Gap Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/anion-gap-blood-test/
+    explanation:
+      measures: The anion gap is a calculation from your blood salts that helps to show whether extra acid is present.
+      high: A high anion gap can relate to acids from fasting, intense exercise, poorly controlled diabetes or reduced kidney function.
+      low: A low anion gap is uncommon, and most often reflects low albumin or ordinary measurement variation.
+      influences: Some labs include potassium in the anion gap and others do not, so only your own lab's range applies.
 
   - code: magnesium
     name: Magnesium
@@ -88,3 +113,8 @@ biomarkers:
       title: Magnesium Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/magnesium-blood-test/
+    explanation:
+      measures: Magnesium is a mineral that your muscles, nerves, heart rhythm and bones depend on.
+      high: High magnesium is uncommon, and can relate to reduced kidney function or to laxatives and antacids that contain it.
+      low: Low magnesium can relate to diarrhoea, regular alcohol, water tablets or long use of stomach acid medicines.
+      influences: Most magnesium is stored inside cells and bone, so a damaged sample can read high and a blood level may not reflect your stores.

@@ -2,9 +2,9 @@ code: liver
 name: Liver function
 sentence_name: liver
 source:
-  title: How to Understand Your Lab Results
+  title: Liver Function Tests
   publisher: MedlinePlus (US National Library of Medicine)
-  url: https://medlineplus.gov/lab-tests/how-to-understand-your-lab-results/
+  url: https://medlineplus.gov/lab-tests/liver-function-tests/
 biomarkers:
   - code: alt
     name: Alanine aminotransferase (ALT, SGPT)
@@ -26,6 +26,11 @@ biomarkers:
       title: ALT Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/alt-blood-test/
+    explanation:
+      measures: ALT is an enzyme found mainly in the liver, which leaks into the blood when liver cells are irritated.
+      high: High ALT commonly relates to fat in the liver, alcohol, medicines or viral hepatitis, and mild rises often settle.
+      low: Low ALT is common and is not usually a concern.
+      influences: Weight change, a hard workout, and some supplements or traditional herbal remedies can sway ALT.
 
   - code: ast
     name: Aspartate aminotransferase (AST, SGOT)
@@ -47,6 +52,11 @@ biomarkers:
       title: AST Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/ast-test/
+    explanation:
+      measures: AST is an enzyme found in the liver and also in muscles, including the heart.
+      high: High AST can relate to liver irritation, alcohol or muscle strain, and is read together with ALT.
+      low: Low AST is a usual finding in healthy people.
+      influences: Heavy lifting or a long run can raise AST for up to a week.
 
   - code: ast_alt_ratio
     name: AST/ALT ratio
@@ -62,6 +72,11 @@ biomarkers:
       title: AST Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/ast-test/
+    explanation:
+      measures: The AST/ALT ratio compares two liver enzymes, which can hint at the reason when either is raised.
+      high: A high AST/ALT ratio with raised enzymes can relate to alcohol, muscle strain or liver scarring, but means little when both are in range.
+      low: A low AST/ALT ratio is common, and with a raised ALT it is often seen with fat in the liver.
+      influences: Recent exercise lifts the AST/ALT ratio, because muscles release more AST than ALT.
 
   - code: alkaline_phosphatase
     name: Alkaline phosphatase (ALP)
@@ -79,6 +94,11 @@ biomarkers:
       title: Alkaline Phosphatase
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/alkaline-phosphatase/
+    explanation:
+      measures: Alkaline phosphatase is an enzyme that comes mostly from your bile ducts and bones.
+      high: High alkaline phosphatase can relate to slowed bile flow, a healing bone or low vitamin D.
+      low: Low alkaline phosphatase is less common, and can relate to low zinc or magnesium, an underactive thyroid or an inherited trait.
+      influences: Alkaline phosphatase is naturally higher in growing teenagers and in pregnancy, and can rise after a fatty meal.
 
   - code: ggt
     name: Gamma-glutamyl transferase (GGT)
@@ -99,6 +119,11 @@ biomarkers:
       title: Gamma-glutamyl Transferase (GGT) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/gamma-glutamyl-transferase-ggt-test/
+    explanation:
+      measures: GGT is an enzyme from the liver and bile ducts that is sensitive to alcohol and medicines.
+      high: High GGT can relate to regular alcohol, fat in the liver or slowed bile flow.
+      low: Low GGT is an expected result and not a concern.
+      influences: GGT can take several weeks to fall after cutting down alcohol, and smoking or some epilepsy medicines can raise it.
 
   - code: bilirubin_total
     name: Total bilirubin
@@ -118,6 +143,11 @@ biomarkers:
       title: Bilirubin Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bilirubin-blood-test/
+    explanation:
+      measures: Bilirubin is the yellow pigment left when old red cells are recycled, and your liver clears it into bile.
+      high: Mildly high total bilirubin often relates to Gilbert's syndrome, a harmless inherited trait, while larger rises can relate to the liver, bile ducts or red cell breakdown.
+      low: Low total bilirubin is not known to be a problem.
+      influences: Fasting, dehydration and a passing illness can all nudge total bilirubin up.
 
   - code: bilirubin_direct
     name: Direct bilirubin
@@ -136,6 +166,11 @@ biomarkers:
       title: Bilirubin Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bilirubin-blood-test/
+    explanation:
+      measures: Direct bilirubin is the part of bilirubin that the liver has already processed for removal in bile.
+      high: High direct bilirubin can relate to liver inflammation or to something slowing bile flow, such as a gallstone.
+      low: Direct bilirubin is normally very low, so a small number is expected.
+      influences: Some antibiotics and hormone medicines can raise direct bilirubin, and methods differ between labs.
 
   - code: bilirubin_indirect
     name: Indirect bilirubin
@@ -154,6 +189,11 @@ biomarkers:
       title: Bilirubin Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bilirubin-blood-test/
+    explanation:
+      measures: Indirect bilirubin is the part of bilirubin that is still on its way to the liver to be processed.
+      high: High indirect bilirubin can relate to harmless Gilbert's syndrome or to red cells breaking down faster than usual.
+      low: Low indirect bilirubin has no known health meaning.
+      influences: Going without food raises indirect bilirubin, while light falling on the sample lowers it.
 
   - code: total_protein
     name: Total protein
@@ -171,6 +211,11 @@ biomarkers:
       title: Total Protein and Albumin/Globulin (A/G) Ratio
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/total-protein-and-albumin-globulin-a-g-ratio/
+    explanation:
+      measures: Total protein adds together albumin and globulins, the two main groups of protein in your blood.
+      high: High total protein can relate to dehydration or to extra antibodies from long-lasting inflammation or infection.
+      low: Low total protein can relate to poor nutrition or absorption, or to a liver or kidney condition.
+      influences: A tight tourniquet can raise total protein slightly, and pregnancy lowers it.
 
   - code: albumin
     name: Albumin
@@ -187,6 +232,11 @@ biomarkers:
       title: Albumin Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/albumin-blood-test/
+    explanation:
+      measures: Albumin is a protein made by your liver that keeps fluid inside blood vessels and carries hormones and medicines.
+      high: High albumin nearly always reflects being short of fluid when blood was taken.
+      low: Low albumin can relate to inflammation, undernutrition, a liver condition or protein loss through the kidneys.
+      influences: Albumin dips during pregnancy and after a recent illness or operation.
 
   - code: globulin
     name: Globulin
@@ -204,6 +254,11 @@ biomarkers:
       title: Total Protein and Albumin/Globulin (A/G) Ratio
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/total-protein-and-albumin-globulin-a-g-ratio/
+    explanation:
+      measures: Globulins are a group of blood proteins that includes your antibodies.
+      high: High globulin can relate to ongoing infection or inflammation, and less often to overproduction of one antibody.
+      low: Low globulin can relate to making fewer antibodies or to losing protein through the kidneys or gut.
+      influences: Globulin is worked out by subtracting albumin from total protein, so small shifts in either affect it.
 
   - code: albumin_globulin_ratio
     name: Albumin/globulin ratio
@@ -220,3 +275,8 @@ biomarkers:
       title: Total Protein and Albumin/Globulin (A/G) Ratio
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/total-protein-and-albumin-globulin-a-g-ratio/
+    explanation:
+      measures: The albumin/globulin ratio shows the balance between the two main kinds of blood protein.
+      high: A high albumin/globulin ratio usually reflects globulins on the low side, and seldom matters if both proteins are in range.
+      low: A low albumin/globulin ratio can relate to inflammation raising globulins, or to a liver or kidney condition lowering albumin.
+      influences: A recent infection can lower the albumin/globulin ratio for some weeks.

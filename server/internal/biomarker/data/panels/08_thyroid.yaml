@@ -19,6 +19,11 @@ biomarkers:
     direction: range
     default_range: {low: 0.4, high: 4.5}
     plausible_range: {low: 0, high: 1500}
+    explanation:
+      measures: TSH is the signal from your brain that tells the thyroid gland how much hormone to make.
+      high: High TSH means the body is asking for more thyroid hormone, which can relate to an underactive thyroid.
+      low: Low TSH can relate to an overactive thyroid, thyroid hormone tablets or early pregnancy.
+      influences: TSH is higher at night and early in the morning, and a recent illness or biotin supplements can distort it.
 
   - code: free_t4
     name: Free T4
@@ -36,6 +41,11 @@ biomarkers:
       title: Thyroxine (T4) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/thyroxine-t4-test/
+    explanation:
+      measures: Free T4 is the available form of thyroxine, the main hormone that your thyroid makes to set the body's pace.
+      high: High free T4 can relate to an overactive or inflamed thyroid, or to thyroxine tablets.
+      low: Low free T4 can relate to an underactive thyroid or, less often, to the pituitary gland that controls it.
+      influences: Taking thyroxine shortly before the test, or high-dose biotin, can make free T4 read higher.
 
   - code: free_t3
     name: Free T3
@@ -57,6 +67,11 @@ biomarkers:
       title: Triiodothyronine (T3) Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/triiodothyronine-t3-tests/
+    explanation:
+      measures: Free T3 is the available form of the most active thyroid hormone, which your body makes mostly from T4.
+      high: High free T3 can relate to an overactive thyroid, particularly when TSH is low.
+      low: Low free T3 is common during illness or strict dieting, and can also go with an underactive thyroid.
+      influences: Calorie intake, recent illness and supplements containing biotin or thyroid extract can sway free T3.
 
   - code: total_t4
     name: Total T4
@@ -74,6 +89,11 @@ biomarkers:
       title: Thyroxine (T4) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/thyroxine-t4-test/
+    explanation:
+      measures: Total T4 counts all the thyroxine in your blood, both the free part and the part bound to proteins.
+      high: High total T4 can relate to an overactive thyroid, or simply to having more of the proteins that carry it.
+      low: Low total T4 can relate to an underactive thyroid or to having fewer carrier proteins.
+      influences: Pregnancy and the contraceptive pill raise total T4 without changing how the thyroid works.
 
   - code: total_t3
     name: Total T3
@@ -91,6 +111,11 @@ biomarkers:
       title: Triiodothyronine (T3) Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/triiodothyronine-t3-tests/
+    explanation:
+      measures: Total T3 counts both the free and the protein-bound forms of your most active thyroid hormone.
+      high: High total T3 can relate to an overactive thyroid, and is read together with TSH.
+      low: Low total T3 often reflects the body saving energy during illness or fasting, rather than a thyroid problem.
+      influences: Oestrogen raises total T3, while steroid medicines and some heart medicines lower it.
 
   - code: tpo_antibody
     name: Thyroid peroxidase antibody
@@ -112,6 +137,11 @@ biomarkers:
       title: Thyroid Antibody Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/thyroid-antibody-tests/
+    explanation:
+      measures: Thyroid peroxidase antibody shows whether your immune system is reacting to an enzyme in the thyroid.
+      high: A raised thyroid peroxidase antibody can relate to Hashimoto's or Graves' disease, though many people who have it keep normal thyroid function.
+      low: A low or negative thyroid peroxidase antibody is the usual result.
+      influences: Thyroid peroxidase antibody is more common in women and with age, and levels from different labs do not compare well.
 
   - code: thyroglobulin_antibody
     name: Thyroglobulin antibody
@@ -131,3 +161,8 @@ biomarkers:
       title: Thyroid Antibody Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/thyroid-antibody-tests/
+    explanation:
+      measures: Thyroglobulin antibody shows whether your immune system is reacting to the protein in which thyroid hormone is stored.
+      high: A raised thyroglobulin antibody can relate to an autoimmune thyroid condition, and is also found in some healthy people.
+      low: A low or negative thyroglobulin antibody is what most people have.
+      influences: Thyroglobulin antibody methods use very different cut-offs, so only your own lab's range applies.

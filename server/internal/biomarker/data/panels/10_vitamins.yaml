@@ -25,6 +25,11 @@ biomarkers:
       title: Vitamin D Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/vitamin-d-test/
+    explanation:
+      measures: The 25-hydroxy vitamin D test shows your store of the vitamin that helps you absorb calcium and keep bones strong.
+      high: High vitamin D almost always comes from large doses of supplements, and can raise blood calcium.
+      low: Low vitamin D is common even in sunny Singapore, and can relate to indoor days, covering up or eating few foods that contain it.
+      influences: Time outdoors, skin tone, body weight, oily fish and supplements all sway vitamin D.
 
   - code: vitamin_b12
     name: Vitamin B12
@@ -42,6 +47,11 @@ biomarkers:
       title: Vitamin B Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/vitamin-b-test/
+    explanation:
+      measures: Vitamin B12 is a nutrient from animal foods that your nerves and red blood cells need.
+      high: High vitamin B12 usually reflects supplements or injections, and otherwise can relate to a liver, kidney or blood condition.
+      low: Low vitamin B12 can relate to a vegetarian or vegan diet, or to the stomach absorbing less of it.
+      influences: Long use of metformin or stomach acid medicines can lower vitamin B12.
 
   - code: folate
     name: Folate
@@ -59,3 +69,8 @@ biomarkers:
       title: Vitamin B Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/vitamin-b-test/
+    explanation:
+      measures: Folate is a B vitamin, found in leafy greens and beans, that your body uses to make new cells.
+      high: High folate usually comes from supplements or fortified foods and is not generally a concern.
+      low: Low folate can relate to eating few vegetables, regular alcohol, poor absorption or the extra needs of pregnancy.
+      influences: Folate in blood reflects the last few days of eating, so one meal or multivitamin can lift it.

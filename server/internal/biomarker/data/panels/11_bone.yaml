@@ -18,6 +18,11 @@ biomarkers:
     default_range: {low: 2.1, high: 2.6}
     plausible_range: {low: 0.7, high: 6}
     critical_limits: {low: 1.75, high: 3.22}
+    explanation:
+      measures: Total calcium measures a mineral in your blood that bones, nerves, muscles and the heart rely on.
+      high: High calcium can relate to overactive parathyroid glands, dehydration or a lot of calcium or vitamin D supplements, and is usually rechecked.
+      low: Low calcium often reflects low albumin, and can also relate to low vitamin D, low magnesium or a kidney condition.
+      influences: Much of the calcium in blood rides on albumin, so protein levels and a tight tourniquet can sway it.
 
   - code: calcium_corrected
     name: Calcium (corrected for albumin)
@@ -33,6 +38,11 @@ biomarkers:
     default_range: {low: 2.1, high: 2.6}
     plausible_range: {low: 0.7, high: 6}
     critical_limits: {low: 1.75, high: 3.22}
+    explanation:
+      measures: Corrected calcium is your calcium result adjusted for the amount of albumin available to carry it.
+      high: High corrected calcium can relate to the parathyroid glands, supplements or certain water tablets, and doctors look further if it persists.
+      low: Low corrected calcium can relate to a shortage of vitamin D, underactive parathyroid glands or reduced kidney function.
+      influences: Corrected calcium comes from a formula that differs between labs and is less exact when albumin is far from usual.
 
   - code: phosphate
     name: Phosphate
@@ -50,6 +60,11 @@ biomarkers:
       title: Phosphate in Blood
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/phosphate-in-blood/
+    explanation:
+      measures: Phosphate is a mineral that pairs with calcium to build bone and helps cells to store energy.
+      high: High phosphate can relate to reduced kidney function, a lot of vitamin D or underactive parathyroid glands.
+      low: Low phosphate can relate to low vitamin D, regular alcohol, antacids or overactive parathyroid glands.
+      influences: Phosphate drops after a starchy meal and is naturally higher in children.
 
   - code: parathyroid_hormone
     name: Parathyroid hormone (intact)
@@ -67,3 +82,8 @@ biomarkers:
       title: Parathyroid Hormone (PTH) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/parathyroid-hormone-pth-test/
+    explanation:
+      measures: Parathyroid hormone comes from four small glands in your neck and keeps blood calcium steady.
+      high: High parathyroid hormone is often a response to low vitamin D or reduced kidney function, and sometimes relates to an overactive gland.
+      low: Low parathyroid hormone can be a natural response to high calcium, or can follow neck surgery.
+      influences: Parathyroid hormone varies through the day and is best read beside calcium from the same sample.

@@ -20,6 +20,11 @@ biomarkers:
     default_range: {high: 5}
     plausible_range: {low: 0, high: 700}
     qualitative_scheme: negative_expected
+    explanation:
+      measures: CRP is a protein that your liver releases when there is inflammation anywhere in the body.
+      high: High CRP can relate to an infection, an injury or an inflammatory condition, but it does not show where or why.
+      low: Low CRP means the test found little sign of inflammation at the time.
+      influences: Even a cold, dental work or a vaccination can raise CRP for several days.
 
   - code: hs_crp
     name: High-sensitivity CRP
@@ -37,6 +42,11 @@ biomarkers:
     benign_flags: [low]
     default_range: {high: 3}
     plausible_range: {low: 0, high: 700}
+    explanation:
+      measures: High-sensitivity CRP picks up very low levels of inflammation, which doctors weigh with other heart health results.
+      high: A high-sensitivity CRP that stays raised on repeat tests is linked with heart disease, while a single high value often reflects a passing infection.
+      low: A low high-sensitivity CRP suggests little background inflammation, which is favourable.
+      influences: Smoking, extra weight, gum problems, poor sleep and any recent illness can lift high-sensitivity CRP.
 
   - code: esr
     name: Erythrocyte sedimentation rate (ESR)
@@ -55,6 +65,11 @@ biomarkers:
       title: Erythrocyte Sedimentation Rate (ESR)
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/erythrocyte-sedimentation-rate-esr/
+    explanation:
+      measures: ESR measures how quickly red cells settle in a tube, which is an indirect sign of inflammation.
+      high: A high ESR can relate to infection, an inflammatory condition or anaemia, and mild rises often have no clear cause.
+      low: A low ESR is usual and seldom has any health meaning.
+      influences: ESR runs higher with age, in women and in pregnancy, and takes weeks to settle after an illness.
 
   - code: rheumatoid_factor
     name: Rheumatoid factor
@@ -74,3 +89,8 @@ biomarkers:
       title: Rheumatoid Factor (RF) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/rheumatoid-factor-rf-test/
+    explanation:
+      measures: Rheumatoid factor is an antibody that doctors check when looking into joint pain or swelling.
+      high: A raised rheumatoid factor can relate to rheumatoid arthritis, other immune conditions or a long infection, and some healthy people have it too.
+      low: A low or negative rheumatoid factor is the usual result, although joint symptoms still deserve a doctor's view.
+      influences: Rheumatoid factor becomes more common with age and with smoking.

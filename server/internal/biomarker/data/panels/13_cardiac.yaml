@@ -22,6 +22,11 @@ biomarkers:
       title: Homocysteine Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/homocysteine-test/
+    explanation:
+      measures: Homocysteine is an amino acid that your body clears with the help of B vitamins.
+      high: High homocysteine can relate to low folate, vitamin B12 or B6, reduced kidney function or genes, and is linked with artery disease.
+      low: Low homocysteine is generally not a concern.
+      influences: Smoking, coffee, a protein-rich meal and a delay in processing the sample can raise homocysteine.
 
   - code: hs_troponin_i
     name: High-sensitivity troponin I
@@ -42,6 +47,11 @@ biomarkers:
       title: Troponin Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/troponin-test/
+    explanation:
+      measures: High-sensitivity troponin I detects tiny amounts of a protein that is released from heart muscle.
+      high: High troponin I can relate to strain or injury of the heart muscle and should be seen by a doctor promptly. With chest pain or breathlessness, call 995.
+      low: Low troponin I is expected, but a past result says nothing about symptoms that you have now.
+      influences: Endurance exercise and reduced kidney function can raise troponin I, and each maker's test has its own cut-off.
 
   - code: hs_troponin_t
     name: High-sensitivity troponin T
@@ -61,6 +71,11 @@ biomarkers:
       title: Troponin Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/troponin-test/
+    explanation:
+      measures: High-sensitivity troponin T measures traces of a protein that heart muscle cells let out when under stress.
+      high: High troponin T can relate to heart muscle strain or damage, so a doctor should review it promptly. If you have chest discomfort or are short of breath, call 995.
+      low: Low troponin T is the usual finding, though it describes only the moment when blood was taken.
+      influences: Older age, kidney conditions, muscle disorders and a recent marathon can lift troponin T.
 
   - code: nt_probnp
     name: NT-proBNP
@@ -80,3 +95,8 @@ biomarkers:
       title: Natriuretic Peptide Tests (BNP, NT-proBNP)
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/natriuretic-peptide-tests-bnp-nt-probnp/
+    explanation:
+      measures: NT-proBNP is a substance that your heart releases when its walls are stretched.
+      high: High NT-proBNP can relate to the heart working harder than usual, an irregular rhythm or reduced kidney function.
+      low: Low NT-proBNP suggests that the heart was not under extra stretch when blood was taken.
+      influences: NT-proBNP rises naturally with age, is higher in women, and reads lower with a higher body weight.

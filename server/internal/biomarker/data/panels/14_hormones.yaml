@@ -21,6 +21,11 @@ biomarkers:
       title: Testosterone Levels Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/testosterone-levels-test/
+    explanation:
+      measures: Total testosterone measures a sex hormone that supports muscle, bone and sex drive in both men and women.
+      high: High total testosterone can relate to hormone products or, in women, to polycystic ovary syndrome.
+      low: Low total testosterone can relate to ageing, extra weight, long-term illness, or the glands that make and control it.
+      influences: Total testosterone peaks in the morning and dips after food, short sleep or illness.
 
   - code: testosterone_free
     name: Free testosterone
@@ -37,6 +42,11 @@ biomarkers:
       title: Testosterone Levels Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/testosterone-levels-test/
+    explanation:
+      measures: Free testosterone is the small part of testosterone that is not bound to proteins and is ready for the body to use.
+      high: High free testosterone can relate to low SHBG or hormone treatment, and in women may go with acne or extra hair growth.
+      low: Low free testosterone can relate to high SHBG, getting older or the body producing less of the hormone.
+      influences: Labs measure or calculate free testosterone in different ways, so their results can differ severalfold.
 
   - code: shbg
     name: Sex hormone-binding globulin (SHBG)
@@ -52,6 +62,11 @@ biomarkers:
       title: SHBG Blood Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/shbg-blood-test/
+    explanation:
+      measures: SHBG is a protein from your liver that binds sex hormones and controls how much of them is free to act.
+      high: High SHBG can relate to oestrogen, an overactive thyroid, a liver condition or a low body weight.
+      low: Low SHBG can relate to insulin resistance, extra weight or an underactive thyroid.
+      influences: The contraceptive pill and pregnancy raise SHBG markedly, and in men it climbs with age.
 
   - code: oestradiol
     name: Oestradiol (E2)
@@ -68,6 +83,11 @@ biomarkers:
       title: Estrogen Levels Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/estrogen-levels-test/
+    explanation:
+      measures: Oestradiol is the main form of oestrogen, which guides the menstrual cycle and protects bone in both sexes.
+      high: High oestradiol is natural just before ovulation and in pregnancy, and can also relate to hormone or fertility treatment.
+      low: Low oestradiol is natural after menopause, and before then can relate to low body weight, intense training or less active ovaries.
+      influences: Oestradiol changes several times over within one cycle, so the day of the test matters.
 
   - code: progesterone
     name: Progesterone
@@ -83,6 +103,11 @@ biomarkers:
       title: Progesterone Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/progesterone-test/
+    explanation:
+      measures: Progesterone is the hormone that rises after ovulation to prepare the womb for pregnancy.
+      high: High progesterone usually reflects recent ovulation, pregnancy or progesterone treatment.
+      low: Low progesterone is expected early in the cycle, after menopause and in men, and later in a cycle can mean that no egg was released.
+      influences: Progesterone peaks about a week before a period, and hormonal contraception can keep it low.
 
   - code: fsh
     name: Follicle-stimulating hormone (FSH)
@@ -99,6 +124,11 @@ biomarkers:
       title: Follicle-Stimulating Hormone (FSH) Levels Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/follicle-stimulating-hormone-fsh-levels-test/
+    explanation:
+      measures: FSH is a hormone from the pituitary gland that prompts eggs to mature or sperm to be made.
+      high: High FSH is natural around and after menopause, and at other times can mean the ovaries or testes are responding less.
+      low: Low FSH can relate to pregnancy, stress, low body weight or a quieter pituitary gland.
+      influences: FSH depends on age and cycle day, and the contraceptive pill suppresses it.
 
   - code: lh
     name: Luteinising hormone (LH)
@@ -115,6 +145,11 @@ biomarkers:
       title: Luteinizing Hormone (LH) Levels Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/luteinizing-hormone-lh-levels-test/
+    explanation:
+      measures: LH is a pituitary hormone that triggers ovulation in women and testosterone production in men.
+      high: High LH is natural at mid-cycle and after menopause, and can also relate to polycystic ovary syndrome or less active testes.
+      low: Low LH can relate to undereating, heavy training, hormone medicines or the pituitary gland.
+      influences: LH is released in pulses, so two samples taken on the same day can differ.
 
   - code: prolactin
     name: Prolactin
@@ -134,6 +169,11 @@ biomarkers:
       title: Prolactin Levels
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/prolactin-levels/
+    explanation:
+      measures: Prolactin is the pituitary hormone best known for starting breast milk production.
+      high: High prolactin can relate to pregnancy, breastfeeding, some medicines, an underactive thyroid or a small, usually harmless pituitary growth.
+      low: Low prolactin rarely matters unless other pituitary hormones are low as well.
+      influences: Sleep, exercise and even nerves about the needle can raise prolactin briefly.
 
   - code: cortisol
     name: Cortisol
@@ -151,6 +191,11 @@ biomarkers:
       title: Cortisol Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/cortisol-test/
+    explanation:
+      measures: Cortisol is a hormone from your adrenal glands that manages energy, blood pressure and the response to stress.
+      high: High cortisol often relates to stress, illness or oestrogen medicines, and rarely to glands that make too much.
+      low: Low cortisol can reflect a sample taken late in the day or steroid medicines, and sometimes underactive adrenal glands.
+      influences: Cortisol is highest soon after waking and lowest near midnight, so test time and shift work matter a great deal.
 
   - code: dhea_sulphate
     name: DHEA sulphate
@@ -167,6 +212,11 @@ biomarkers:
       title: DHEA Sulfate Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/dhea-sulfate-test/
+    explanation:
+      measures: DHEA sulphate is an adrenal hormone that your body turns into testosterone and oestrogen.
+      high: High DHEA sulphate can relate to supplements, polycystic ovary syndrome or more active adrenal glands.
+      low: Low DHEA sulphate is common in later life, and can relate to steroid medicines or less active adrenal glands.
+      influences: DHEA sulphate peaks in your twenties and falls steadily afterwards, so its range depends on age.
 
   - code: igf_1
     name: Insulin-like growth factor 1 (IGF-1)
@@ -183,3 +233,8 @@ biomarkers:
       title: IGF-1 (Insulin-like Growth Factor 1) Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/igf-1-insulin-like-growth-factor-1-test/
+    explanation:
+      measures: IGF-1 is made by the liver in response to growth hormone, and gives a steady picture of that hormone's activity.
+      high: High IGF-1 is natural in puberty and pregnancy, and otherwise can relate to extra growth hormone.
+      low: Low IGF-1 can relate to undernutrition, a liver condition or making less growth hormone.
+      influences: IGF-1 declines with age, and fasting or oestrogen tablets can lower it.

@@ -19,6 +19,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: Hepatitis B surface antigen is a piece of the hepatitis B virus, so this test looks for the virus itself.
+      high: A reactive hepatitis B surface antigen can mean a current infection and needs a doctor to confirm it. Hepatitis B can be monitored and treated.
+      low: A non-reactive hepatitis B surface antigen means the virus was not detected, but it does not show whether you are immune.
+      influences: Hepatitis B surface antigen can be briefly reactive just after a vaccine dose, and takes some weeks to appear after exposure.
 
   - code: anti_hbs
     name: Hepatitis B surface antibody
@@ -36,6 +41,11 @@ biomarkers:
     default_range: {low: 10}
     plausible_range: {low: 0, high: 1000000}
     qualitative_scheme: positive_expected
+    explanation:
+      measures: Hepatitis B surface antibody shows whether you have built up protection against hepatitis B.
+      high: A reactive hepatitis B surface antibody, or a level of 10 IU/L or more, generally means immunity from vaccination or a past infection.
+      low: A low or non-reactive hepatitis B surface antibody means protection was not shown. It is not a sign of infection, and a doctor can advise on vaccination.
+      influences: Hepatitis B surface antibody fades over the years after vaccination, even though immune memory often remains.
 
   - code: anti_hbc_total
     name: Hepatitis B core antibody (total)
@@ -48,6 +58,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: Hepatitis B core antibody shows whether your body has ever met the hepatitis B virus itself.
+      high: A reactive hepatitis B core antibody can reflect a past or a current infection, which a doctor tells apart using the other hepatitis B tests.
+      low: A non-reactive hepatitis B core antibody means no sign of earlier contact with the virus was found.
+      influences: Vaccination does not produce hepatitis B core antibody, but after an infection it usually stays for life.
 
   - code: hbeag
     name: Hepatitis B e antigen
@@ -60,6 +75,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: Hepatitis B e antigen is a viral protein that shows how actively hepatitis B is multiplying in someone who carries it.
+      high: A reactive hepatitis B e antigen usually means the virus is active and easier to pass on, which calls for a doctor's follow-up.
+      low: A non-reactive hepatitis B e antigen is expected without hepatitis B, and in carriers often goes with a quieter phase.
+      influences: Some strains of the virus make no hepatitis B e antigen, and antiviral treatment can clear it.
 
   - code: anti_hav_igg
     name: Hepatitis A IgG antibody
@@ -72,6 +92,11 @@ biomarkers:
     direction: range
     benign_flags: [low, high]
     qualitative_scheme: either_expected
+    explanation:
+      measures: Hepatitis A IgG is the long-lasting antibody against a liver virus that spreads through food and water.
+      high: A reactive hepatitis A IgG generally means you are protected, through vaccination or an infection in the past.
+      low: A non-reactive hepatitis A IgG means no immunity was found, which is common in younger adults, and a vaccine is available.
+      influences: Hepatitis A IgG takes a few weeks to appear after vaccination.
 
   - code: anti_hav_total
     name: Hepatitis A antibody (total)
@@ -85,6 +110,11 @@ biomarkers:
     direction: range
     benign_flags: [low, high]
     qualitative_scheme: either_expected
+    explanation:
+      measures: Total hepatitis A antibody detects both recent and long-standing antibodies to the hepatitis A virus.
+      high: A reactive total hepatitis A antibody in someone who feels well usually means immunity, and a separate IgM test checks for recent infection.
+      low: A non-reactive total hepatitis A antibody suggests you have not had the infection or the vaccine.
+      influences: Total hepatitis A antibody usually stays reactive for life after an infection in childhood.
 
   - code: anti_hcv
     name: Hepatitis C antibody
@@ -98,3 +128,8 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: Hepatitis C antibody shows whether you have ever been exposed to the hepatitis C virus.
+      high: A reactive hepatitis C antibody needs a second test from a doctor to see whether the virus is still there. Hepatitis C can usually be cured.
+      low: A non-reactive hepatitis C antibody means no sign of exposure was found.
+      influences: Hepatitis C antibody can take two to three months or more to appear, and remains after the virus has gone.

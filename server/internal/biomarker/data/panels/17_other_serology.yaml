@@ -24,6 +24,11 @@ biomarkers:
       title: HIV Screening Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/hiv-screening-test/
+    explanation:
+      measures: The HIV screen looks for both a part of the virus and the antibodies that the body makes against it.
+      high: A reactive HIV screen is not a diagnosis, as false alarms happen. See a doctor soon for a confirming test, and know that treatment is very effective.
+      low: A non-reactive HIV screen means no sign of the virus was found in this sample.
+      influences: An HIV screen can miss an exposure in the previous six weeks or so, and preventive HIV medicines can lengthen that window.
 
   - code: syphilis_antibody
     name: Syphilis (Treponema pallidum) antibody
@@ -43,6 +48,11 @@ biomarkers:
       title: Syphilis
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/syphilis.html
+    explanation:
+      measures: The syphilis antibody test shows whether your body has ever responded to the bacterium that causes syphilis.
+      high: A reactive syphilis antibody can reflect a current infection, one treated long ago or a false alarm, so a doctor needs to confirm it. Syphilis is curable.
+      low: A non-reactive syphilis antibody means no sign of past or present infection was found.
+      influences: Syphilis antibody takes a few weeks to develop and usually stays reactive even after successful treatment.
 
   - code: syphilis_rpr
     name: Syphilis screen (RPR or VDRL)
@@ -59,6 +69,11 @@ biomarkers:
       title: Syphilis
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/syphilis.html
+    explanation:
+      measures: The RPR or VDRL test looks for antibodies that tend to rise while a syphilis infection is active.
+      high: A reactive RPR or VDRL needs a more specific test from a doctor, because things other than syphilis can trigger it.
+      low: A non-reactive RPR or VDRL is the usual result, although it can miss a very early or very old infection.
+      influences: Pregnancy, autoimmune conditions and a recent viral illness can make an RPR or VDRL falsely reactive.
 
   - code: h_pylori_igg
     name: Helicobacter pylori IgG antibody
@@ -77,6 +92,11 @@ biomarkers:
       title: Helicobacter pylori (H. pylori) Tests
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/helicobacter-pylori-h-pylori-tests/
+    explanation:
+      measures: The H. pylori antibody test shows whether you have met a common stomach bacterium that is linked with ulcers.
+      high: A positive H. pylori antibody can reflect a past or current infection, and a doctor can use a breath or stool test to tell which.
+      low: A negative H. pylori antibody means no sign of contact with this bacterium was found.
+      influences: H. pylori antibody can stay positive for years after the bacterium has been cleared.
 
   - code: rubella_igg
     name: Rubella IgG antibody
@@ -93,3 +113,8 @@ biomarkers:
     default_range: {low: 10}
     plausible_range: {low: 0, high: 10000}
     qualitative_scheme: positive_expected
+    explanation:
+      measures: Rubella IgG shows whether you have antibodies against German measles, which matters most before a pregnancy.
+      high: A positive or high rubella IgG generally means you are protected by vaccination or an earlier infection.
+      low: A low or negative rubella IgG means protection was not shown, and a doctor can advise on the MMR vaccine.
+      influences: Rubella IgG can wane over the years, and values near the cut-off vary from lab to lab.

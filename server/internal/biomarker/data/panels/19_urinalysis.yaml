@@ -14,6 +14,11 @@ biomarkers:
     aliases: [Urine colour, Colour, Color, Urine Color, "Colour, Urine", "Color, Urine"]
     direction: range
     qualitative_scheme: appearance
+    explanation:
+      measures: Urine colour is a simple visual check that mostly reflects how much water is in the sample.
+      high: An unusual urine colour such as red, orange or brown can come from food or medicines, or from blood or bile pigment.
+      low: A urine colour from almost clear to amber is usual, with paler shades meaning more water.
+      influences: Beetroot, red dragon fruit and B vitamins can all change urine colour.
 
   - code: urine_appearance
     name: Urine appearance
@@ -24,6 +29,11 @@ biomarkers:
       "Clarity, Urine"]
     direction: range
     qualitative_scheme: appearance
+    explanation:
+      measures: Urine appearance describes whether the sample looks clear or cloudy.
+      high: Cloudy urine can come from harmless crystals or mucus, or from cells and bacteria during an infection.
+      low: Clear urine is the usual appearance of a fresh sample.
+      influences: Urine often turns cloudy as it cools or stands before testing.
 
   - code: urine_ph
     name: Urine pH
@@ -39,6 +49,11 @@ biomarkers:
       title: Urine pH test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/ency/article/003583.htm
+    explanation:
+      measures: Urine pH shows how acidic or alkaline your urine is.
+      high: A high urine pH can relate to a diet rich in fruit and vegetables or to certain urine infections.
+      low: A low urine pH can relate to a meat-heavy diet, fasting or diarrhoea, and favours some kinds of kidney stone.
+      influences: Urine pH changes after meals and drifts upward in a sample left standing.
 
   - code: urine_specific_gravity
     name: Urine specific gravity
@@ -55,6 +70,11 @@ biomarkers:
       title: Urine specific gravity test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/ency/article/003587.htm
+    explanation:
+      measures: Urine specific gravity shows how concentrated your urine is compared with pure water.
+      high: A high urine specific gravity usually means you had drunk little, and can also reflect sugar or protein in the urine.
+      low: A low urine specific gravity usually means you had drunk plenty, and if it persists can relate to how the kidneys concentrate urine.
+      influences: An overnight fast, water tablets and contrast dye from a scan can sway urine specific gravity.
 
   - code: urine_protein
     name: Urine protein (dipstick)
@@ -71,6 +91,11 @@ biomarkers:
       title: Protein in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/protein-in-urine/
+    explanation:
+      measures: The urine protein dipstick checks for protein, which the kidneys normally keep in the blood.
+      high: Protein in urine is often temporary, but when it shows up repeatedly it can relate to the kidneys, blood pressure or diabetes.
+      low: A negative urine protein is the expected result, although a dipstick can miss very small amounts.
+      influences: Exercise, fever, long periods of standing and a concentrated sample can produce a trace of urine protein.
 
   - code: urine_glucose
     name: Urine glucose (dipstick)
@@ -87,6 +112,11 @@ biomarkers:
       title: Glucose in Urine Test
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/glucose-in-urine-test/
+    explanation:
+      measures: The urine glucose dipstick checks whether sugar is spilling from your blood into your urine.
+      high: Glucose in urine can relate to high blood sugar, pregnancy or kidneys that let sugar through easily.
+      low: A negative urine glucose is expected, though it does not show that blood sugar is in range.
+      influences: Medicines called SGLT2 inhibitors are designed to put glucose in the urine, and vitamin C can hide it.
 
   - code: urine_ketones
     name: Urine ketones
@@ -102,6 +132,11 @@ biomarkers:
       title: Ketones in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/ketones-in-urine/
+    explanation:
+      measures: Urine ketones appear when your body burns fat for fuel instead of sugar.
+      high: Ketones in urine commonly follow fasting or a low-carbohydrate diet, but with diabetes and feeling unwell they need prompt medical care.
+      low: No ketones in urine is the usual result when you are eating normally.
+      influences: The overnight fast before a health screening is often enough to produce a trace of urine ketones.
 
   - code: urine_blood
     name: Urine blood (dipstick)
@@ -118,6 +153,11 @@ biomarkers:
       title: Blood in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/blood-in-urine/
+    explanation:
+      measures: The urine blood dipstick reacts to amounts of blood that are too small to see.
+      high: Blood in urine can relate to an infection, a stone, or the kidneys, bladder or prostate, and doctors usually repeat the test first.
+      low: A negative urine blood result means the dipstick detected none.
+      influences: A period or vigorous exercise can make the urine blood dipstick positive.
 
   - code: urine_nitrite
     name: Urine nitrite
@@ -132,6 +172,11 @@ biomarkers:
       title: Nitrites in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/nitrites-in-urine/
+    explanation:
+      measures: Urine nitrite is a chemical made by some of the bacteria that cause urine infections.
+      high: A positive urine nitrite suggests bacteria in the urine, which matters most if you have burning or need to go often.
+      low: A negative urine nitrite is usual, although not all bacteria produce it.
+      influences: Urine nitrite can be missed if you passed urine shortly before, and can appear in a sample that stood too long.
 
   - code: urine_leucocyte_esterase
     name: Urine leucocyte esterase
@@ -145,6 +190,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: Urine leucocyte esterase is an enzyme that signals white blood cells in the urine.
+      high: A positive urine leucocyte esterase can relate to infection or irritation of the urinary tract.
+      low: A negative urine leucocyte esterase means the dipstick found no sign of white cells.
+      influences: Vaginal discharge in the sample often turns urine leucocyte esterase positive, which a midstream sample helps to avoid.
 
   - code: urine_bilirubin
     name: Urine bilirubin
@@ -160,6 +210,11 @@ biomarkers:
       title: Bilirubin in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/bilirubin-in-urine/
+    explanation:
+      measures: The urine bilirubin dipstick checks for a bile pigment that normally leaves the body through the gut.
+      high: Bilirubin in urine can relate to the liver or to slowed bile flow, and is checked against blood tests.
+      low: A negative urine bilirubin is what labs expect to find.
+      influences: Medicines that colour the urine can mimic urine bilirubin, and light breaks it down.
 
   - code: urine_urobilinogen
     name: Urine urobilinogen
@@ -175,6 +230,11 @@ biomarkers:
       title: Urobilinogen in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/urobilinogen-in-urine/
+    explanation:
+      measures: Urobilinogen is made from bilirubin by gut bacteria, and a little normally passes into urine.
+      high: High urine urobilinogen can relate to a liver condition or to faster breakdown of red cells.
+      low: A low or negative urine urobilinogen is common on a dipstick and rarely matters alone.
+      influences: Urine urobilinogen tends to peak in the afternoon and can fall after antibiotics.
 
   - code: urine_red_cells_per_hpf
     name: Urine red cells (per field)
@@ -193,6 +253,11 @@ biomarkers:
       title: Blood in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/blood-in-urine/
+    explanation:
+      measures: Urine red cells per field is the number of red blood cells seen in one microscope view of your urine.
+      high: Extra red cells under the microscope can relate to infection, stones or a kidney or bladder condition, and are worth rechecking with a doctor.
+      low: Seeing no red cells, or only one or two in a microscope field, is usual.
+      influences: Collecting urine during a period or after a long run can add red cells to each field.
 
   - code: urine_white_cells_per_hpf
     name: Urine white cells (per field)
@@ -208,6 +273,11 @@ biomarkers:
     default_range: {low: 0, high: 5}
     plausible_range: {low: 0, high: 2000}
     qualitative_scheme: trace_allowed
+    explanation:
+      measures: Urine white cells per field, also called pus cells, is the number of infection-fighting cells in one microscope view.
+      high: Extra white cells under the microscope most often relate to a urine infection, and sometimes to stones or irritation.
+      low: A few white cells in a microscope field of urine are normal.
+      influences: White cells from the skin or vagina can raise the count per field if the sample was not caught midstream.
 
   - code: urine_epithelial_cells_per_hpf
     name: Urine epithelial cells (per field)
@@ -228,6 +298,11 @@ biomarkers:
       title: Epithelial Cells in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/epithelial-cells-in-urine/
+    explanation:
+      measures: Urine epithelial cells per field counts the lining and skin cells seen in one microscope view.
+      high: Many epithelial cells under the microscope usually mean skin cells got into the sample, rather than a health problem.
+      low: Few or no epithelial cells in a field suggests a cleanly collected sample.
+      influences: Wiping first and catching urine midstream lowers the epithelial cells seen per field.
 
   - code: urine_red_cells_per_ul
     name: Urine red cells (per microlitre)
@@ -247,6 +322,11 @@ biomarkers:
       title: Blood in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/blood-in-urine/
+    explanation:
+      measures: Urine red cells per microlitre is a count of the red blood cells in a measured drop of urine.
+      high: A high urine red cell count can come from anywhere between the kidneys and the bladder outlet, as with a stone or infection, and is usually repeated.
+      low: A small number of red cells in each microlitre of urine is found in healthy people.
+      influences: Menstrual blood, recent sex and strenuous exercise can raise the urine red cell count.
 
   - code: urine_white_cells_per_ul
     name: Urine white cells (per microlitre)
@@ -263,6 +343,11 @@ biomarkers:
     default_range: {low: 0, high: 10}
     plausible_range: {low: 0, high: 100000}
     qualitative_scheme: trace_allowed
+    explanation:
+      measures: Urine white cells per microlitre is a count of the immune cells in a measured drop of urine.
+      high: A high urine white cell count points to inflammation in the urinary tract, commonly from an infection.
+      low: A low urine white cell count is the expected finding.
+      influences: Recent antibiotics can lower the urine white cell count, while discharge in the sample can raise it.
 
   - code: urine_epithelial_cells_per_ul
     name: Urine epithelial cells (per microlitre)
@@ -283,6 +368,11 @@ biomarkers:
       title: Epithelial Cells in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/epithelial-cells-in-urine/
+    explanation:
+      measures: Urine epithelial cells per microlitre is a count of cells shed from the urinary tract lining and nearby skin.
+      high: A high urine epithelial cell count mostly reflects how the sample was collected, and can make other urine results less reliable.
+      low: A low urine epithelial cell count is normal, as the lining sheds a few cells every day.
+      influences: The first part of the stream carries the most epithelial cells into a urine sample.
 
   - code: urine_casts
     name: Urine casts
@@ -294,6 +384,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: Urine casts are tiny tube-shaped moulds of protein or cells that form inside the kidneys.
+      high: Clear, or hyaline, casts in urine are often harmless, while casts containing cells can relate to a kidney condition.
+      low: Finding no casts in urine is the usual result.
+      influences: Dehydration, hard exercise and water tablets can produce a few clear urine casts.
 
   - code: urine_crystals
     name: Urine crystals
@@ -309,6 +404,11 @@ biomarkers:
       title: Crystals in Urine
       publisher: MedlinePlus (US National Library of Medicine)
       url: https://medlineplus.gov/lab-tests/crystals-in-urine/
+    explanation:
+      measures: Urine crystals are specks that form when minerals in urine come out of solution.
+      high: Crystals in urine are common in healthy people, though large amounts or certain types can relate to kidney stones.
+      low: Few or no crystals in urine is an ordinary finding.
+      influences: Drinking little, foods such as spinach, and a sample that has cooled all encourage urine crystals.
 
   - code: urine_bacteria
     name: Urine bacteria
@@ -320,6 +420,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: trace_allowed
+    explanation:
+      measures: The urine bacteria result shows whether any bacteria were seen in the sample.
+      high: Bacteria in urine can relate to an infection when there are symptoms or white cells too, and otherwise often come from the skin.
+      low: Few or no bacteria in urine is what a clean, fresh sample usually shows.
+      influences: Bacteria multiply quickly in urine that is left at room temperature.
 
   - code: urine_yeast
     name: Urine yeast
@@ -331,6 +436,11 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: negative_expected
+    explanation:
+      measures: The urine yeast result shows whether yeast cells such as Candida were seen under the microscope.
+      high: Yeast in urine often comes from the skin or from vaginal thrush, and less often from the bladder.
+      low: No yeast in urine is the expected result.
+      influences: Recent antibiotics and high blood sugar make yeast in urine more likely.
 
   - code: urine_mucus
     name: Urine mucus
@@ -342,3 +452,8 @@ biomarkers:
     direction: lower_better
     benign_flags: [low]
     qualitative_scheme: trace_allowed
+    explanation:
+      measures: Urine mucus is the slippery coating from the lining of the urinary tract, seen as fine threads.
+      high: A lot of mucus in urine can relate to irritation or infection, but often comes from normal discharge.
+      low: A little mucus in urine, or none, is normal.
+      influences: The point in the menstrual cycle and the way the sample was caught affect urine mucus.
