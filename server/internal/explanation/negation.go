@@ -1,0 +1,79 @@
+package explanation
+
+import (
+	"regexp"
+	"strings"
+)
+
+// These rules follow the trigger-and-scope method of NegEx. Calling a present finding absent would reassure
+// wrongly, so any doubt ends the scope of a negation.
+
+// maxScopeLength is the most bytes between a negation and its finding. It exceeds a list of six findings.
+const maxScopeLength = 160
+
+const (
+	observationVerbs = `seen|identified|detected|demonstrated|present|evident|noted|found|observed|appreciated|` +
+		`visuali[sz]ed|visible|heard|palpable`
+	// affirmingWords introduce a finding that is present, or a new statement.
+	affirmingWords = `a|an|the|this|these|there|but|however|although|though|except|apart|aside|besides|which|with|` +
+		`while|whereas|only|despite|due|given|since|because|known|stable|likely|probabl[ey]|possibl[ey]|may|could|` +
+		`consistent|suggest(?:s|ing)?|than`
+)
+
+var (
+	triggerPattern = regexp.MustCompile(
+		`\b(?:no|not|nil|without|neither|negative for|free of|clear of|absence of|denies)\b`)
+	// linkPattern matches the phrases that connect a trigger to its finding, as in "no evidence of a mass".
+	linkPattern = regexp.MustCompile(
+		`\b(?:(?:evidence|signs?|features?|history|areas?|focus|foci) (?:suggestive )?(?:of|for)|to suggest)\b(?: an?\b)?|` +
+			`^ (?:suggestive of|consistent with|suggest)\b(?: an?\b)?`)
+	// scopeEndPattern also has the words with which a negation applies to something other than the
+	// finding: "no change in", "no new", "does not exclude".
+	scopeEndPattern = regexp.MustCompile(`[:(.\d]| [-–—] |\b(?:` + affirmingWords + `|` + observationVerbs + `|` +
+		`and|is|are|was|were|has|have|in|within|of|for|from|to|on|at|around|near|` +
+		`new|other|further|additional|interval|increased?|decreased?|growth|progression|worsening|` +
+		`excluded?|excluding|ruled?|resolved)\b`)
+	// qualifierPattern matches a list item that describes a present finding: "no stones, small cyst or polyp".
+	qualifierPattern = regexp.MustCompile(
+		`, (?:small|tiny|large|mild(?:ly)?|minimal|moderate(?:ly)?|severe(?:ly)?|simple|multiple|few|several|incidental)\b`)
+	alternativePattern = regexp.MustCompile(`\bn?or\b|/`)
+	prefixPattern      = regexp.MustCompile(`\bnon[- ]$`)
+
+	// absencePattern matches the rest of a sentence that ends by denying its subject. Nothing may follow, because
+	// a nodule "not seen on the previous scan" is a new one.
+	absencePattern = regexp.MustCompile(`^((?:, [a-z -]+)*,? (?:and|or) [a-z -]+?)?(?: ?[:–-])? ` +
+		`(?:(?:is|are|was|were|has been|have been|has|have) )?` +
+		`(?:(?:not|no longer|none|nil) (?:` + observationVerbs + `)|absent|none|nil|no|negative|(?:completely |fully )?resolved|` +
+		`excluded|ruled out)(?: (?:today|bilaterally|on either side|[io]n (?:this|the current|today's) [a-z]+))?\s*$`)
+	affirmingWordPattern = regexp.MustCompile(`\b(?:` + affirmingWords + `|is|are|was|were|be|not|cannot)\b`)
+)
+
+// isStatedAbsent reports whether a sentence denies the finding that lies between the lower-case texts before
+// and after.
+func isStatedAbsent(before, after string) bool {
+	before, after = before[max(0, len(before)-maxScopeLength):], after[:min(len(after), maxScopeLength)]
+	return prefixPattern.MatchString(before) || isInTriggerScope(before, after) || isDeniedAfterwards(after)
+}
+
+func isInTriggerScope(before, after string) bool {
+	triggers := triggerPattern.FindAllStringIndex(before, -1)
+	if len(triggers) == 0 {
+		return false
+	}
+	gap := linkPattern.ReplaceAllString(before[triggers[len(triggers)-1][1]:], "")
+	if scopeEndPattern.MatchString(gap) || qualifierPattern.MatchString(gap) {
+		return false
+	}
+	lastCommaIndex := strings.LastIndex(gap, ",")
+	if lastCommaIndex < 0 {
+		return true
+	}
+	// A negation crosses a comma only inside a list that ends with "or".
+	restOfList := gap[lastCommaIndex:] + scopeEndPattern.Split(triggerPattern.Split(after, 2)[0], 2)[0]
+	return !alternativePattern.MatchString(gap[:lastCommaIndex]) && alternativePattern.MatchString(restOfList)
+}
+
+func isDeniedAfterwards(after string) bool {
+	match := absencePattern.FindStringSubmatch(after)
+	return match != nil && !affirmingWordPattern.MatchString(match[1])
+}

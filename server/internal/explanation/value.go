@@ -1,0 +1,122 @@
+// Package explanation writes the plain-language text about results and reports. The text educates:
+// it never rules a disease in or out. The package has no database or HTTP dependency.
+package explanation
+
+import (
+	"slices"
+	"strings"
+
+	"terang/server/internal/biomarker"
+)
+
+// UnconfirmedMeaning replaces DescribeValue for a result that awaits the member's review.
+const UnconfirmedMeaning = "We may have misread this result. Check it against your report, " +
+	"and we’ll explain it once you confirm it."
+
+const tumourMarkerCaveat = "On its own, this test cannot confirm or rule out any disease."
+
+// ComposeCriticalNotice returns the advice for a value beyond a critical limit, or "" for any other value.
+func ComposeCriticalNotice(interpretation biomarker.Interpretation) string {
+	if !interpretation.IsCritical {
+		return ""
+	}
+	return "This value is far outside the usual range. Check it against your report and, " +
+		"if no doctor has seen it, contact one today."
+}
+
+// DescribeValue states where a result lies and what that can relate to.
+func DescribeValue(
+	marker *biomarker.Biomarker, measurement biomarker.Measurement, interpretation biomarker.Interpretation,
+) string {
+	result := &Result{Biomarker: marker, Measurement: measurement, Interpretation: interpretation}
+	switch {
+	case !result.isNumeric():
+		return describeWord(result)
+	case marker.IsTumourMarker && !interpretation.Flag.IsOutOfRange():
+		// Outside the range, the catalogue's own text carries the caveat.
+		return joinSentences(describeNumber(result), tumourMarkerCaveat)
+	default:
+		return describeNumber(result)
+	}
+}
+
+var prepositionsByFlag = map[biomarker.Flag]string{
+	biomarker.FlagLow: "below", biomarker.FlagNormal: "within", biomarker.FlagHigh: "above",
+}
+
+func describeNumber(result *Result) string {
+	interpretation := result.Interpretation
+	quantity := biomarker.FormatMeasurement(result.Measurement)
+	if interpretation.Flag == biomarker.FlagUnknown {
+		return joinSentences("Your result was "+quantity+".", describeMissingFlag(result), describeLaboratoryMark(result))
+	}
+	position := "Your result of " + quantity + " was " + prepositionsByFlag[interpretation.Flag]
+	bounds := biomarker.FormatRange(interpretation.Range, result.Measurement.Unit)
+	switch interpretation.RangeSource {
+	case biomarker.RangeSourceReport:
+		position += " the lab’s range (" + bounds + ")."
+	case biomarker.RangeSourceCatalogue:
+		position += " Terang’s general range for adults (" + bounds + "), which we use when we find none on the report."
+	case biomarker.RangeSourceNone:
+		position = "The lab marked your result of " + quantity + " as " + string(interpretation.Flag) + "."
+	}
+	switch interpretation.Flag {
+	case biomarker.FlagHigh:
+		return joinSentences(position, result.Biomarker.Explanation.High)
+	case biomarker.FlagLow:
+		return joinSentences(position, result.Biomarker.Explanation.Low)
+	default:
+		return position
+	}
+}
+
+func describeMissingFlag(result *Result) string {
+	unit := result.Measurement.Unit
+	isUnitAccepted := result.Biomarker.AcceptsUnit(unit)
+	switch {
+	case !isUnitAccepted && unit == "":
+		return "It has no unit, so we can’t compare it with a range or add it to your trends."
+	case !isUnitAccepted:
+		return "We don’t recognise that unit for this test, so we can’t compare it with a range or add it to your trends."
+	case result.Interpretation.Range.IsEmpty():
+		return "We found no range for it on the report, and no general range applies."
+	default:
+		return "That isn’t exact enough to tell whether it is within the range (" +
+			biomarker.FormatRange(result.Interpretation.Range, unit) + ")."
+	}
+}
+
+func describeLaboratoryMark(result *Result) string {
+	if result.Interpretation.NeedsAttention && result.Measurement.PrintedFlag != biomarker.PrintedFlagNone {
+		return "The lab flagged it, so it is worth asking your doctor about."
+	}
+	return ""
+}
+
+func describeWord(result *Result) string {
+	interpretation := result.Interpretation
+	opening := "Your result was " + quoteText(result.Measurement.ValueText) + "."
+	switch {
+	case interpretation.Flag == biomarker.FlagUnknown && interpretation.NeedsAttention:
+		return opening + " That doesn’t give a clear answer by itself, so ask your doctor whether it needs another look."
+	case interpretation.Flag == biomarker.FlagUnknown:
+		return opening + " We can’t interpret that wording for this test, but your doctor or the lab can."
+	case interpretation.IsPositive:
+		return joinSentences(opening, result.Biomarker.Explanation.High)
+	default:
+		return joinSentences(opening, result.Biomarker.Explanation.Low)
+	}
+}
+
+func quoteText(text string) string {
+	return "“" + text + "”"
+}
+
+// joinSentences joins the sentences that are not empty.
+func joinSentences(sentences ...string) string {
+	return strings.Join(removeEmptyStrings(sentences), " ")
+}
+
+func removeEmptyStrings(texts []string) []string {
+	return slices.DeleteFunc(texts, func(text string) bool { return text == "" })
+}
