@@ -1,0 +1,76 @@
+package report
+
+import (
+	"context"
+	"log/slog"
+
+	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"terang/server/internal/account"
+	"terang/server/internal/biomarker"
+	"terang/server/internal/database"
+	"terang/server/internal/document"
+	"terang/server/internal/encryption"
+	"terang/server/internal/extraction"
+	"terang/server/internal/storage"
+)
+
+// Dependencies are the arguments of NewService. Loading a history uses only DB, Keyring and Catalogue.
+type Dependencies struct {
+	DB        *gorm.DB
+	Keyring   *encryption.Keyring
+	Catalogue *biomarker.Catalogue
+	Store     *storage.Store
+	Jobs      *database.Jobs
+	Reader    *document.Reader
+	Clock     clockwork.Clock
+	Logger    *slog.Logger
+}
+
+// Service creates, extracts, reads, edits and deletes reports.
+type Service struct {
+	db        *gorm.DB
+	keyring   *encryption.Keyring
+	catalogue *biomarker.Catalogue
+	store     *storage.Store
+	jobs      *database.Jobs
+	reader    *document.Reader
+	extractor *extraction.Extractor
+	clock     clockwork.Clock
+	logger    *slog.Logger
+}
+
+// NewService returns the report service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{
+		db:        dependencies.DB,
+		keyring:   dependencies.Keyring,
+		catalogue: dependencies.Catalogue,
+		store:     dependencies.Store,
+		jobs:      dependencies.Jobs,
+		reader:    dependencies.Reader,
+		extractor: extraction.NewExtractor(dependencies.Catalogue),
+		clock:     dependencies.Clock,
+		logger:    dependencies.Logger,
+	}
+}
+
+// LoadHistory returns all of user's reports, in one query.
+func (s *Service) LoadHistory(ctx context.Context, user account.User) (*History, error) {
+	return s.selectHistory(s.db.WithContext(ctx), user)
+}
+
+// LoadPartialHistory is LoadHistory limited to reportIDs. It omits an id that is not one of user's reports.
+func (s *Service) LoadPartialHistory(ctx context.Context, user account.User, reportIDs []uuid.UUID) (*History, error) {
+	return s.selectHistory(s.db.WithContext(ctx).Where("id IN ?", reportIDs), user)
+}
+
+func (s *Service) selectHistory(query *gorm.DB, user account.User) (*History, error) {
+	reports, err := s.selectReports(query.Scopes(database.OwnedBy(user.ID)).Where("status <> ?", StatusUploading))
+	if err != nil {
+		return nil, err
+	}
+	return BuildHistory(s.catalogue, user, reports), nil
+}
