@@ -1,0 +1,9 @@
+export const appLock = {
+  title: 'Terang is locked',
+  message: 'Your reports stay hidden until you confirm it’s you.',
+  notEnrolled:
+    'This phone has no screen lock. Set one up in Settings, or sign out and sign in again.',
+  prompt: 'Unlock Terang',
+  unlock: 'Unlock',
+  signOut: 'Sign out instead',
+} as const;
