@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+
+import type { Session, User } from '@/api/schema';
+
+/** The version of the disclaimer text in this build. A higher one asks every member again. */
+export const DISCLAIMER_VERSION = 1;
+
+export type SessionStatus = 'restoring' | 'signedOut' | 'onboarding' | 'signedIn';
+
+interface SessionState {
+  isRestored: boolean;
+  session: Session | null;
+  /** The app lock is waiting for the member to authenticate. */
+  isLocked: boolean;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
+  isRestored: false,
+  session: null,
+  isLocked: false,
+}));
+
+/** The one value that decides which route group is reachable. */
+export function useSessionStatus(): SessionStatus {
+  return useSessionStore(({ isRestored, session }) => {
+    if (!isRestored) return 'restoring';
+    if (!session) return 'signedOut';
+    const acceptedVersion = session.user.acceptedDisclaimerVersion ?? 0;
+    return acceptedVersion < DISCLAIMER_VERSION ? 'onboarding' : 'signedIn';
+  });
+}
+
+/** The signed-in member, available offline too. */
+export function useUser(): User | undefined {
+  return useSessionStore(({ session }) => session?.user);
+}
+
+/** Calls `listener` when a session ends, so that a module-level store can drop the member's data. */
+export function subscribeToSessionEnd(listener: () => void): () => void {
+  return useSessionStore.subscribe((state, previousState) => {
+    if (previousState.session && !state.session) listener();
+  });
+}

@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { strings } from '@/i18n';
+import { Button } from '@/ui/button';
+import { MessageScreen } from '@/ui/message-screen';
+import { ThemeProvider } from '@/ui/theme-provider';
+
+/** Replaces the root layout and its providers. The error stays hidden: it can quote a result. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { title, message, action } = strings.errors.crash;
+  return (
+    <ThemeProvider>
+      <MessageScreen icon={TriangleAlert} tone="warning" title={title} message={message}>
+        <Button label={action} onPress={retry} />
+      </MessageScreen>
+    </ThemeProvider>
+  );
+}

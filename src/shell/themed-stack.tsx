@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useTheme } from '@/ui/theme';
+
+/** Screens draw their own headers. A route file needs no entry in `children`. */
+export function ThemedStack({ children }: { children?: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
+      {children}
+    </Stack>
+  );
+}
