@@ -6,7 +6,6 @@ CREATE TABLE users (
     -- Set from the deletion request until the purge job removes the row.
     deleted_at timestamptz
 );
-CREATE INDEX users_deleted_at_idx ON users (deleted_at) WHERE deleted_at IS NOT NULL;
 
 -- +goose Down
 DROP TABLE users;

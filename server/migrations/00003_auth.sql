@@ -16,11 +16,11 @@ CREATE INDEX sessions_last_used_at_idx ON sessions (last_used_at);
 
 CREATE TABLE email_codes (
     -- The lookup hash of the address's identity, which may not exist yet.
-    lookup_hash   bytea PRIMARY KEY,
-    code_hash     bytea,
-    sent_at       timestamptz NOT NULL,
-    failure_count integer     NOT NULL,
-    locked_until  timestamptz NOT NULL
+    lookup_hash    bytea PRIMARY KEY,
+    code_hash      bytea,
+    sent_at        timestamptz NOT NULL,
+    failure_count  integer     NOT NULL,
+    last_failed_at timestamptz NOT NULL
 );
 
 -- +goose Down

@@ -9,6 +9,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"terang/server/internal/database"
 	"terang/server/internal/encryption"
 )
 
@@ -44,6 +45,11 @@ func (s *Service) CreateUser(tx *gorm.DB, authID, email string) (User, error) {
 // GetUser returns the user with userID, or database.ErrNotFound once deletion has been requested.
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 	return s.loadUser(s.db.WithContext(ctx), userID)
+}
+
+// LockUser is GetUser that locks the user's row until the transaction tx ends.
+func (s *Service) LockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
+	return s.loadUser(tx.Scopes(database.ForUpdate), userID)
 }
 
 // DecryptUser converts a row that another package selected in a join.

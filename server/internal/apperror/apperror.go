@@ -8,14 +8,15 @@ type Kind int
 
 // The values of Kind.
 const (
-	Invalid         Kind = iota + 1 // The request is malformed.
-	Unauthenticated                 // The session is missing or no longer valid; the app signs out.
-	NotFound                        // The resource does not exist for this user.
-	Conflict                        // The resource's state does not allow the request.
-	TooLarge                        // The request exceeds a size limit.
-	Unprocessable                   // The request is well-formed, but a rule refuses its content.
-	RateLimited                     // The request may be repeated after RetryAfter.
-	Unavailable                     // A dependency is down; the request may be repeated.
+	Internal        Kind = iota // The server is at fault.
+	Invalid                     // The request is malformed.
+	Unauthenticated             // The session is missing or no longer valid; the app signs out.
+	NotFound                    // The resource does not exist for this user.
+	Conflict                    // The resource's state does not allow the request.
+	TooLarge                    // The request exceeds a size limit.
+	Unprocessable               // The request is well-formed, but a rule refuses its content.
+	RateLimited                 // The request may be repeated after RetryAfter.
+	Unavailable                 // A dependency is down; the request may be repeated.
 )
 
 // Error is an error with a stable code. A feature declares its own as package variables.

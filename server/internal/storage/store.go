@@ -20,8 +20,12 @@ import (
 	"terang/server/internal/encryption"
 )
 
-// ErrNotFound reports a key with no file.
-var ErrNotFound = errors.New("file not found")
+var (
+	// ErrNotFound reports a key with no file.
+	ErrNotFound = errors.New("file not found")
+	// ErrUnavailable reports storage that is full, unreachable or refusing requests.
+	ErrUnavailable = errors.New("storage unavailable")
+)
 
 // Store reads and writes whole files. A file's key is the associated data of its ciphertext.
 type Store struct {
@@ -65,10 +69,24 @@ func (s *Store) Close() error {
 	return s.bucket.Close()
 }
 
+// CheckAccess returns ErrUnavailable unless the directory or bucket exists and answers.
+func (s *Store) CheckAccess(ctx context.Context) error {
+	var err error
+	if s.rootDirectory != "" {
+		_, err = os.Stat(s.rootDirectory)
+	} else {
+		_, _, err = s.bucket.ListPage(ctx, blob.FirstPageToken, 1, nil)
+	}
+	if err != nil {
+		return fmt.Errorf("%w: %w", ErrUnavailable, err)
+	}
+	return nil
+}
+
 // WriteFile atomically creates or replaces the file at key. The file is durable when WriteFile returns.
 func (s *Store) WriteFile(ctx context.Context, key string, data []byte) error {
 	if err := s.writeDurably(ctx, key, s.keyring.Encrypt(data, []byte(key))); err != nil {
-		return fmt.Errorf("write file %s: %w", key, err)
+		return fmt.Errorf("write file %s: %w: %w", key, ErrUnavailable, err)
 	}
 	return nil
 }
@@ -112,7 +130,7 @@ func (s *Store) readCiphertext(ctx context.Context, key string) ([]byte, error) 
 		return nil, ErrNotFound
 	}
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("%w: %w", ErrUnavailable, err)
 	}
 	ciphertext := make([]byte, reader.Size())
 	_, err = io.ReadFull(reader, ciphertext)
