@@ -1,9 +1,6 @@
 package report
 
-import (
-	"slices"
-	"strings"
-)
+import "slices"
 
 // minDuplicateShare is the share of a report's results that an earlier upload of the same date must repeat.
 // It is below 1 because a photo of a report may have a few values misread.
@@ -23,9 +20,7 @@ func (h *History) FindDuplicate(report *Interpreted) (*Interpreted, bool) {
 }
 
 func hasSameFiles(report, other *Interpreted) bool {
-	return len(report.Files) > 0 && slices.EqualFunc(report.Files, other.Files, func(a, b File) bool {
-		return a.Digest == b.Digest && slices.Equal(a.PageNumbers, b.PageNumbers)
-	})
+	return len(report.Files) > 0 && slices.EqualFunc(report.Files, other.Files, File.hasSameContent)
 }
 
 func repeatsResults(report, other *Interpreted) bool {
@@ -46,11 +41,5 @@ func repeatsResults(report, other *Interpreted) bool {
 }
 
 func (r *Result) hasSameValue(other Result) bool {
-	return r.Biomarker == other.Biomarker && isSameNumber(r.Measurement.Value, other.Measurement.Value) &&
-		strings.EqualFold(r.Measurement.ValueText, other.Measurement.ValueText)
-}
-
-// isSameNumber treats two missing numbers as equal.
-func isSameNumber(a, b *float64) bool {
-	return a == b || (a != nil && b != nil && *a == *b)
+	return r.Biomarker == other.Biomarker && hasSameQuantity(r.Measurement, other.Measurement)
 }

@@ -1,10 +1,28 @@
 package report
 
 import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+
 	"github.com/google/uuid"
+
+	"terang/server/internal/document"
+	"terang/server/internal/storage"
 )
 
 const fileKeySeparator = "_"
+
+// The names of the objects in a file's storage directory.
+const (
+	originalObjectName = "original"
+	copyObjectName     = "copy"
+)
+
+var extensionsByContentType = map[string]string{
+	document.ContentTypePDF: ".pdf", document.ContentTypeJPEG: ".jpg", document.ContentTypePNG: ".png",
+}
 
 // File is one uploaded file.
 type File struct {
@@ -23,7 +41,59 @@ type File struct {
 	NeedsRecognition bool `json:"needsRecognition,omitempty"`
 }
 
+// GetExtension returns the file name extension of the content type, with its dot.
+func (f File) GetExtension() string { return extensionsByContentType[f.ContentType] }
+
+// IsDamaged reports whether the file has the signature of its type but cannot be opened.
+func (f File) IsDamaged() bool { return f.PageCount == 0 }
+
+func (f File) hasSameContent(other File) bool {
+	return f.Digest == other.Digest && slices.Equal(f.PageNumbers, other.PageNumbers)
+}
+
 // FormatFileKey returns the key by which the API identifies file.
 func (r *Report) FormatFileKey(file File) string {
 	return r.ID.String() + fileKeySeparator + file.ID.String()
+}
+
+// ParseFileKey reverses FormatFileKey. A malformed key gives storage.ErrNotFound.
+func ParseFileKey(key string) (reportID, fileID uuid.UUID, err error) {
+	reportText, fileText, _ := strings.Cut(key, fileKeySeparator)
+	reportID, reportErr := uuid.Parse(reportText)
+	fileID, fileErr := uuid.Parse(fileText)
+	if reportErr != nil || fileErr != nil {
+		return uuid.Nil, uuid.Nil, fmt.Errorf("malformed file key: %w", storage.ErrNotFound)
+	}
+	return reportID, fileID, nil
+}
+
+// FindFile returns the file with fileID.
+func (r *Report) FindFile(fileID uuid.UUID) (File, bool) {
+	index := slices.IndexFunc(r.Files, func(file File) bool { return file.ID == fileID })
+	if index < 0 {
+		return File{}, false
+	}
+	return r.Files[index], true
+}
+
+// ReadOriginalFile returns file as it was uploaded, which only its owner may receive.
+func (s *Service) ReadOriginalFile(ctx context.Context, report *Report, file File) ([]byte, error) {
+	return s.store.ReadFile(ctx, report.buildStorageKey(file.ID.String(), originalObjectName))
+}
+
+// ReadViewableFile returns file unlocked and with only its chosen pages. A damaged file gives storage.ErrNotFound.
+func (s *Service) ReadViewableFile(ctx context.Context, report *Report, file File) ([]byte, error) {
+	switch {
+	case file.IsDamaged():
+		return nil, fmt.Errorf("file %s is damaged: %w", file.ID, storage.ErrNotFound)
+	case file.HasCopy:
+		return s.store.ReadFile(ctx, report.buildStorageKey(file.ID.String(), copyObjectName))
+	default:
+		return s.ReadOriginalFile(ctx, report, file)
+	}
+}
+
+// buildStorageKey returns the key of the report's directory, followed by segments.
+func (r *Report) buildStorageKey(segments ...string) string {
+	return storage.BuildKey(r.UserID, append([]string{r.DirectoryID.String()}, segments...)...)
 }

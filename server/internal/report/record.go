@@ -1,12 +1,14 @@
 package report
 
 import (
+	"context"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"terang/server/internal/database"
 	"terang/server/internal/encryption"
 )
 
@@ -66,4 +68,44 @@ func (s *Service) selectReports(query *gorm.DB) ([]Report, error) {
 		}
 	}
 	return reports, nil
+}
+
+// selectReport returns a report or unexpired draft of the user with userID, or database.ErrNotFound.
+func (s *Service) selectReport(query *gorm.DB, userID, reportID uuid.UUID) (Report, error) {
+	var record Record
+	err := query.Scopes(database.OwnedBy(userID)).
+		Where("status <> ? OR created_at > ?", StatusUploading, s.getDraftCutoff()).
+		Take(&record, "id = ?", reportID).Error
+	if err != nil {
+		return Report{}, fmt.Errorf("select report %s: %w", reportID, err)
+	}
+	return decryptReport(s.keyring, record)
+}
+
+// modifyReport applies modify to a report and saves it, under a row lock so that concurrent changes all survive.
+func (s *Service) modifyReport(
+	ctx context.Context, userID, reportID uuid.UUID, modify func(tx *gorm.DB, report *Report) error,
+) (Report, error) {
+	var report Report
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if report, err = s.selectReport(tx.Scopes(database.ForUpdate), userID, reportID); err != nil {
+			return err
+		}
+		previousStatus := report.Status
+		if err := modify(tx, &report); err != nil {
+			return err
+		}
+		record, err := EncryptReport(s.keyring, report)
+		if err != nil {
+			return err
+		}
+		if err := tx.Select("status", "report_date", "ciphertext").Updates(&record).Error; err != nil {
+			return fmt.Errorf("update report %s: %w", reportID, err)
+		}
+		if report.Status == previousStatus {
+			return nil
+		}
+		return publishEvent(tx, Event{UserID: userID, ReportID: reportID, Status: report.Status})
+	})
+	return report, err
 }

@@ -2,6 +2,7 @@ package report
 
 import (
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -36,6 +37,26 @@ func (r *Row) NeedsReview() bool { return len(r.ReviewReasons) > 0 }
 
 // IsEdited reports whether the member added or changed the row.
 func (r *Row) IsEdited() bool { return r.EditCount > 0 }
+
+// hasSameResult ignores the printed precision and the laboratory's flag.
+func (r *Row) hasSameResult(other *Row) bool {
+	return r.BiomarkerCode == other.BiomarkerCode && hasSameQuantity(r.Measurement, other.Measurement) &&
+		isSameRange(r.Measurement.Range, other.Measurement.Range)
+}
+
+func hasSameQuantity(a, b biomarker.Measurement) bool {
+	return isSameNumber(a.Value, b.Value) && strings.EqualFold(a.ValueText, b.ValueText) &&
+		biomarker.NormalizeUnit(a.Unit) == biomarker.NormalizeUnit(b.Unit)
+}
+
+func isSameRange(a, b biomarker.Range) bool {
+	return isSameNumber(a.Low, b.Low) && isSameNumber(a.High, b.High)
+}
+
+// isSameNumber treats two missing numbers as equal.
+func isSameNumber(a, b *float64) bool {
+	return a == b || (a != nil && b != nil && *a == *b)
+}
 
 // NewExtractedRows converts the output of extraction to rows with new ids.
 func NewExtractedRows(extractedRows []extraction.Row) []Row {

@@ -67,6 +67,30 @@ func (s *Service) LoadPartialHistory(ctx context.Context, user account.User, rep
 	return s.selectHistory(s.db.WithContext(ctx).Where("id IN ?", reportIDs), user)
 }
 
+// GetReport returns one of user's reports or drafts.
+func (s *Service) GetReport(ctx context.Context, user account.User, reportID uuid.UUID) (*Interpreted, error) {
+	report, err := s.selectReport(s.db.WithContext(ctx), user.ID, reportID)
+	if err != nil {
+		return nil, err
+	}
+	return InterpretReport(s.catalogue, user, report), nil
+}
+
+// LoadReportWithHistory returns one of user's reports or drafts, and the history that gives its changes and warnings.
+func (s *Service) LoadReportWithHistory(
+	ctx context.Context, user account.User, reportID uuid.UUID,
+) (*Interpreted, *History, error) {
+	history, err := s.LoadHistory(ctx, user)
+	if err != nil {
+		return nil, nil, err
+	}
+	if report, isFound := history.FindReport(reportID); isFound {
+		return report, history, nil
+	}
+	draft, err := s.GetReport(ctx, user, reportID)
+	return draft, history, err
+}
+
 func (s *Service) selectHistory(query *gorm.DB, user account.User) (*History, error) {
 	reports, err := s.selectReports(query.Scopes(database.OwnedBy(user.ID)).Where("status <> ?", StatusUploading))
 	if err != nil {

@@ -1,0 +1,122 @@
+package report
+
+import (
+	"context"
+	"errors"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+	"gorm.io/gorm"
+
+	"terang/server/internal/account"
+	"terang/server/internal/database"
+	"terang/server/internal/document"
+	"terang/server/internal/extraction"
+)
+
+// maxExtractionAttempts spans about 100 seconds of River's backoff, which covers a brief outage of storage.
+const maxExtractionAttempts = 4
+
+type extractReportArgs struct {
+	UserID   uuid.UUID `json:"userId"`
+	ReportID uuid.UUID `json:"reportId"`
+}
+
+func (extractReportArgs) Kind() string { return "extract_report" }
+
+// RetryExtraction extracts a report again, unless that is already in progress.
+func (s *Service) RetryExtraction(ctx context.Context, user account.User, reportID uuid.UUID) (*Interpreted, error) {
+	report, err := s.modifyReport(ctx, user.ID, reportID, func(tx *gorm.DB, report *Report) error {
+		switch report.Status {
+		case StatusUploading:
+			return ErrIsDraft
+		case StatusProcessing:
+			return nil
+		default:
+			return s.startExtraction(ctx, tx, report)
+		}
+	})
+	if err != nil {
+		return nil, err
+	}
+	return InterpretReport(s.catalogue, user, report), nil
+}
+
+func (s *Service) startExtraction(ctx context.Context, tx *gorm.DB, report *Report) error {
+	report.Status = StatusProcessing
+	options := &river.InsertOpts{Queue: textQueue, MaxAttempts: maxExtractionAttempts}
+	if slices.ContainsFunc(report.Files, func(file File) bool { return file.NeedsRecognition }) {
+		options.Queue = recognitionQueue
+	}
+	return s.jobs.Enqueue(ctx, tx, extractReportArgs{UserID: report.UserID, ReportID: report.ID}, options)
+}
+
+func (s *Service) runExtractionJob(ctx context.Context, job *river.Job[extractReportArgs]) error {
+	err := s.extractReport(ctx, job.Args.UserID, job.Args.ReportID)
+	if errors.Is(err, database.ErrNotFound) {
+		return nil // The report was deleted.
+	}
+	return err
+}
+
+func (s *Service) extractReport(ctx context.Context, userID, reportID uuid.UUID) error {
+	initial, err := s.selectReport(s.db.WithContext(ctx), userID, reportID)
+	if err != nil || initial.Status != StatusProcessing {
+		return err
+	}
+	pages, extracted, err := s.readFiles(ctx, &initial)
+	if err != nil {
+		return err
+	}
+	// The member may have edited the report meanwhile, so the outcome is merged into its current content.
+	_, err = s.modifyReport(ctx, userID, reportID, func(_ *gorm.DB, report *Report) error {
+		if report.DirectoryID != initial.DirectoryID {
+			return errReportReplaced
+		}
+		report.applyExtraction(pages, extracted, s.getToday())
+		return nil
+	})
+	return err
+}
+
+// readFiles returns an error only if another attempt is worthwhile. Any other failure is a failed extraction,
+// so that the member is not kept waiting.
+func (s *Service) readFiles(ctx context.Context, report *Report) ([]document.Page, extraction.Report, error) {
+	contents := make([][]byte, len(report.Files))
+	for index, file := range report.Files {
+		if file.IsDamaged() {
+			return nil, newFailedExtraction(file.getUnreadableErrorCode()), nil
+		}
+		var err error
+		if contents[index], err = s.ReadViewableFile(ctx, report, file); err != nil {
+			return nil, extraction.Report{}, err
+		}
+	}
+	// The shorter deadline leaves the job enough time to record a timeout.
+	readCtx, cancel := context.WithTimeout(ctx, database.JobTimeout*9/10)
+	defer cancel()
+	pages, err := s.reader.ReadPages(readCtx, contents...)
+	switch {
+	case err == nil:
+		return pages, s.extractor.ExtractReport(pages), nil
+	case ctx.Err() != nil:
+		return nil, extraction.Report{}, ctx.Err()
+	case errors.Is(err, document.ErrDamagedFile), errors.Is(err, document.ErrDimensionsTooLarge):
+		return nil, newFailedExtraction(report.Files[0].getUnreadableErrorCode()), nil
+	default:
+		s.logger.ErrorContext(ctx, "reading pages failed", "reportId", report.ID, "error", err)
+		return nil, newFailedExtraction(ErrorCodeProcessingFailed), nil
+	}
+}
+
+func newFailedExtraction(errorCode extraction.ErrorCode) extraction.Report {
+	return extraction.Report{Status: extraction.StatusFailed, ErrorCode: errorCode}
+}
+
+func (f File) getUnreadableErrorCode() extraction.ErrorCode {
+	if f.ContentType == document.ContentTypePDF {
+		return extraction.ErrorCodeUnreadableDocument
+	}
+	return extraction.ErrorCodeUnreadablePhoto
+}
