@@ -14,8 +14,6 @@ import (
 const (
 	// maxTiltDegrees separates body text from diagonal watermarks and text along a margin.
 	maxTiltDegrees = 4.0
-	// minWatermarkScale is the least size of a watermark, in multiples of the median font size.
-	minWatermarkScale = 2.0
 	// overprintOffsetEms is above the offset of simulated bold and below the narrowest letter.
 	overprintOffsetEms = 0.12
 )
@@ -46,16 +44,14 @@ func findTextRotation(characters []character) int {
 	return 90 * slices.Index(counts, slices.Max(counts))
 }
 
-// removeHiddenText drops watermarks, text outside the page, and invisible text, which is usually
+// removeHiddenText drops tilted text, text outside the page, and invisible text, which is usually
 // another program's unverified OCR.
 func removeHiddenText(characters []character, page geometry.Size) []character {
 	pageBox := geometry.Box{Width: page.Width, Height: page.Height}
-	medianFontSize := geometry.ComputeMedian(characters, func(c character) float64 { return c.style.fontSize })
 	return slices.DeleteFunc(characters, func(c character) bool {
 		isTilted := math.Abs(math.Remainder(c.style.angleDegrees, 90)) > maxTiltDegrees
-		isWatermark := isTilted || c.style.isLargeAndPale && c.style.fontSize >= minWatermarkScale*medianFontSize
 		isDrawn := !c.style.isInvisible && c.style.fontSize > 0 && pageBox.Contains(c.box.Center())
-		return isWatermark || !isDrawn
+		return isTilted || !isDrawn
 	})
 }
 

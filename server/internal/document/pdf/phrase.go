@@ -19,6 +19,8 @@ const (
 	maxSubscriptEms      = 0.35
 	// maxScriptScale is the largest size of a superscript or subscript relative to its base.
 	maxScriptScale = 0.9
+	// maxSizeRatio is the largest ratio between the font sizes in one phrase.
+	maxSizeRatio = 2.2
 )
 
 // phrase is a left-to-right sequence of glyphs on one baseline, with their superscripts and subscripts.
@@ -52,9 +54,8 @@ func groupPhrases(glyphs []glyph) []*phrase {
 // Keeping a fragment whole stops two overlapping texts from being interleaved.
 func splitFragments(glyphs []glyph) [][]glyph {
 	return splitBetween(glyphs, func(previous, next glyph) bool {
-		gap := measureGap(previous, next)
-		return next.followsSpace || gap > minWordGapEms || gap < -maxOverlapEms ||
-			math.Abs(next.baseline-previous.baseline) > baselineToleranceEms*previous.fontSize
+		return measureGap(previous, next) > minWordGapEms || next.left < previous.left-maxOverlapEms*previous.fontSize ||
+			next.fontSize != previous.fontSize || math.Abs(next.baseline-previous.baseline) > baselineToleranceEms*previous.fontSize
 	})
 }
 
@@ -86,8 +87,9 @@ func (p *phrase) measureRise(next glyph) float64 {
 }
 
 func (p *phrase) acceptsGlyph(next glyph) bool {
+	isSimilarSize := max(next.fontSize, p.base.fontSize) <= maxSizeRatio*min(next.fontSize, p.base.fontSize)
 	isOnBaseline := math.Abs(p.measureRise(next)) <= baselineToleranceEms
-	return p.measureGap(next) >= -maxOverlapEms && (isOnBaseline || p.isScript(next))
+	return isSimilarSize && p.measureGap(next) >= -maxOverlapEms && (isOnBaseline || p.isScript(next))
 }
 
 func (p *phrase) isScript(next glyph) bool {

@@ -14,9 +14,6 @@ const (
 	// of its own, as Type 3 fonts do.
 	minBoxHeightEms = 0.05
 	maxBoxHeightEms = 3.0
-	// Text of at least this size in points and at most this darkness (0 to 1) is a watermark.
-	minWatermarkFontSize = 24.0
-	maxWatermarkDarkness = 0.4
 )
 
 // textStyle holds the properties that a run of characters shares.
@@ -28,8 +25,6 @@ type textStyle struct {
 	// angleDegrees is the writing direction, anticlockwise from left-to-right, in [0, 360).
 	angleDegrees float64
 	isInvisible  bool
-	// isLargeAndPale marks a possible watermark.
-	isLargeAndPale bool
 	// isUnmapped is set when the font has no Unicode value for the character.
 	isUnmapped bool
 }
@@ -60,12 +55,7 @@ func (l textLayer) readStyle(index int, box geometry.Box) (textStyle, error) {
 		return textStyle{}, err
 	}
 	style.isUnmapped = mapping.HasUnicodeMapError
-	if style.isInvisible, err = l.isInvisible(index); err != nil {
-		return textStyle{}, err
-	}
-	if style.fontSize >= minWatermarkFontSize {
-		style.isLargeAndPale, err = l.isPale(index)
-	}
+	style.isInvisible, err = l.isInvisible(index)
 	return style, err
 }
 
@@ -103,13 +93,4 @@ func (l textLayer) isInvisible(index int) (bool, error) {
 		return false, err
 	}
 	return mode.TextRenderMode == enums.FPDF_TEXTRENDERMODE_INVISIBLE, nil
-}
-
-func (l textLayer) isPale(index int) (bool, error) {
-	fill, err := l.instance.FPDFText_GetFillColor(&requests.FPDFText_GetFillColor{TextPage: l.handle, Index: index})
-	if err != nil {
-		return false, err
-	}
-	darkness := (1 - float64(fill.R+fill.G+fill.B)/(3*255)) * float64(fill.A) / 255
-	return darkness <= maxWatermarkDarkness, nil
 }

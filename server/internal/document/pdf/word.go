@@ -13,8 +13,6 @@ import (
 const (
 	// ascentEms places a word's box, which is one em high, on its baseline.
 	ascentEms = 0.8
-	// minVisibleSpaceEms is the width under which a space character separates nothing.
-	minVisibleSpaceEms = 0.05
 	// minTrackingSampleCount is the number of gaps that shows letter spacing; "2 - 3" has fewer.
 	minTrackingSampleCount = 3
 	// minSpacedLetterCount is the length from which "L I P I D S" is one word.
@@ -38,7 +36,7 @@ type Word struct {
 
 func groupWords(glyphs []glyph) []Word {
 	var words []Word
-	lines := splitBetween(groupPhrases(glyphs), func(previous, next *phrase) bool {
+	lines := splitBetween(removeWatermarks(groupPhrases(glyphs), glyphs), func(previous, next *phrase) bool {
 		return math.Abs(previous.measureRise(next.base)) > baselineToleranceEms
 	})
 	for _, line := range lines {
@@ -71,8 +69,7 @@ func measureTracking(phrases []*phrase, fallback float64) float64 {
 
 func splitAtSpaces(glyphs []glyph, trackingEms float64) [][]glyph {
 	return splitBetween(glyphs, func(previous, next glyph) bool {
-		gap := measureGap(previous, next)
-		return gap > trackingEms+minWordGapEms || next.followsSpace && math.Abs(gap) > minVisibleSpaceEms
+		return next.followsSpace || measureGap(previous, next) > trackingEms+minWordGapEms
 	})
 }
 
