@@ -34,6 +34,11 @@ export function formatMonthYear(date: DateInput): string {
   return format(parseDate(date), 'MMM yyyy');
 }
 
+/** `Mar ’26`, for chart axes. */
+export function formatShortMonthYear(date: DateInput): string {
+  return format(parseDate(date), 'MMM ’yy');
+}
+
 /** `Thursday, 12 March` */
 export function formatWeekdayDate(date: DateInput): string {
   return format(parseDate(date), 'EEEE, d MMMM');

@@ -1,1 +1,33 @@
-export const home = {} as const;
+export const home = {
+  greetings: { morning: 'Good morning.', afternoon: 'Good afternoon.', evening: 'Good evening.' },
+  openConnections: 'Wearable connections',
+  latestReport: {
+    overline: 'Latest report',
+    addedOn: (date: string): string => `Added ${date}`,
+    open: 'Open report',
+    processing: 'Reading your report…',
+    failed:
+      'We couldn’t read this report. It’s safe in your Locker, and you can open it to try again.',
+  },
+  counts: {
+    inRange: 'in range',
+    outOfRange: 'out of range',
+    needsReview: 'to check',
+    notInterpreted: 'not interpreted',
+    unflagged: 'no flag',
+  },
+  empty: {
+    title: 'Upload your first report to build your health picture.',
+    message: 'A PDF or a photo of a blood test, screening, check-up or radiology report.',
+    benefitsTitle: 'What you’ll get',
+    explanations: {
+      title: 'Results in plain language',
+      body: 'Each number links to its place on your report.',
+    },
+    trends: { title: 'Trends over the years', body: 'Add older reports to see what’s changing.' },
+    answers: {
+      title: 'Answers you can check',
+      body: 'Ask about your results and see the sources.',
+    },
+  },
+} as const;

@@ -1,11 +1,16 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 
-export type IconComponent = LucideIcon;
+export interface GlyphProps {
+  color?: string;
+  size?: number;
+  strokeWidth?: number;
+}
+
+export type IconComponent = ComponentType<GlyphProps>;
 
 interface IconProps {
   icon: IconComponent;

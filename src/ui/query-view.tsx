@@ -2,6 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
+import { useConnectivity } from '@/api/connectivity';
+import { getErrorMessage } from '@/api/error-message';
 import { strings } from '@/i18n';
 
 import { EmptyState } from './empty-state';
@@ -30,14 +32,15 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { data, error, fetchStatus } = query;
+  const isOffline = useConnectivity() === 'offline';
   if (data !== undefined) {
     return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
   }
-  if (fetchStatus === 'paused') {
+  if (isOffline) {
     return <EmptyState icon={WifiOff} tone="neutral" {...strings.common.unavailableOffline} />;
   }
   if (error && fetchStatus === 'idle') {
-    return <ErrorState onRetry={() => query.refetch()} />;
+    return <ErrorState message={getErrorMessage(error)} onRetry={() => query.refetch()} />;
   }
   return skeleton;
 }

@@ -4,6 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from './tokens';
 
+/** Returns the top safe-area inset, with a minimum for windows without a status bar. */
+export function useTopInset(): number {
+  return Math.max(useSafeAreaInsets().top, spacing.cardGap);
+}
+
 /** Returns the bottom safe-area inset, with a minimum for phones without a home indicator. */
 export function useBottomInset(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.cardGap);

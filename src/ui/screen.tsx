@@ -6,11 +6,10 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenBannerContext } from './screen-banner';
 import { NavigationBar, ScreenHeader, type ScreenHeaderProps } from './screen-header';
-import { useBottomClearance } from './screen-insets';
+import { useBottomClearance, useTopInset } from './screen-insets';
 import { spacing } from './tokens';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
@@ -20,13 +19,10 @@ const TITLE_COLLAPSE_OFFSET = 60;
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+  const paddingTop = useTopInset();
   const banner = use(ScreenBannerContext);
   return (
-    <View
-      className="flex-1 bg-background"
-      style={{ paddingTop: Math.max(insets.top, spacing.cardGap) }}
-    >
+    <View className="flex-1 bg-background" style={{ paddingTop }}>
       {banner}
       {children}
     </View>

@@ -78,10 +78,18 @@ export const palettes: Record<ColorScheme, Palette> = { light: lightPalette, dar
 export const brandColors = {
   darkest: '#04211B',
   deep: '#07352B',
+  forest: '#0A4739',
   green: '#0F735E',
   mint: '#7FD9C0',
   gold: '#F6D488',
   cream: '#FFF8E7',
+} as const;
+
+export const googleColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
 } as const;
 
 export const fontFamilies = {

@@ -1,7 +1,8 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactElement } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 
-import { formatMonthYear } from '@/i18n/dates';
+import { formatDayMonth, formatShortMonthYear } from '@/i18n/dates';
 
 import { playSelectionHaptic } from '../haptics';
 import { useTheme } from '../theme';
@@ -15,6 +16,14 @@ import { useChartTheme } from './use-chart-theme';
 
 /** With more points than this, full-size dots would overlap. */
 const DENSE_POINT_COUNT = 20;
+
+/** Up to this span, axis labels show the day, since several points can share a month. */
+const MAX_DAY_LABEL_SPAN_DAYS = 180;
+
+function selectDateFormatter(points: ChartPoint[]): (date: Date) => string {
+  const spanDays = differenceInCalendarDays(points.at(-1)?.date ?? 0, points[0]?.date ?? 0);
+  return spanDays > MAX_DAY_LABEL_SPAN_DAYS ? formatShortMonthYear : formatDayMonth;
+}
 
 interface TrendChartProps {
   /** The chart's text summary. */
@@ -38,7 +47,7 @@ export function TrendChart({
   height = 220,
   selectedIndex,
   onSelect,
-  formatDateLabel = formatMonthYear,
+  formatDateLabel = selectDateFormatter(points),
   formatValueLabel = String,
 }: TrendChartProps): ReactElement {
   const { colors } = useTheme();

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { ScreenHeader, type ScreenHeaderProps } from '../screen-header';
+import { useBottomInset } from '../screen-insets';
+import { useTheme } from '../theme';
+import { ThemeScope } from '../theme-scope';
+import { BrandScreen, BrandScreenHeader } from './brand-screen';
+import { SunriseArtwork } from './sunrise-artwork';
+
+interface PanelScreenProps extends Omit<ScreenHeaderProps, 'actions'> {
+  /** The control above the artwork, such as a back button. */
+  navigation: ReactNode;
+  children: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer: ReactNode;
+}
+
+/** A bottom panel over the brand artwork, for the steps between Welcome and Home. */
+export function PanelScreen({
+  navigation,
+  children,
+  footer,
+  ...header
+}: PanelScreenProps): ReactElement {
+  const { scheme } = useTheme();
+  const bottomInset = useBottomInset();
+  return (
+    <BrandScreen>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={{ flex: 1 }}
+      >
+        <BrandScreenHeader>{navigation}</BrandScreenHeader>
+        <View className="grow">
+          <SunriseArtwork size={800} className="bottom-0 left-1/2" />
+        </View>
+        <ThemeScope scheme={scheme} className="shrink">
+          <View
+            className="shrink overflow-hidden rounded-t-sheet bg-sheet"
+            style={{ paddingBottom: bottomInset }}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-gutter pb-2 pt-5"
+            >
+              <ScreenHeader {...header} />
+              {children}
+            </ScrollView>
+            <View className="gap-1 px-gutter py-3">{footer}</View>
+          </View>
+        </ThemeScope>
+      </KeyboardAvoidingView>
+    </BrandScreen>
+  );
+}
