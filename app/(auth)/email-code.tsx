@@ -1,0 +1,1 @@
+export { EmailCodeScreen as default } from '@/auth/email-code/email-code-screen';

@@ -1,0 +1,30 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import Phone from 'lucide-react-native/icons/phone';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import type { ReactElement } from 'react';
+
+import { strings } from '@/i18n';
+import { Notice } from '@/ui/notice';
+import { StackScreen } from '@/ui/screen';
+
+import { LegalSection } from './legal-section';
+
+export function DisclaimerScreen(): ReactElement {
+  const text = strings.legal.disclaimer;
+  return (
+    <StackScreen overline={text.overline} title={text.title} subtitle={text.summary}>
+      <Notice
+        tone="warning"
+        icon={Phone}
+        title={text.emergencyTitle}
+        message={text.emergencyMessage}
+      />
+      <LegalSection icon={Stethoscope} {...text.sections.doctor} />
+      <LegalSection icon={Ruler} {...text.sections.ranges} />
+      <LegalSection icon={FileSearch} {...text.sections.accuracy} />
+      <LegalSection icon={Waypoints} {...text.sections.patterns} />
+    </StackScreen>
+  );
+}
