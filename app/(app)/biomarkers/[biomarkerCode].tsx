@@ -1,0 +1,1 @@
+export { BiomarkerScreen as default } from '@/trends/biomarker-screen';

@@ -1,0 +1,12 @@
+import { strings } from '@/i18n';
+
+const MORNING_START_HOUR = 5;
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 18;
+
+export function getGreeting(now: Date): string {
+  const hour = now.getHours();
+  const { greetings } = strings.home;
+  if (hour < MORNING_START_HOUR || hour >= EVENING_START_HOUR) return greetings.evening;
+  return hour < AFTERNOON_START_HOUR ? greetings.morning : greetings.afternoon;
+}

@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Watch from 'lucide-react-native/icons/watch';
+import type { ReactElement } from 'react';
+
+import { invalidateHealthData } from '@/api/invalidation';
+import type { Report } from '@/api/schema';
+import { reportListQuery } from '@/api/shared-queries';
+import { strings } from '@/i18n';
+import { formatWeekdayDate } from '@/i18n/dates';
+import { SparksSection } from '@/sparks/sparks-section';
+import { Entrance } from '@/ui/entrance';
+import { IconButton } from '@/ui/icon-button';
+import { QueryView } from '@/ui/query-view';
+import { TabScreen } from '@/ui/screen';
+import { CardSkeleton, ListSkeleton } from '@/ui/skeleton';
+
+import { AddReportButton } from './add-report-button';
+import { FirstReportPrompt } from './first-report-prompt';
+import { getGreeting } from './greeting';
+import { LatestReportCard } from './latest-report-card';
+
+const skeleton = (
+  <>
+    <CardSkeleton />
+    <ListSkeleton rowCount={3} />
+  </>
+);
+
+function LatestReportSection({ report }: { report: Report | undefined }): ReactElement {
+  if (!report) return <FirstReportPrompt />;
+  return (
+    <>
+      <Entrance>
+        <LatestReportCard report={report} />
+      </Entrance>
+      <Entrance index={1}>
+        <AddReportButton />
+      </Entrance>
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const reports = useQuery(reportListQuery);
+  const now = new Date();
+  return (
+    <TabScreen
+      overline={formatWeekdayDate(now)}
+      title={getGreeting(now)}
+      actions={
+        <IconButton
+          icon={Watch}
+          accessibilityLabel={strings.home.openConnections}
+          onPress={() => router.push('/connections')}
+        />
+      }
+      onRefresh={invalidateHealthData}
+    >
+      <QueryView query={reports} skeleton={skeleton}>
+        {([latestReport]) => <LatestReportSection report={latestReport} />}
+      </QueryView>
+      <SparksSection hasReports={Boolean(reports.data?.length)} />
+    </TabScreen>
+  );
+}
