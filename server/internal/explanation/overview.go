@@ -54,7 +54,7 @@ func (o *overview) addResult(result *Result) {
 	switch interpretation := result.Interpretation; {
 	case result.Biomarker == nil:
 		o.uninterpretedCount++
-		if isMarkedOnReport(result.Measurement) {
+		if IsMarkedOnReport(result.Measurement) {
 			o.flaggedUninterpretedCount++
 		}
 	case result.NeedsReview:
@@ -123,8 +123,8 @@ func (o *overview) listPanelsInRange() []string {
 	return slices.DeleteFunc(names, func(name string) bool { return isExcluded[name] })
 }
 
-// isMarkedOnReport reports whether the laboratory flagged a line or printed a range that excludes its value.
-func isMarkedOnReport(measurement biomarker.Measurement) bool {
+// IsMarkedOnReport reports whether the laboratory flagged a line or printed a range that excludes its value.
+func IsMarkedOnReport(measurement biomarker.Measurement) bool {
 	return measurement.PrintedFlag != biomarker.PrintedFlagNone ||
 		(measurement.Value != nil && measurement.Range.ClassifyValue(*measurement.Value).IsOutOfRange())
 }

@@ -13,7 +13,8 @@ import (
 const UnconfirmedMeaning = "We may have misread this result. Check it against your report, " +
 	"and we’ll explain it once you confirm it."
 
-const tumourMarkerCaveat = "On its own, this test cannot confirm or rule out any disease."
+// TumourMarkerCaveat accompanies any statement about a tumour marker.
+const TumourMarkerCaveat = "On its own, this test cannot confirm or rule out any disease."
 
 // ComposeCriticalNotice returns the advice for a value beyond a critical limit, or "" for any other value.
 func ComposeCriticalNotice(interpretation biomarker.Interpretation) string {
@@ -34,7 +35,7 @@ func DescribeValue(
 		return describeWord(result)
 	case marker.IsTumourMarker && !interpretation.Flag.IsOutOfRange():
 		// Outside the range, the catalogue's own text carries the caveat.
-		return joinSentences(describeNumber(result), tumourMarkerCaveat)
+		return joinSentences(describeNumber(result), TumourMarkerCaveat)
 	default:
 		return describeNumber(result)
 	}
