@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 
+	"terang/server/internal/document/ocr"
 	"terang/server/internal/document/pdf"
 )
 
@@ -19,8 +20,8 @@ var (
 
 // Errors caused by the host. Reading the file again may succeed.
 var (
-	ErrOCRUnavailable = errors.New("tesseract cannot be started")
-	ErrOCRTimeout     = errors.New("tesseract exceeded its timeout")
+	ErrOCRUnavailable = ocr.ErrUnavailable
+	ErrOCRTimeout     = ocr.ErrTimeout
 )
 
 func translatePDFError(err error, password string) error {

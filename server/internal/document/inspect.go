@@ -39,6 +39,7 @@ type FileInfo struct {
 }
 
 // InspectFile validates data without running OCR. It ignores password unless the file is locked.
+// With an error it still returns ContentType if the file has a supported signature.
 func (r *Reader) InspectFile(ctx context.Context, data []byte, password string) (FileInfo, error) {
 	contentType, err := detectContentType(data)
 	if err != nil {
@@ -55,7 +56,7 @@ func (r *Reader) InspectFile(ctx context.Context, data []byte, password string) 
 		err = r.withImage(ctx, data, func(image.Image) {})
 	}
 	if err != nil {
-		return FileInfo{}, err
+		return FileInfo{ContentType: contentType}, err
 	}
 	return info, nil
 }

@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"golang.org/x/sync/errgroup"
+
 	"terang/server/internal/document/pdf"
 )
 
@@ -26,10 +28,21 @@ func (r *Reader) ReadPages(ctx context.Context, files ...[]byte) ([]Page, error)
 		sources = append(sources, fileSources...)
 	}
 	pages := make([]Page, len(sources))
+	group, ctx := errgroup.WithContext(ctx)
 	for index, source := range sources {
-		pages[index] = source.page
-		pages[index].Number = index + 1
-		pages[index].IsRecognized = source.needsRecognition
+		group.Go(func() (err error) {
+			pages[index] = source.page
+			if source.needsRecognition {
+				if pages[index], err = r.recognizePage(ctx, source); err != nil {
+					return fmt.Errorf("recognize page %d: %w", index+1, err)
+				}
+			}
+			pages[index].Number = index + 1
+			return nil
+		})
+	}
+	if err := group.Wait(); err != nil {
+		return nil, err
 	}
 	return pages, nil
 }

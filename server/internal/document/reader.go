@@ -10,6 +10,7 @@ import (
 
 	"golang.org/x/sync/semaphore"
 
+	"terang/server/internal/document/ocr"
 	"terang/server/internal/document/pdf"
 )
 
@@ -36,11 +37,11 @@ type Options struct {
 
 // Reader inspects, reads and renders files. It is safe for concurrent use; a process needs one.
 type Reader struct {
-	pdfEngine *pdf.Engine
+	pdfEngine  *pdf.Engine
+	recognizer *ocr.Recognizer
 	// pixelSemaphore bounds the pixels of the images that are decoded at once.
-	pixelSemaphore       *semaphore.Weighted
-	recognitionSemaphore *semaphore.Weighted
-	renderSemaphore      *semaphore.Weighted
+	pixelSemaphore  *semaphore.Weighted
+	renderSemaphore *semaphore.Weighted
 }
 
 // NewReader returns a Reader. It loads PDFium when it first opens a PDF.
@@ -59,10 +60,14 @@ func NewReader(options Options) (*Reader, error) {
 		return nil, err
 	}
 	return &Reader{
-		pdfEngine:            pdfEngine,
-		pixelSemaphore:       semaphore.NewWeighted(MaxPixelCount),
-		recognitionSemaphore: semaphore.NewWeighted(int64(parallelism)),
-		renderSemaphore:      semaphore.NewWeighted(int64(parallelism)),
+		pdfEngine: pdfEngine,
+		recognizer: ocr.NewRecognizer(ocr.Options{
+			TesseractPath: cmp.Or(options.TesseractPath, "tesseract"),
+			Parallelism:   parallelism,
+			Timeout:       cmp.Or(options.OCRTimeout, defaultOCRTimeout),
+		}),
+		pixelSemaphore:  semaphore.NewWeighted(MaxPixelCount),
+		renderSemaphore: semaphore.NewWeighted(int64(parallelism)),
 	}, nil
 }
 

@@ -13,7 +13,10 @@ type Size struct {
 
 // Box is an axis-aligned rectangle whose origin is the top left corner.
 type Box struct {
-	X, Y, Width, Height float64
+	X      float64 `json:"x"`
+	Y      float64 `json:"y"`
+	Width  float64 `json:"width"`
+	Height float64 `json:"height"`
 }
 
 // Rotate returns the position of p after its page is rotated clockwise by a multiple of 90 degrees.
@@ -80,4 +83,18 @@ func (b Box) Normalize(page Size) Box {
 	clamp := func(fraction float64) float64 { return min(max(fraction, 0), 1) }
 	x, y := clamp(b.X/page.Width), clamp(b.Y/page.Height)
 	return Box{X: x, Y: y, Width: clamp(b.Right()/page.Width) - x, Height: clamp(b.Bottom()/page.Height) - y}
+}
+
+// Expand returns b with each side moved outwards.
+func (b Box) Expand(horizontal, vertical float64) Box {
+	return Box{X: b.X - horizontal, Y: b.Y - vertical, Width: b.Width + 2*horizontal, Height: b.Height + 2*vertical}
+}
+
+// EncloseBoxes returns the smallest box that contains all of boxes, which must not be empty.
+func EncloseBoxes(boxes []Box) Box {
+	bounds := boxes[0]
+	for _, box := range boxes[1:] {
+		bounds = bounds.Union(box)
+	}
+	return bounds
 }

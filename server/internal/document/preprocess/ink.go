@@ -1,0 +1,100 @@
+package preprocess
+
+import (
+	"image"
+	"math"
+
+	"terang/server/internal/document/raster"
+)
+
+const (
+	// The background is a closing whose radius, as a fraction of the image's mean edge, exceeds
+	// half the width of any stroke.
+	backgroundRadiusFraction  = 1.0 / 170
+	minBackgroundRadiusPixels = 8
+	// minBackgroundFraction of the paper's brightness limits how far flattening amplifies the
+	// noise of a dark desk.
+	minBackgroundFraction = 0.3
+	// A pixel is ink if it exceeds the paper's level by all of: minInkContrast levels,
+	// noiseMultiple deviations of the noise, and faintInkFraction of the print's contrast.
+	minInkContrast   = 12
+	noiseMultiple    = 4
+	faintInkFraction = 0.22
+	// strokeRadiusPixels is the distance within which a pixel is compared with the darkest ink.
+	strokeRadiusPixels = 3
+)
+
+// inkImage is a page under even light: 0 is bare paper and 255 is black ink.
+type inkImage struct {
+	pixels *image.Gray
+	// paperLevel is the median of bare paper, and printLevel the level of a typical stroke's centre.
+	paperLevel, printLevel int
+	// noiseLevel is the highest level that noise alone reaches.
+	noiseLevel int
+}
+
+// flattenIllumination divides gray by its background, which removes shadows and shaded rows.
+func flattenIllumination(gray *image.Gray) inkImage {
+	background := raster.ApplyClosing(raster.Downsample(gray, 2), computeBackgroundRadius(gray)/2)
+	minBackground := max(1, int(minBackgroundFraction*float64(raster.BuildHistogram(background).FindQuantile(0.95))))
+	var gains [256]int
+	for level := range gains {
+		gains[level] = 255 << 8 / max(level, minBackground)
+	}
+	pixels := image.NewGray(gray.Rect)
+	for y := range gray.Rect.Dy() {
+		row, backgroundRow := raster.SelectRow(pixels, y), raster.SelectRow(background, y/2)
+		for x, level := range raster.SelectRow(gray, y) {
+			paper := backgroundRow[x/2]
+			row[x] = raster.ClampLevel((int(paper) - int(level)) * gains[paper] >> 8)
+		}
+	}
+	return measureInk(pixels)
+}
+
+func computeBackgroundRadius(gray *image.Gray) int {
+	return max(minBackgroundRadiusPixels, int(backgroundRadiusFraction*math.Sqrt(float64(len(gray.Pix)))))
+}
+
+func measureInk(pixels *image.Gray) inkImage {
+	histogram := raster.BuildHistogram(pixels)
+	paperLevel := histogram.FindQuantile(0.5)
+	// The 69th percentile of a normal distribution is half a deviation above its median.
+	noiseDeviation := 2 * (histogram.FindQuantile(0.69) - paperLevel)
+	noiseLevel := min(254, paperLevel+max(minInkContrast, noiseMultiple*noiseDeviation))
+	clear(histogram[:noiseLevel])
+	printLevel := max(noiseLevel+1, histogram.FindQuantile(0.92))
+	return inkImage{pixels: pixels, paperLevel: paperLevel, noiseLevel: noiseLevel, printLevel: printLevel}
+}
+
+// interpolateLevel returns the level at fraction of the way from bare paper to print.
+func (ink inkImage) interpolateLevel(fraction float64) int {
+	return ink.paperLevel + int(fraction*float64(ink.printLevel-ink.paperLevel))
+}
+
+// binarize returns a mask of the pixels that are at least half as dark as the stroke nearest to
+// them, which keeps pale print and separates blurred letters.
+func (ink inkImage) binarize() *image.Gray {
+	minLevel := max(ink.noiseLevel, ink.interpolateLevel(faintInkFraction))
+	mask := raster.Dilate(ink.pixels, strokeRadiusPixels)
+	for index, level := range ink.pixels.Pix {
+		peak := mask.Pix[index]
+		mask.Pix[index] = 0
+		if int(level) > minLevel && 9*(int(level)-ink.paperLevel) > 4*(int(peak)-ink.paperLevel) {
+			mask.Pix[index] = 255
+		}
+	}
+	return mask
+}
+
+// isLightOnDark reports whether most print is lighter than its background, as in a dark-mode
+// screenshot. Print is the minority of its neighbourhood, so it sets the sign of the local skewness.
+func isLightOnDark(gray *image.Gray) bool {
+	reduced := raster.Downsample(gray, 2)
+	thirdMoment := 0
+	for index, mean := range raster.Blur(reduced, computeBackgroundRadius(gray)/2).Pix {
+		deviation := int(reduced.Pix[index]) - int(mean)
+		thirdMoment += deviation * deviation * deviation
+	}
+	return thirdMoment > 0
+}

@@ -1,0 +1,79 @@
+package preprocess
+
+import (
+	"cmp"
+	"image"
+	"slices"
+
+	"terang/server/internal/document/geometry"
+	"terang/server/internal/document/raster"
+)
+
+const (
+	// minMarkArea in layout pixels is below that of a decimal point in a light font.
+	minMarkArea = 3
+	// maxDashLength in layout pixels tells a dash from the remains of a rule.
+	maxDashLength = 3 * layoutTextHeight / 2
+	// minRunContrast, as a fraction of the print's, keeps pale print and excludes show-through.
+	minRunContrast = 0.36
+	// maxRunCount bounds the OCR time of a page. A dense cumulative report has about 600 runs.
+	maxRunCount = 1000
+)
+
+// segmentRuns sets Runs, from top to bottom, and the masks that CropRun needs.
+func (p *Page) segmentRuns() {
+	straight := p.warpInk()
+	p.ruleMask = findRules(straight)
+	for span := range raster.IterateSpans(p.ruleMask) {
+		span.Fill(straight.pixels, 0)
+	}
+	p.inkMask = straight.binarize()
+	var boxes []geometry.Box
+	for _, component := range raster.FindComponents(p.inkMask) {
+		if component.Area >= minMarkArea && !p.isRuleFragment(component) {
+			boxes = append(boxes, convertToBox(component.Bounds))
+		}
+	}
+	runs := slices.DeleteFunc(groupRuns(boxes, layoutTextHeight), func(run Run) bool { return !isPrint(run, straight) })
+	slices.SortStableFunc(runs, func(a, b Run) int { return cmp.Compare(len(b.Glyphs), len(a.Glyphs)) })
+	p.Runs = runs[:min(len(runs), maxRunCount)]
+	for index := range p.Runs {
+		p.Runs[index].setMetrics(layoutTextHeight)
+	}
+	slices.SortStableFunc(p.Runs, func(a, b Run) int { return cmp.Compare(a.Baseline, b.Baseline) })
+}
+
+// isRuleFragment detects a piece of a broken rule, and a sliver left along a removed one.
+func (p *Page) isRuleFragment(component raster.Component) bool {
+	const reach = 2
+	if component.Bounds.Dx() > maxDashLength && component.Area < component.Bounds.Dx()*layoutTextHeight/5 {
+		return true
+	}
+	adjacentCount := 0
+	for _, span := range component.Spans {
+		for x := span.Left; x < span.Right; x++ {
+			if p.ruleMask.GrayAt(x-reach, span.Y).Y|p.ruleMask.GrayAt(x+reach, span.Y).Y|
+				p.ruleMask.GrayAt(x, span.Y-reach).Y|p.ruleMask.GrayAt(x, span.Y+reach).Y != 0 {
+				adjacentCount++
+			}
+		}
+	}
+	return 5*adjacentCount > 4*component.Area
+}
+
+func isPrint(run Run, straight inkImage) bool {
+	var histogram raster.Histogram
+	bounds := convertToRectangle(run.Box)
+	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
+		histogram.Add(raster.SelectRow(straight.pixels, y)[bounds.Min.X:bounds.Max.X])
+	}
+	return histogram.FindQuantile(0.97) >= straight.interpolateLevel(minRunContrast)
+}
+
+func convertToBox(bounds image.Rectangle) geometry.Box {
+	return geometry.Box{X: float64(bounds.Min.X), Y: float64(bounds.Min.Y), Width: float64(bounds.Dx()), Height: float64(bounds.Dy())}
+}
+
+func convertToRectangle(box geometry.Box) image.Rectangle {
+	return image.Rect(int(box.X), int(box.Y), int(box.Right()), int(box.Bottom()))
+}
