@@ -26,6 +26,7 @@ const sendTimeout = 10 * time.Second
 type SMTPSender struct {
 	serverURL *url.URL
 	from      *netmail.Address
+	tlsConfig *tls.Config
 }
 
 // NewSMTPSender returns a sender without connecting. serverURL is smtp://[user:password@]host:port for STARTTLS,
@@ -40,7 +41,8 @@ func NewSMTPSender(serverURL, from string) (*SMTPSender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse sender address %q: %w", from, err)
 	}
-	return &SMTPSender{serverURL: parsedURL, from: fromAddress}, nil
+	tlsConfig := &tls.Config{ServerName: parsedURL.Hostname()}
+	return &SMTPSender{serverURL: parsedURL, from: fromAddress, tlsConfig: tlsConfig}, nil
 }
 
 // Send implements Sender. Its error never contains the recipient's address.
@@ -71,10 +73,9 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 
 func (s *SMTPSender) startSession(connection net.Conn) (*smtp.Client, error) {
 	host := s.serverURL.Hostname()
-	tlsConfig := &tls.Config{ServerName: host}
 	usesImplicitTLS := s.serverURL.Scheme == "smtps"
 	if usesImplicitTLS {
-		connection = tls.Client(connection, tlsConfig)
+		connection = tls.Client(connection, s.tlsConfig)
 	}
 	client, err := smtp.NewClient(connection, host)
 	if err != nil {
@@ -84,7 +85,7 @@ func (s *SMTPSender) startSession(connection net.Conn) (*smtp.Client, error) {
 		return nil, err
 	}
 	if !usesImplicitTLS && !config.IsLoopbackHost(host) {
-		if err := client.StartTLS(tlsConfig); err != nil {
+		if err := client.StartTLS(s.tlsConfig); err != nil {
 			return nil, err
 		}
 	}

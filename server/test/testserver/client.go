@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -104,4 +105,19 @@ func Patch[Body any](tb testing.TB, client *Client, path string, body any) Body 
 func Delete(tb testing.TB, client *Client, path string) {
 	tb.Helper()
 	client.Send(tb, http.MethodDelete, path, nil).RequireStatus(tb, http.StatusNoContent)
+}
+
+// SendInParallel calls send from requestCount goroutines and counts the responses by status.
+func SendInParallel(requestCount int, send func() Response) map[int]int {
+	responses := make([]Response, requestCount)
+	var requests sync.WaitGroup
+	for index := range responses {
+		requests.Go(func() { responses[index] = send() })
+	}
+	requests.Wait()
+	statusCounts := map[int]int{}
+	for _, response := range responses {
+		statusCounts[response.StatusCode]++
+	}
+	return statusCounts
 }
