@@ -8,6 +8,12 @@ import (
 	"terang/server/internal/prose"
 )
 
+// FormatTitle names the comparison's two metrics.
+func (c Comparison) FormatTitle() string {
+	return fmt.Sprintf("A link between your %s and %s",
+		metric.GetDefinition(c.Predictor).SentenceName, metric.GetDefinition(c.Outcome).SentenceName)
+}
+
 // FormatQuestion returns the question that the comparison answers.
 func (c Comparison) FormatQuestion() string {
 	return fmt.Sprintf("Does my %s affect my %s?",
@@ -32,7 +38,7 @@ func (r Result) FormatTendency() string {
 func (r Result) FormatEvidence() string {
 	outcome := metric.GetDefinition(r.Comparison.Outcome)
 	return fmt.Sprintf(
-		"Up to %s, it averaged %s on %d such days and %s on %d others. It is a link to explore, and other things may play a part.",
+		"Up to %s, it averaged %s on %d such days and %s on %d others. Other things may play a part too.",
 		calendar.FormatDate(r.LatestDate),
 		outcome.FormatQuantity(r.Matching.Average), r.Matching.DayCount,
 		outcome.FormatQuantity(r.Other.Average), r.Other.DayCount)

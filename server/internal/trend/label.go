@@ -55,7 +55,7 @@ func (t *Trend) assignLabel() {
 		return
 	}
 	t.Label = LabelImproving
-	if t.isAdverseMovement(slope > 0) {
+	if t.IsAdverseMovement(slope > 0) {
 		t.Label = LabelAttention
 	}
 }
@@ -74,8 +74,8 @@ func (t Trend) countFittedDays() int {
 	return calendar.CountDays(t.ListFittedPoints()[0].Date, t.GetLatestPoint().Date)
 }
 
-// isAdverseMovement judges a rise or a fall that ends at the latest point.
-func (t Trend) isAdverseMovement(isRising bool) bool {
+// IsAdverseMovement judges a rise or a fall that ends at the latest point.
+func (t Trend) IsAdverseMovement(isRising bool) bool {
 	latest := t.GetLatestPoint()
 	flag := latest.Interpretation.Flag
 	originFlag := getFlagAhead(!isRising)

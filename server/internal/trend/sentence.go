@@ -32,6 +32,11 @@ func (t Trend) Describe() string {
 	return sentence + "."
 }
 
+// DescribeMissingTrend replaces Describe for a biomarker that has results, but no point.
+func DescribeMissingTrend(marker *biomarker.Biomarker) string {
+	return "None of your " + marker.SentenceName + " results can be charted yet."
+}
+
 // DescribeMovementSince writes a predicate such as "rose from 2.6 mmol/L on 5 Mar 2024 to 3.2 mmol/L
 // on 5 Mar 2026". start is one of Points.
 func (t Trend) DescribeMovementSince(start Point) string {

@@ -38,7 +38,7 @@ func (t Trend) FindDrift() []Point {
 	for _, isRising := range []bool{true, false} {
 		run, moveCount := findRun(t.ListFittedPoints(), isRising)
 		first, last := *run[0].Interpretation.CanonicalValue, *run[len(run)-1].Interpretation.CanonicalValue
-		if moveCount >= 2 && 100*math.Abs(last-first) >= minimumDriftPercent*math.Abs(first) && t.isAdverseMovement(isRising) {
+		if moveCount >= 2 && 100*math.Abs(last-first) >= minimumDriftPercent*math.Abs(first) && t.IsAdverseMovement(isRising) {
 			return run
 		}
 	}
@@ -52,7 +52,7 @@ func (t Trend) IsLastStepAdverse() bool {
 		return false
 	}
 	difference := t.ComputeChangeSince(previous).Difference
-	return difference != 0 && t.isAdverseMovement(difference > 0)
+	return difference != 0 && t.IsAdverseMovement(difference > 0)
 }
 
 // findRun returns the longest suffix of points that never moves against isRising and repeats a value

@@ -1,0 +1,198 @@
+package spark
+
+import (
+	"math"
+	"slices"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/family"
+	"terang/server/internal/trend"
+)
+
+// signal is the one thing most worth telling about a biomarker.
+type signal int
+
+const (
+	signalNone        signal = iota
+	signalCritical           // Beyond a critical limit.
+	signalSensitive          // Adverse, and Home must not name the test.
+	signalAbnormal           // Adverse by its wording or the laboratory's mark, rather than by a range.
+	signalOutOfRange         // Adversely outside its range.
+	signalApproaching        // In range, and moving 10% a year towards a bound.
+	signalDrifting           // In range, and moving adversely at report after report.
+	signalMoving             // In range, and moving adversely on weaker evidence.
+	signalRecovered          // Back in range since the previous report.
+	signalImproving          // In range, with an improving trend.
+)
+
+const (
+	// steadyDriftPointCount is the length of a convincing run: by chance alone, 1 in 6 series of three
+	// points rises throughout, and 1 in 24 series of four.
+	steadyDriftPointCount = 4
+	// minimumFamilyChangePercent is the adverse change worth telling when family history links to it.
+	minimumFamilyChangePercent = 3
+)
+
+func (s signal) isPositive() bool { return s == signalRecovered || s == signalImproving }
+
+func (s signal) isMovementInRange() bool {
+	return s == signalApproaching || s == signalDrifting || s == signalMoving
+}
+
+func (s signal) getKind() Kind {
+	switch s {
+	case signalRecovered:
+		return KindStrength
+	case signalMoving, signalImproving:
+		return KindTrend
+	default:
+		return KindAttention
+	}
+}
+
+// finding is the state of one biomarker.
+type finding struct {
+	// Reading is the biomarker's newest.
+	biomarker.Reading
+	// trend is nil unless the newest reading is a number with an earlier one to compare with.
+	trend *trend.Trend
+	// previous is the point before the latest, and start is the point from which signal is measured.
+	previous, start trend.Point
+	familyLinks     []family.Link
+	signal          signal
+	score           float64
+	// isUsed is set once an insight mentions the biomarker.
+	isUsed bool
+}
+
+func (d *derivation) buildFinding(readings []biomarker.Reading) *finding {
+	f := &finding{Reading: selectNewestReading(readings)}
+	if computed, found := trend.Compute(readings); found && isSameResult(*computed.GetLatestPoint().Reading, f.Reading) {
+		f.Reading = *computed.GetLatestPoint().Reading
+		if previous, found := computed.FindPreviousPoint(); found {
+			f.trend, f.previous, f.start = &computed, previous, previous
+		}
+	}
+	for _, link := range d.FamilyLinks {
+		if slices.Contains(link.Condition.BiomarkerCodes, f.Biomarker.Code) {
+			f.familyLinks = append(f.familyLinks, link)
+		}
+	}
+	switch {
+	case f.Interpretation.NeedsAttention:
+		f.classifyAdverseResult()
+	case f.trend != nil && !f.Biomarker.IsSensitive && f.Interpretation.Flag != biomarker.FlagUnknown:
+		f.classifyMovement()
+	}
+	if f.signal.isPositive() && (f.trend.IsLastStepAdverse() || !d.allowsReassurance(f)) {
+		f.signal, f.start = signalNone, f.previous
+	}
+	f.score = f.computeScore()
+	return f
+}
+
+// selectNewestReading prefers, among the readings of the newest date, a critical one, then an adverse
+// one, then the first uploaded, so that a duplicate upload does not change the evidence.
+func selectNewestReading(readings []biomarker.Reading) biomarker.Reading {
+	getSeverity := func(reading biomarker.Reading) int {
+		return -slices.Index([]bool{reading.Interpretation.IsCritical, reading.Interpretation.NeedsAttention, true}, true)
+	}
+	newestDate := readings[len(readings)-1].Date
+	start := slices.IndexFunc(readings, func(reading biomarker.Reading) bool { return reading.Date.Equal(newestDate) })
+	return slices.MaxFunc(readings[start:], func(a, b biomarker.Reading) int { return getSeverity(a) - getSeverity(b) })
+}
+
+func isSameResult(a, b biomarker.Reading) bool {
+	return a.Date.Equal(b.Date) && a.Interpretation.Flag == b.Interpretation.Flag &&
+		a.Interpretation.NeedsAttention == b.Interpretation.NeedsAttention &&
+		a.Interpretation.IsCritical == b.Interpretation.IsCritical
+}
+
+// isAbnormal reports an adverse result that is not a quantity above or below a range.
+func isAbnormal(marker *biomarker.Biomarker, interpretation biomarker.Interpretation) bool {
+	isQualitative := interpretation.IsQualitative || marker.CanonicalUnit == ""
+	return interpretation.NeedsAttention && (isQualitative || !interpretation.Flag.IsOutOfRange())
+}
+
+func (f *finding) classifyAdverseResult() {
+	switch {
+	case f.Biomarker.IsSensitive:
+		f.signal = signalSensitive
+	case f.Interpretation.IsCritical:
+		f.signal = signalCritical
+	case isAbnormal(f.Biomarker, f.Interpretation):
+		f.signal = signalAbnormal
+	default:
+		f.signal = signalOutOfRange
+		if drift := f.findDrift(); len(drift) >= steadyDriftPointCount {
+			f.start = drift[0]
+		}
+	}
+}
+
+func (f *finding) classifyMovement() {
+	first, drift := f.trend.ListFittedPoints()[0], f.findDrift()
+	isInRange := f.Interpretation.Flag == biomarker.FlagNormal
+	switch {
+	case f.trend.IsApproachingBound():
+		f.signal, f.start = signalApproaching, first
+	case isInRange && f.hasReturnedToRange():
+		f.signal = signalRecovered
+	case isInRange && len(drift) >= steadyDriftPointCount && !f.trend.IsEarlySign:
+		f.signal, f.start = signalDrifting, drift[0]
+	case isInRange && drift != nil:
+		f.signal, f.start = signalMoving, drift[0]
+	case isInRange && len(f.familyLinks) > 0 && f.hasMovedAdverselySince(first):
+		f.signal, f.start = signalMoving, first
+	case f.trend.Label == trend.LabelImproving && f.isImprovementMeaningful():
+		f.signal, f.start = signalImproving, first
+	}
+}
+
+func (f *finding) findDrift() []trend.Point {
+	if f.trend == nil {
+		return nil
+	}
+	return f.trend.FindDrift()
+}
+
+// hasReturnedToRange is false when only the range changed, as it can between laboratories.
+func (f *finding) hasReturnedToRange() bool {
+	flag, difference := f.previous.Interpretation.Flag, f.trend.ComputeChangeSince(f.previous).Difference
+	return f.Biomarker.IsAdverseFlag(flag) && difference != 0 && (difference > 0) == (flag == biomarker.FlagLow)
+}
+
+func (f *finding) hasMovedAdverselySince(start trend.Point) bool {
+	percent := f.computePercentSince(start)
+	return math.Abs(percent) >= minimumFamilyChangePercent && f.trend.IsAdverseMovement(percent > 0)
+}
+
+// isImprovementMeaningful excludes a value that only moved towards the middle of its range.
+func (f *finding) isImprovementMeaningful() bool {
+	return f.Biomarker.Direction != biomarker.DirectionRange ||
+		slices.ContainsFunc(f.trend.ListFittedPoints(), func(point trend.Point) bool { return point.Interpretation.NeedsAttention })
+}
+
+// computePercentSince returns 0 for a change from zero, which has no percentage.
+func (f *finding) computePercentSince(start trend.Point) float64 {
+	if percent := f.trend.ComputeChangeSince(start).Percent; percent != nil {
+		return *percent
+	}
+	return 0
+}
+
+// citeReadings returns the evidence from the newest reading back to start.
+func (f *finding) citeReadings() []Evidence {
+	if f.trend == nil {
+		return []Evidence{citeReading(f.Reading)}
+	}
+	var evidence []Evidence
+	for _, point := range slices.Backward(f.listPointsSinceStart()) {
+		evidence = append(evidence, citeReading(*point.Reading))
+	}
+	return evidence
+}
+
+func (f *finding) listPointsSinceStart() []trend.Point {
+	return f.trend.Points[slices.Index(f.trend.Points, f.start):]
+}

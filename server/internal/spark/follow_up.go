@@ -1,0 +1,40 @@
+package spark
+
+import (
+	"terang/server/internal/biomarker"
+	"terang/server/internal/calendar"
+	"terang/server/internal/report"
+)
+
+const radiologyTopic = "radiology_report"
+
+// composeFollowUp returns at most one insight, on the newest report that advises a next step. It does not
+// quote the advice, which may name a sensitive test.
+func (d *derivation) composeFollowUp() []Insight {
+	for _, interpreted := range d.History.Reports {
+		date := interpreted.Date
+		if len(interpreted.Narrative.FollowUps) == 0 || date == nil || d.isOutdated(*date) {
+			continue
+		}
+		topic := biomarker.TopicLabResults
+		if interpreted.Type == report.TypeRadiology {
+			topic = radiologyTopic
+		}
+		evidence := []Evidence{{
+			Ref: "report:" + interpreted.ID.String(), Label: interpreted.Type.GetName() + ", " + calendar.FormatDate(*date),
+		}}
+		return []Insight{{
+			Kind:  KindAttention,
+			Title: "A report " + d.selectTense(*date, "suggests a next step", "suggested a next step"),
+			Body: "Your report of " + calendar.FormatDate(*date) + " includes advice on what to do next. " +
+				"If you haven’t gone over it with your doctor yet, it is worth doing.",
+			Question:     doctorQuestion,
+			Evidence:     evidence,
+			EvidenceDate: *date,
+			Source:       d.getSource(topic),
+			Key:          buildKey("follow_up", evidence),
+			score:        scoreFollowUp,
+		}}
+	}
+	return nil
+}

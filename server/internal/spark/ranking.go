@@ -1,0 +1,114 @@
+package spark
+
+import (
+	"math"
+	"time"
+
+	"terang/server/internal/biomarker"
+)
+
+// Base scores. No bonus lifts a result within range above one outside it.
+const (
+	scoreCritical        = 2000
+	scoreSensitive       = 1500
+	scoreAbnormal        = 900
+	scoreOutOfRange      = 600
+	scoreFollowUp        = 580
+	scorePattern         = 435
+	scoreRecovered       = 420
+	scoreApproaching     = 400
+	scoreDrifting        = 390
+	scoreMoving          = 330
+	scoreImproving       = 340
+	scoreWearableContext = 300
+	scoreLargestChanges  = 250
+	scorePanelStrength   = 200
+	scoreOtherMovements  = 100
+)
+
+const (
+	// deviationBonus is earned in full by a value far beyond its bound.
+	deviationBonus = 150
+	familyBonus    = 60
+	primaryBonus   = 30
+	// steadinessBonus is for a run in one direction, which normal variation seldom produces.
+	steadinessBonus = 20
+
+	// outdatedYears is the age from which evidence ranks lower, by outdatedFactor.
+	outdatedYears  = 2
+	outdatedFactor = 0.6
+)
+
+// primaryCodes holds the biomarkers that are read first in their panel; most others derive from these
+// or qualify them.
+var primaryCodes = map[string]bool{
+	"haemoglobin": true, "white_cell_count": true, "platelet_count": true, "ldl_cholesterol": true,
+	"hba1c": true, "egfr": true, "urine_albumin_creatinine_ratio": true, "sodium": true, "potassium": true,
+	"alt": true, "tsh": true, "ferritin": true, "systolic_blood_pressure": true, "bmi": true,
+}
+
+var scoresBySignal = map[signal]float64{
+	signalCritical: scoreCritical, signalSensitive: scoreSensitive, signalAbnormal: scoreAbnormal,
+	signalOutOfRange: scoreOutOfRange, signalApproaching: scoreApproaching, signalDrifting: scoreDrifting,
+	signalMoving: scoreMoving, signalRecovered: scoreRecovered, signalImproving: scoreImproving,
+}
+
+func (f *finding) computeScore() float64 {
+	score := scoresBySignal[f.signal]
+	if f.signal == signalAbnormal && f.Biomarker.Specimen == biomarker.SpecimenUrine {
+		// A dipstick finding is common and often passing, unlike reactive serology or blood in stool.
+		score = scoreOutOfRange
+	}
+	if f.Interpretation.NeedsAttention {
+		score += deviationBonus * computeDeviation(f.Reading)
+	}
+	if primaryCodes[f.Biomarker.Code] {
+		score += primaryBonus
+	}
+	if f.signal == signalNone || f.signal.isPositive() {
+		return score
+	}
+	if len(f.familyLinks) > 0 {
+		score += familyBonus
+	}
+	if f.findDrift() != nil {
+		score += steadinessBonus
+	}
+	return score
+}
+
+// computeDeviation returns how far reading is beyond its bound, from 0 to 1. It takes the larger of two
+// measures, since sodium deviates little relative to its bound, and ferritin little relative to its range.
+func computeDeviation(reading biomarker.Reading) float64 {
+	bounds, value := reading.Interpretation.Range, reading.Measurement.Value
+	bound := bounds.High
+	if reading.Interpretation.Flag == biomarker.FlagLow {
+		bound = bounds.Low
+	}
+	if value == nil || bound == nil || *value == *bound {
+		return 0
+	}
+	scale := math.Abs(*bound)
+	if width, found := computeWidth(bounds); found {
+		scale = min(scale, width)
+	}
+	return min(1, math.Abs(*value-*bound)/scale)
+}
+
+func computeWidth(bounds biomarker.Range) (float64, bool) {
+	if bounds.Low == nil || bounds.High == nil {
+		return 0, false
+	}
+	return *bounds.High - *bounds.Low, true
+}
+
+func (d *derivation) isOutdated(date time.Time) bool {
+	return date.AddDate(outdatedYears, 0, 0).Before(d.Today)
+}
+
+func (d *derivation) discountByAge(score float64, date time.Time) float64 {
+	if d.isOutdated(date) {
+		return score * outdatedFactor
+	}
+	return score
+}
