@@ -7,6 +7,11 @@ type Handlers struct {
 	ServiceHandler
 	AuthHandler
 	AccountHandler
+	BiomarkerHandler
+	ReportHandler
+	ReportFileHandler
+	ResultRowHandler
+	EventHandler
 
 	unimplementedHandlers
 }

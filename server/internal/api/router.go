@@ -42,6 +42,7 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	engine.Use(logRequests(options.Logger), recoverPanics, setSecurityHeaders)
 	engine.Use(limitClientAddresses(options.RateLimits)...)
 	engine.NoRoute(func(c *gin.Context) { writeError(c, errNotFound) })
+	engine.GET("/events", options.Handlers.StreamEvents)
 
 	// The validator buffers the body, so the session check and the size limit come first.
 	operations := engine.Group("", requireSession(spec, options.Auth))

@@ -6,18 +6,26 @@ import (
 	"terang/server/internal/auth"
 	"terang/server/internal/biomarker"
 	"terang/server/internal/deletion"
+	"terang/server/internal/explanation"
+	"terang/server/internal/report"
 )
 
 // Services are the use cases of each feature.
 type Services struct {
-	Catalogue *biomarker.Catalogue
-	Accounts  *account.Service
-	Auth      *auth.Service
-	Deletion  *deletion.Service
+	Catalogue    *biomarker.Catalogue
+	Accounts     *account.Service
+	Auth         *auth.Service
+	Glossary     *explanation.Glossary
+	Reports      *report.Service
+	ReportEvents *report.EventBroker
+	Deletion     *deletion.Service
 }
 
 func (a *App) createServices() (err error) {
 	if a.Catalogue, err = biomarker.LoadCatalogue(); err != nil {
+		return err
+	}
+	if a.Glossary, err = explanation.LoadGlossary(a.Catalogue); err != nil {
 		return err
 	}
 	a.Accounts = account.NewService(a.DB, a.Keyring, a.Clock)
@@ -31,6 +39,20 @@ func (a *App) createServices() (err error) {
 		Providers:  a.IdentityProviders,
 	})
 	a.Auth.RegisterJobs(a.Jobs)
+	a.Reports = report.NewService(report.Dependencies{
+		DB:        a.DB,
+		Keyring:   a.Keyring,
+		Catalogue: a.Catalogue,
+		Store:     a.Store,
+		Jobs:      a.Jobs,
+		Reader:    a.DocumentReader,
+		Clock:     a.Clock,
+		Logger:    a.Logger,
+	})
+	if err := a.Reports.RegisterJobs(); err != nil {
+		return err
+	}
+	a.ReportEvents = report.NewEventBroker(a.Config.DatabaseURL, a.Logger)
 	a.Deletion = deletion.NewService(a.DB, a.Jobs, a.Store, a.Clock, auth.RevokeUserAccess)
 	return nil
 }
@@ -43,7 +65,12 @@ func (a *App) createHandlers() api.Handlers {
 			DataProtectionContact: a.Config.DataProtectionContact,
 			IdentityProviders:     a.Auth.ListProviders(),
 		},
-		AuthHandler:    api.AuthHandler{Auth: a.Auth},
-		AccountHandler: api.AccountHandler{Accounts: a.Accounts, Deletion: a.Deletion},
+		AuthHandler:       api.AuthHandler{Auth: a.Auth},
+		AccountHandler:    api.AccountHandler{Accounts: a.Accounts, Deletion: a.Deletion},
+		BiomarkerHandler:  api.BiomarkerHandler{Catalogue: a.Catalogue},
+		ReportHandler:     api.ReportHandler{Reports: a.Reports, Glossary: a.Glossary},
+		ReportFileHandler: api.ReportFileHandler{Reports: a.Reports},
+		ResultRowHandler:  api.ResultRowHandler{Reports: a.Reports},
+		EventHandler:      api.EventHandler{Auth: a.Auth, Broker: a.ReportEvents},
 	}
 }

@@ -37,6 +37,12 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	if a.Config.Role != config.RoleAPI {
 		group.Go(func() error { return a.runJobs(ctx) })
 	}
+	if a.Config.Role != config.RoleWorker {
+		group.Go(func() error {
+			a.ReportEvents.Run(ctx)
+			return nil
+		})
+	}
 	return group.Wait()
 }
 
