@@ -12,6 +12,11 @@ type Handlers struct {
 	ReportFileHandler
 	ResultRowHandler
 	EventHandler
+	TrendHandler
+	SparkHandler
+	FamilyHandler
+	ConnectionHandler
+	MetricHandler
 
 	unimplementedHandlers
 }

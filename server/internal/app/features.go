@@ -7,27 +7,52 @@ import (
 	"terang/server/internal/biomarker"
 	"terang/server/internal/deletion"
 	"terang/server/internal/explanation"
+	"terang/server/internal/family"
 	"terang/server/internal/report"
+	"terang/server/internal/spark"
+	"terang/server/internal/wearable"
 )
 
-// Services are the use cases of each feature.
+// Services are the embedded reference data and the use cases of each feature.
 type Services struct {
-	Catalogue    *biomarker.Catalogue
+	Catalogue  *biomarker.Catalogue
+	Glossary   *explanation.Glossary
+	Conditions *family.ConditionTable
+
 	Accounts     *account.Service
 	Auth         *auth.Service
-	Glossary     *explanation.Glossary
+	Deletion     *deletion.Service
 	Reports      *report.Service
 	ReportEvents *report.EventBroker
-	Deletion     *deletion.Service
+	Family       *family.Service
+	Wearables    *wearable.Service
+	Sparks       *spark.Service
 }
 
-func (a *App) createServices() (err error) {
+func (a *App) createServices() error {
+	if err := a.loadReferenceData(); err != nil {
+		return err
+	}
+	a.createAccountServices()
+	a.createReportServices()
+	a.createInsightServices()
+
+	a.Auth.RegisterJobs(a.Jobs)
+	return a.Reports.RegisterJobs()
+}
+
+func (a *App) loadReferenceData() (err error) {
 	if a.Catalogue, err = biomarker.LoadCatalogue(); err != nil {
 		return err
 	}
 	if a.Glossary, err = explanation.LoadGlossary(a.Catalogue); err != nil {
 		return err
 	}
+	a.Conditions, err = family.LoadConditionTable()
+	return err
+}
+
+func (a *App) createAccountServices() {
 	a.Accounts = account.NewService(a.DB, a.Keyring, a.Clock)
 	a.Auth = auth.NewService(auth.Options{
 		DB:         a.DB,
@@ -38,7 +63,10 @@ func (a *App) createServices() (err error) {
 		SessionKey: a.Config.SessionKey,
 		Providers:  a.IdentityProviders,
 	})
-	a.Auth.RegisterJobs(a.Jobs)
+	a.Deletion = deletion.NewService(a.DB, a.Jobs, a.Store, a.Clock, auth.RevokeUserAccess)
+}
+
+func (a *App) createReportServices() {
 	a.Reports = report.NewService(report.Dependencies{
 		DB:        a.DB,
 		Keyring:   a.Keyring,
@@ -49,12 +77,22 @@ func (a *App) createServices() (err error) {
 		Clock:     a.Clock,
 		Logger:    a.Logger,
 	})
-	if err := a.Reports.RegisterJobs(); err != nil {
-		return err
-	}
 	a.ReportEvents = report.NewEventBroker(a.Config.DatabaseURL, a.Logger)
-	a.Deletion = deletion.NewService(a.DB, a.Jobs, a.Store, a.Clock, auth.RevokeUserAccess)
-	return nil
+}
+
+func (a *App) createInsightServices() {
+	a.Family = family.NewService(a.DB, a.Keyring, a.Clock)
+	a.Wearables = wearable.NewService(a.DB, a.Keyring, a.Clock)
+	a.Sparks = &spark.Service{
+		DB:         a.DB,
+		Keyring:    a.Keyring,
+		Clock:      a.Clock,
+		Catalogue:  a.Catalogue,
+		Conditions: a.Conditions,
+		Reports:    a.Reports,
+		Family:     a.Family,
+		Wearables:  a.Wearables,
+	}
 }
 
 func (a *App) createHandlers() api.Handlers {
@@ -72,5 +110,10 @@ func (a *App) createHandlers() api.Handlers {
 		ReportFileHandler: api.ReportFileHandler{Reports: a.Reports},
 		ResultRowHandler:  api.ResultRowHandler{Reports: a.Reports},
 		EventHandler:      api.EventHandler{Auth: a.Auth, Broker: a.ReportEvents},
+		TrendHandler:      api.TrendHandler{Reports: a.Reports},
+		SparkHandler:      api.SparkHandler{Sparks: a.Sparks},
+		FamilyHandler:     api.FamilyHandler{Family: a.Family, Conditions: a.Conditions},
+		ConnectionHandler: api.ConnectionHandler{Wearables: a.Wearables},
+		MetricHandler:     api.MetricHandler{Wearables: a.Wearables, Reports: a.Reports, Catalogue: a.Catalogue},
 	}
 }
