@@ -57,8 +57,7 @@ type Biomarker struct {
 	SentenceName string `yaml:"sentence_name"`
 	Panel        Panel  `yaml:"-"`
 	Specimen     string `yaml:"specimen"`
-	// LOINC is empty when no code is confirmed.
-	LOINC string `yaml:"loinc"`
+	LOINC        string `yaml:"loinc"`
 	// CanonicalUnit is empty for a qualitative test, which has no trend.
 	CanonicalUnit string `yaml:"canonical_unit"`
 	// Aliases are printed names. Several biomarkers share an alias when unit or specimen distinguishes them.

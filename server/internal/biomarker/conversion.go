@@ -40,7 +40,7 @@ func indexConversions(canonicalUnit string, otherUnits []conversion) map[string]
 	}
 	identity := conversion{Unit: canonicalUnit, Factor: 1}
 	conversions := map[string]conversion{canonicalUnit: identity}
-	if isDimensionless(canonicalUnit) {
+	if isImplicitUnit(canonicalUnit) {
 		conversions[""] = identity
 	}
 	for _, other := range otherUnits {
@@ -59,7 +59,7 @@ func (b *Biomarker) ListUnits() []string {
 }
 
 // AcceptsUnit reports whether unit, in any spelling, is valid for this biomarker.
-// Dimensionless and qualitative biomarkers accept the empty unit.
+// The empty unit is valid for a qualitative test and where the unit is implicit, as for a ratio or BMI.
 func (b *Biomarker) AcceptsUnit(unit string) bool {
 	key := NormalizeUnit(unit)
 	_, isConvertible := b.conversions[key]

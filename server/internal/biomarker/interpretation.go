@@ -21,23 +21,23 @@ const (
 	RangeSourceNone      RangeSource = "none"
 )
 
-// Measurement is a result as printed.
+// Measurement is a result as printed. Its JSON form is persisted, so the field tags must not change.
 type Measurement struct {
 	// Value is nil for a comparator, interval, titre or qualitative result, which ValueText holds.
-	Value *float64
+	Value *float64 `json:"value,omitempty"`
 	// Decimals is the number of digits printed after the decimal point of Value.
-	Decimals    int
-	ValueText   string
-	Unit        string
-	Range       Range
-	PrintedFlag PrintedFlag
+	Decimals    int         `json:"decimals,omitempty"`
+	ValueText   string      `json:"valueText,omitempty"`
+	Unit        string      `json:"unit,omitempty"`
+	Range       Range       `json:"range"`
+	PrintedFlag PrintedFlag `json:"printedFlag,omitempty"`
 }
 
 // Interpretation is what the catalogue's rules derive from a Measurement.
 type Interpretation struct {
 	Flag Flag
 	// NeedsAttention is false for a benign deviation such as a low LDL. It is true with
-	// FlagUnknown for an equivocal result and for one that only the laboratory could flag.
+	// FlagUnknown for a result that is equivocal, possibly reactive, or marked by the laboratory.
 	NeedsAttention bool
 	// IsCritical means beyond a critical limit. It implies NeedsAttention.
 	IsCritical bool
@@ -85,7 +85,7 @@ func (b *Biomarker) interpretInterval(values interval, measurement Measurement, 
 	if isConvertible {
 		canonicalValues := values.convertToCanonical(terms)
 		result.IsCritical = b.criticalLimits.classifyInterval(canonicalValues).IsOutOfRange()
-		if measurement.Value != nil {
+		if measurement.Value != nil && isFinite(canonicalValues.low) {
 			result.CanonicalValue = new(canonicalValues.low)
 		}
 		if flag, bounds := b.classifyByDefaultRange(canonicalValues, demographics); !hasPrintedRange && !bounds.IsEmpty() {
@@ -93,7 +93,8 @@ func (b *Biomarker) interpretInterval(values interval, measurement Measurement, 
 			result.Range = convertDefaultRange(bounds, terms, measurement.Decimals)
 		}
 	}
-	result.NeedsAttention = result.IsCritical || b.IsAdverseFlag(result.Flag)
+	mayBeReactive := !hasPrintedRange && (isConvertible || b.isAssayUnit(unit)) && b.exceedsSignalCutOff(values, unit)
+	result.NeedsAttention = result.IsCritical || mayBeReactive || b.IsAdverseFlag(result.Flag)
 	return result
 }
 

@@ -72,7 +72,7 @@ func parseInterval(text string) (interval, bool) {
 
 // parseMagnitude parses an unsigned decimal. A titre yields its dilution: "1:40" is 40.
 func parseMagnitude(text string) (float64, bool) {
-	text = normalizeComma(strings.TrimPrefix(text, "1:"))
+	text = normalizeCommas(strings.TrimPrefix(text, "1:"))
 	if strings.Trim(text, "0123456789.") != "" {
 		return 0, false
 	}
@@ -80,17 +80,15 @@ func parseMagnitude(text string) (float64, bool) {
 	return value, err == nil
 }
 
-// normalizeComma removes a thousands separator ("1,000") and replaces a decimal comma ("0,05", "0,005").
-func normalizeComma(text string) string {
-	const digitGroupLength = 3
-	before, after, hasComma := strings.Cut(text, ",")
-	if !hasComma {
-		return text
+// normalizeCommas removes digit group separators ("1,000", "2,50,000") and replaces a decimal comma ("0,05", "0,005").
+func normalizeCommas(text string) string {
+	const lastGroupLength = 3
+	integerPart, _, _ := strings.Cut(text, ".")
+	lastGroup := integerPart[strings.LastIndex(integerPart, ",")+1:]
+	if len(lastGroup) == lastGroupLength && !strings.HasPrefix(text, "0") {
+		return strings.ReplaceAll(text, ",", "")
 	}
-	if digitGroup, _, _ := strings.Cut(after, "."); len(digitGroup) == digitGroupLength && before != "0" {
-		return before + after
-	}
-	return before + "." + after
+	return strings.ReplaceAll(text, ",", ".")
 }
 
 func (i interval) convertToCanonical(terms conversion) interval {

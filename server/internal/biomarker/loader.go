@@ -10,7 +10,7 @@ import (
 	"go.yaml.in/yaml/v3"
 )
 
-//go:embed data/sources.yaml data/panels/*.yaml
+//go:embed data/*.yaml data/panels/*.yaml
 var embeddedFiles embed.FS
 
 var loadEmbeddedCatalogue = sync.OnceValues(func() (*Catalogue, error) {
@@ -23,30 +23,47 @@ func LoadCatalogue() (*Catalogue, error) {
 }
 
 type panelDefinition struct {
-	Panel      `yaml:",inline"`
-	Biomarkers []biomarkerDefinition `yaml:"biomarkers"`
+	Panel     `yaml:",inline"`
+	FileNames []string `yaml:"files"`
 }
 
-// readCatalogue orders panels by file name.
 func readCatalogue(files fs.FS) (*Catalogue, error) {
 	catalogue := &Catalogue{biomarkersByCode: map[string]*Biomarker{}}
 	if err := decodeFile(files, "data/sources.yaml", &catalogue.sourcesByTopic); err != nil {
 		return nil, err
 	}
-	paths, err := fs.Glob(files, "data/panels/*.yaml")
-	if err != nil {
-		return nil, fmt.Errorf("list panel files: %w", err)
+	var panels []panelDefinition
+	if err := decodeFile(files, "data/panels.yaml", &panels); err != nil {
+		return nil, err
 	}
-	for _, path := range paths {
-		var panel panelDefinition
-		if err := decodeFile(files, path, &panel); err != nil {
-			return nil, err
-		}
-		if err := catalogue.addPanel(panel); err != nil {
-			return nil, fmt.Errorf("load %s: %w", path, err)
+	for _, panel := range panels {
+		catalogue.panels = append(catalogue.panels, panel.Panel)
+		for _, fileName := range panel.FileNames {
+			if err := catalogue.readBiomarkers(files, "data/panels/"+fileName, panel.Panel); err != nil {
+				return nil, err
+			}
 		}
 	}
 	return catalogue, nil
+}
+
+func (c *Catalogue) readBiomarkers(files fs.FS, path string, panel Panel) error {
+	var definitions []biomarkerDefinition
+	if err := decodeFile(files, path, &definitions); err != nil {
+		return err
+	}
+	for _, definition := range definitions {
+		if _, isDuplicate := c.biomarkersByCode[definition.Code]; isDuplicate {
+			return fmt.Errorf("%s: duplicate biomarker code %q", path, definition.Code)
+		}
+		if err := definition.validate(); err != nil {
+			return fmt.Errorf("%s: biomarker %q: %w", path, definition.Code, err)
+		}
+		biomarker := definition.buildBiomarker(panel)
+		c.biomarkers = append(c.biomarkers, biomarker)
+		c.biomarkersByCode[biomarker.Code] = biomarker
+	}
+	return nil
 }
 
 func decodeFile(files fs.FS, path string, target any) error {
@@ -58,23 +75,6 @@ func decodeFile(files fs.FS, path string, target any) error {
 	decoder.KnownFields(true)
 	if err := decoder.Decode(target); err != nil {
 		return fmt.Errorf("decode %s: %w", path, err)
-	}
-	return nil
-}
-
-func (c *Catalogue) addPanel(panel panelDefinition) error {
-	c.panels = append(c.panels, panel.Panel)
-	for index := range panel.Biomarkers {
-		definition := &panel.Biomarkers[index]
-		if _, isDuplicate := c.biomarkersByCode[definition.Code]; isDuplicate {
-			return fmt.Errorf("duplicate biomarker code %q", definition.Code)
-		}
-		if err := definition.validate(); err != nil {
-			return fmt.Errorf("biomarker %q: %w", definition.Code, err)
-		}
-		biomarker := definition.buildBiomarker(panel.Panel)
-		c.biomarkers = append(c.biomarkers, biomarker)
-		c.biomarkersByCode[biomarker.Code] = biomarker
 	}
 	return nil
 }

@@ -46,3 +46,10 @@ func (b *Biomarker) interpretQualitativeValue(text string) Interpretation {
 		RangeSource:    RangeSourceNone,
 	}
 }
+
+// exceedsSignalCutOff reports whether a number may stand for a positive result where a negative one is expected.
+// A signal ratio is scaled so that its cut-off is 1, and a titre is printed as a dilution that still reacts.
+func (b *Biomarker) exceedsSignalCutOff(values interval, unitKey string) bool {
+	isSignalUnit := unitKey == "" || unitKey == "S/CO" || unitKey == "COI" || isDimensionless(unitKey)
+	return isSignalUnit && values.low >= 1 && b.qualitativeScheme[classTrace] == FlagHigh
+}

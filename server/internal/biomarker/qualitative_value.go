@@ -55,26 +55,36 @@ var qualitativeClassesByText = indexQualitativeValues(map[qualitativeClass][]str
 	},
 })
 
-// IsQualitativeValue reports whether text is a known non-numeric result, such as "Non-reactive", "2+" or "Pale yellow".
+// IsQualitativeValue reports whether the whole of text is a known non-numeric
+// result, such as "Non-reactive", "2+", "Positive (++)" or "Pale yellow".
 func IsQualitativeValue(text string) bool {
-	return classifyQualitativeValue(text) != classUnrecognized
+	return classifyPhrase(foldQualitativeValue(text)) != classUnrecognized
 }
 
-// classifyQualitativeValue matches whole phrases, so that "non-reactive" never reads as "reactive".
-// A phrase may carry a grade or a parenthesised detail: "Positive 2+", "Reactive (12.4)".
-func classifyQualitativeValue(text string) qualitativeClass {
-	folded := foldQualitativeValue(text)
+// classifyPhrase matches whole phrases, so that "non-reactive" never reads as "reactive".
+func classifyPhrase(folded string) qualitativeClass {
 	if class, isFound := qualitativeClassesByText[folded]; isFound {
 		return class
 	}
-	if phrase, detail, hasDetail := strings.Cut(folded, "("); hasDetail && strings.HasSuffix(detail, ")") {
-		if phrase == "" {
-			phrase = strings.TrimSuffix(detail, ")")
-		}
-		return qualitativeClassesByText[phrase]
-	}
-	if strings.HasSuffix(folded, "+") && qualitativeClassesByText[strings.TrimRight(folded, "1234+")] == classPositive {
+	hasGrade := strings.HasSuffix(folded, "+") || strings.HasSuffix(folded, "+)")
+	if hasGrade && qualitativeClassesByText[strings.TrimRight(folded, "(1234+)")] == classPositive {
 		return classPositive
+	}
+	return classUnrecognized
+}
+
+// classifyQualitativeValue also accepts a phrase followed by a detail: "Non-reactive (0.21)", "Reactive, see note".
+// A detail with words could reverse the phrase, so it is ignored only after a positive or equivocal one.
+func classifyQualitativeValue(text string) qualitativeClass {
+	folded := foldQualitativeValue(text)
+	if class := classifyPhrase(folded); class != classUnrecognized || folded == "" {
+		return class
+	}
+	// The search skips the first byte, which is a digit in a grade such as "2+".
+	detailIndex := strings.IndexAny(folded[1:], "(,;:<>0123456789") + 1
+	class := qualitativeClassesByText[folded[:detailIndex]]
+	if class == classPositive || class == classEquivocal || !strings.ContainsFunc(folded[detailIndex:], unicode.IsLetter) {
+		return class
 	}
 	return classUnrecognized
 }

@@ -20,8 +20,8 @@ func (f Flag) IsOutOfRange() bool {
 
 // Range has inclusive bounds. A missing bound is nil, never 0.
 type Range struct {
-	Low  *float64 `yaml:"low"`
-	High *float64 `yaml:"high"`
+	Low  *float64 `json:"low,omitempty" yaml:"low"`
+	High *float64 `json:"high,omitempty" yaml:"high"`
 }
 
 // IsEmpty reports whether both bounds are missing.

@@ -39,6 +39,9 @@ func ComputeChange(previous, current Reading) (Change, bool) {
 	change := Change{Decimals: to.countDecimals(), Unit: to.Unit}
 	if previousValue == *from.Value {
 		change.Decimals = max(change.Decimals, from.countDecimals())
+	} else {
+		// Two significant digits keep a converted 5.4 distinct from a current value of 5.
+		change.Decimals = max(change.Decimals, ChooseDecimals(previousValue)-1)
 	}
 	change.PreviousValue = RoundValue(previousValue, change.Decimals)
 	change.Difference = RoundValue(*to.Value-change.PreviousValue, change.Decimals)

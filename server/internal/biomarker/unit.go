@@ -96,7 +96,11 @@ func listTypographicVariants(spelling string) []string {
 	return variants
 }
 
-// isDimensionless reports whether a unit key is a label that reports usually leave out.
+// isImplicitUnit reports whether reports omit this canonical unit without ambiguity, as in "BMI 23.4".
+func isImplicitUnit(key string) bool {
+	return isDimensionless(key) || key == "kg/m2" || key == "mmHg" || key == "/min"
+}
+
 func isDimensionless(key string) bool {
 	return key == "ratio" || key == "index" || key == "titre" || key == "pH"
 }

@@ -76,7 +76,6 @@ var unitSpellings = map[string][]string{
 	"mm/h":          {"mm/hr", "mm/hour", "mm/1st hr", "mm/1st hour", "mm/1hr", "mm in 1 hr", "mm in 1st hr", "mm at 1 hr"},
 	"mL/min/1.73m2": {"mL/min", "mL/min/1.73", "mL/min/1.73m", "mL/min/1.73 sqm", "mL/minute/1.73m2", "mL/min/BSA"},
 	"mL/s/1.73m2":   {"mL/s", "mL/sec/1.73m2"},
-	"s":             {"sec", "secs", "seconds"},
 
 	// Body measurements.
 	"mmHg":  nil,
