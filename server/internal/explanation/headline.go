@@ -18,7 +18,7 @@ func (o *overview) composeHeadline() string {
 		o.announceSensitiveResults(),
 		o.announceNotableResults(),
 		o.announceFollowUp(),
-		o.announceFlaggedLines(),
+		o.describeFlaggedLines(),
 		o.announceUnconfirmedResults(),
 		o.announceWrittenFindings(),
 	}
@@ -48,16 +48,14 @@ func (o *overview) announceSensitiveResults() string {
 
 func (o *overview) announceNotableResults() string {
 	results := o.listNotableResults()
-	subject := "Your " + joinResults(results, maxHeadlineItemCount, formatName)
 	switch len(results) {
 	case 0:
 		return ""
-	case len(o.high), len(o.low):
-		return describePosition(results, maxHeadlineItemCount, formatName)
 	case len(o.high) + len(o.low):
-		return subject + " were outside the reference range."
+		return composePositionClause(results, maxHeadlineItemCount, formatName) + "."
 	default:
-		return subject + " " + prose.SelectForm(len(results), "is", "are") + " worth going over with a doctor."
+		return "Your " + joinResults(results, maxHeadlineItemCount, formatName) + " " +
+			prose.SelectForm(len(results), "result is", "are") + " worth going over with a doctor."
 	}
 }
 
@@ -68,16 +66,9 @@ func (o *overview) announceFollowUp() string {
 	return "The report includes advice on what to do next, to go over with your doctor."
 }
 
-func (o *overview) announceFlaggedLines() string {
-	if o.flaggedUninterpretedCount == 0 {
-		return ""
-	}
-	return "The report shows " + prose.FormatCount(o.flaggedUninterpretedCount, "out-of-range line", "out-of-range lines") +
-		" that we couldn’t interpret."
-}
-
 func (o *overview) announceUnconfirmedResults() string {
-	if o.unconfirmedCount == 0 {
+	isAlreadyAnnounced := o.hasUnconfirmedCriticalValue && len(o.critical) == 0
+	if o.unconfirmedCount == 0 || isAlreadyAnnounced {
 		return ""
 	}
 	return "Please check " + prose.FormatCount(o.unconfirmedCount, "result", "results") + " that we may have misread."

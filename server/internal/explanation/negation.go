@@ -8,8 +8,8 @@ import (
 // These rules follow the trigger-and-scope method of NegEx. Calling a present finding absent would reassure
 // wrongly, so any doubt ends the scope of a negation.
 
-// maxScopeLength is the most bytes between a negation and its finding. It exceeds a list of six findings.
-const maxScopeLength = 160
+// maxSentenceLength is in bytes. A longer sentence has probably lost its punctuation, so its scope is unknown.
+const maxSentenceLength = 400
 
 const (
 	observationVerbs = `seen|identified|detected|demonstrated|present|evident|noted|found|observed|appreciated|` +
@@ -17,7 +17,7 @@ const (
 	// affirmingWords introduce a finding that is present, or a new statement.
 	affirmingWords = `a|an|the|this|these|there|but|however|although|though|except|apart|aside|besides|which|with|` +
 		`while|whereas|only|despite|due|given|since|because|known|stable|likely|probabl[ey]|possibl[ey]|may|could|` +
-		`consistent|suggest(?:s|ing)?|than`
+		`consistent|suggest(?:s|ing)?|than|whether|(?:show|reveal|confirm)(?:s|ed|ing)|demonstrates`
 )
 
 var (
@@ -32,12 +32,16 @@ var (
 	scopeEndPattern = regexp.MustCompile(`[:(.\d]| [-–—] |\b(?:` + affirmingWords + `|` + observationVerbs + `|` +
 		`and|is|are|was|were|has|have|in|within|of|for|from|to|on|at|around|near|` +
 		`new|other|further|additional|interval|increased?|decreased?|growth|progression|worsening|` +
-		`excluded?|excluding|ruled?|resolved)\b`)
+		`excluded?|excluding|ruled?|resolved|taking|controlled)\b`)
 	// qualifierPattern matches a list item that describes a present finding: "no stones, small cyst or polyp".
 	qualifierPattern = regexp.MustCompile(
 		`, (?:small|tiny|large|mild(?:ly)?|minimal|moderate(?:ly)?|severe(?:ly)?|simple|multiple|few|several|incidental)\b`)
 	alternativePattern = regexp.MustCompile(`\bn?or\b|/`)
 	prefixPattern      = regexp.MustCompile(`\bnon[- ]$`)
+	conditionPattern   = regexp.MustCompile(`\b(?:if|unless|whether|ensure|confirm)\b`)
+	// restrictionPattern matches words after a finding that limit what is denied: "no nodule larger than 6 mm".
+	restrictionPattern = regexp.MustCompile(`^ (?:growth|enlargement|progression|larger|greater|over|above|>)|` +
+		`\b(?:other than|elsewhere|except|apart from|besides)\b`)
 
 	// absencePattern matches the rest of a sentence that ends by denying its subject. Nothing may follow, because
 	// a nodule "not seen on the previous scan" is a new one.
@@ -45,14 +49,18 @@ var (
 		`(?:(?:is|are|was|were|has been|have been|has|have) )?` +
 		`(?:(?:not|no longer|none|nil) (?:` + observationVerbs + `)|absent|none|nil|no|negative|(?:completely |fully )?resolved|` +
 		`excluded|ruled out)(?: (?:today|bilaterally|on either side|[io]n (?:this|the current|today's) [a-z]+))?\s*$`)
+	// nonSubjectPattern matches words before a finding that make it something other than the sentence's subject.
+	nonSubjectPattern    = regexp.MustCompile(`\b(?:of|in|within|from|to|with|around|for|is|are|has|shows?)\b`)
 	affirmingWordPattern = regexp.MustCompile(`\b(?:` + affirmingWords + `|is|are|was|were|be|not|cannot)\b`)
 )
 
 // isStatedAbsent reports whether a sentence denies the finding that lies between the lower-case texts before
 // and after.
 func isStatedAbsent(before, after string) bool {
-	before, after = before[max(0, len(before)-maxScopeLength):], after[:min(len(after), maxScopeLength)]
-	return prefixPattern.MatchString(before) || isInTriggerScope(before, after) || isDeniedAfterwards(after)
+	if len(before)+len(after) > maxSentenceLength || conditionPattern.MatchString(before) || restrictionPattern.MatchString(after) {
+		return false
+	}
+	return prefixPattern.MatchString(before) || isInTriggerScope(before, after) || isDeniedAfterwards(before, after)
 }
 
 func isInTriggerScope(before, after string) bool {
@@ -73,7 +81,7 @@ func isInTriggerScope(before, after string) bool {
 	return !alternativePattern.MatchString(gap[:lastCommaIndex]) && alternativePattern.MatchString(restOfList)
 }
 
-func isDeniedAfterwards(after string) bool {
+func isDeniedAfterwards(before, after string) bool {
 	match := absencePattern.FindStringSubmatch(after)
-	return match != nil && !affirmingWordPattern.MatchString(match[1])
+	return match != nil && !nonSubjectPattern.MatchString(before) && !affirmingWordPattern.MatchString(match[1])
 }

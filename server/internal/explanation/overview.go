@@ -30,7 +30,7 @@ type overview struct {
 	Report
 
 	// Each confirmed result that needs attention is in one of these groups.
-	critical, high, low, adverseWords, laboratoryFlagged, sensitive []*Result
+	critical, high, low, qualitative, laboratoryFlagged, sensitive []*Result
 	// benign results are outside the range in the direction that needs no attention.
 	benign  []*Result
 	inRange []*Result
@@ -77,8 +77,9 @@ func (o *overview) addAdverseResult(result *Result) {
 		o.sensitive = append(o.sensitive, result)
 	case result.Interpretation.IsCritical:
 		o.critical = append(o.critical, result)
-	case !result.isNumeric():
-		o.adverseWords = append(o.adverseWords, result)
+	// A qualitative test stays one when the laboratory prints its index, such as "250 S/CO".
+	case !result.isNumeric() || result.Biomarker.CanonicalUnit == "":
+		o.qualitative = append(o.qualitative, result)
 	case result.Interpretation.Flag == biomarker.FlagHigh:
 		o.high = append(o.high, result)
 	case result.Interpretation.Flag == biomarker.FlagLow:
@@ -92,13 +93,13 @@ func (o *overview) addAdverseResult(result *Result) {
 func (o *overview) listNotableResults() []*Result {
 	outOfRange := slices.Concat(o.high, o.low)
 	sortByDeviation(outOfRange)
-	return slices.Concat(o.adverseWords, outOfRange, o.laboratoryFlagged)
+	return slices.Concat(o.qualitative, outOfRange, o.laboratoryFlagged)
 }
 
 // allowsReassurance is false when the report holds something that in-range results must not overshadow.
 // Written findings count, because nothing here judges whether they are adverse.
 func (o *overview) allowsReassurance() bool {
-	concernCount := len(o.critical) + len(o.adverseWords) + len(o.laboratoryFlagged) + len(o.sensitive) +
+	concernCount := len(o.critical) + len(o.qualitative) + len(o.laboratoryFlagged) + len(o.sensitive) +
 		o.unconfirmedCount + o.flaggedUninterpretedCount
 	return concernCount == 0 && !o.HasFollowUp && !o.HasWrittenFindings
 }

@@ -2,9 +2,8 @@ package explanation
 
 import (
 	"cmp"
-	"strconv"
+	"slices"
 
-	"terang/server/internal/biomarker"
 	"terang/server/internal/prose"
 )
 
@@ -28,16 +27,17 @@ func Summarize(report Report) Summary {
 	text := joinSentences(
 		o.describeCriticalResults(),
 		o.describeUnconfirmedCriticalValue(),
-		o.describeAdverseWords(),
+		o.describeQualitativeResults(),
 		o.describeOutOfRangeResults(),
 		o.describeLaboratoryFlags(),
 		o.adviseOnNotableResults(),
 		o.describeSensitiveResults(),
 		o.describeWrittenParts(),
+		o.describeFlaggedLines(),
+		o.describeUnconfirmedResults(),
 		o.describeBenignResults(),
 		o.describeInRangeResults(),
 		o.describeUnflaggedResults(),
-		o.describeUnconfirmedResults(),
 		o.describeUninterpretedLines(),
 	)
 	return Summary{Text: cmp.Or(text, emptyReportText), Headline: cmp.Or(o.composeHeadline(), emptyReportText)}
@@ -61,20 +61,29 @@ func (o *overview) describeUnconfirmedCriticalValue() string {
 	return "A result that you haven’t confirmed may be far outside the usual range, so please check it now."
 }
 
-// describeAdverseWords names every such result, because words cannot be ranked as numbers are.
-func (o *overview) describeAdverseWords() string {
-	if len(o.adverseWords) == 0 {
+// describeQualitativeResults names every such result, because they cannot be ranked by deviation.
+func (o *overview) describeQualitativeResults() string {
+	if len(o.qualitative) == 0 {
 		return ""
 	}
-	return prose.Capitalize(joinResults(o.adverseWords, len(o.adverseWords), func(result *Result) string {
+	return prose.Capitalize(joinResults(o.qualitative, len(o.qualitative), func(result *Result) string {
+		if result.isNumeric() {
+			return "your " + formatNameAndValue(result) + " was outside the reference range"
+		}
 		return "your " + formatName(result) + " came back as " + quoteText(result.Measurement.ValueText)
 	})) + "."
 }
 
 func (o *overview) describeOutOfRangeResults() string {
-	high := describePosition(o.high, maxSummaryItemCount, formatNameAndValue)
-	low := describePosition(o.low, maxSummaryItemCount, formatNameAndValue)
-	return joinSentences(high, low)
+	switch {
+	case len(o.high) == 0 && len(o.low) == 0:
+		return ""
+	case len(o.high) == 0 || len(o.low) == 0:
+		return composePositionClause(slices.Concat(o.high, o.low), maxSummaryItemCount, formatNameAndValue) + "."
+	default:
+		return composePositionClause(o.high, maxSummaryItemCount, formatNameAndValue) + ", and your " +
+			joinResults(o.low, maxSummaryItemCount, formatNameAndValue) + " " + selectPastVerb(len(o.low)) + " below it."
+	}
 }
 
 func (o *overview) describeLaboratoryFlags() string {
@@ -122,8 +131,11 @@ func (o *overview) describeBenignResults() string {
 	if len(o.benign) == 0 {
 		return ""
 	}
-	return "Your " + joinResults(o.benign, maxSummaryItemCount, formatName) + " " + selectPastVerb(len(o.benign)) +
-		" outside the range, in the direction that isn’t usually a concern."
+	clause := composePositionClause(o.benign, maxSummaryItemCount, formatName)
+	if hasMixedFlags(o.benign) {
+		return clause + ", each in the direction that isn’t usually a concern."
+	}
+	return clause + ", which isn’t usually a concern."
 }
 
 func (o *overview) describeInRangeResults() string {
@@ -184,56 +196,21 @@ func (o *overview) describeUnconfirmedResults() string {
 		prose.SelectForm(o.unconfirmedCount, "it", "them") + " against the original."
 }
 
+func (o *overview) describeFlaggedLines() string {
+	if o.flaggedUninterpretedCount == 0 {
+		return ""
+	}
+	return "The report shows " + prose.FormatCount(o.flaggedUninterpretedCount, "out-of-range line", "out-of-range lines") +
+		" that we couldn’t interpret, so ask your doctor about " + prose.SelectForm(o.flaggedUninterpretedCount, "it.", "them.")
+}
+
 func (o *overview) describeUninterpretedLines() string {
-	count, flaggedCount := o.uninterpretedCount, o.flaggedUninterpretedCount
-	if count == 0 {
+	switch count := o.uninterpretedCount - o.flaggedUninterpretedCount; {
+	case count == 0:
 		return ""
+	case o.flaggedUninterpretedCount > 0:
+		return prose.FormatCount(count, "other line was", "other lines were") + " not interpreted."
+	default:
+		return prose.FormatCount(count, "line was", "lines were") + " not interpreted."
 	}
-	sentence := prose.FormatCount(count, "line was", "lines were") + " not interpreted"
-	if flaggedCount == 0 {
-		return sentence + "."
-	}
-	pronoun := prose.SelectForm(flaggedCount, "it", "them")
-	flaggedLines := pronoun
-	if flaggedCount < count {
-		flaggedLines = strconv.Itoa(flaggedCount) + " of them"
-	}
-	return sentence + ", and the report shows " + flaggedLines + " as out of range, so ask your doctor about " + pronoun + "."
-}
-
-// describePosition states that results, which share one flag, were above or below their range.
-func describePosition(results []*Result, maxItemCount int, format func(*Result) string) string {
-	if len(results) == 0 {
-		return ""
-	}
-	return "Your " + joinResults(results, maxItemCount, format) + " " + selectPastVerb(len(results)) + " " +
-		prepositionsByFlag[results[0].Interpretation.Flag] + " the reference range."
-}
-
-// joinResults lists results in at most maxItemCount items, of which the last counts any that do not fit.
-func joinResults(results []*Result, maxItemCount int, format func(*Result) string) string {
-	namedCount := len(results)
-	if namedCount > maxItemCount {
-		namedCount = maxItemCount - 1
-	}
-	items := make([]string, 0, maxItemCount)
-	for _, result := range results[:namedCount] {
-		items = append(items, format(result))
-	}
-	if otherCount := len(results) - namedCount; otherCount > 0 {
-		items = append(items, strconv.Itoa(otherCount)+" other results")
-	}
-	return prose.JoinList(items)
-}
-
-func formatName(result *Result) string {
-	return result.Biomarker.SentenceName
-}
-
-func formatNameAndValue(result *Result) string {
-	return formatName(result) + " (" + biomarker.FormatMeasurement(result.Measurement) + ")"
-}
-
-func selectPastVerb(count int) string {
-	return prose.SelectForm(count, "was", "were")
 }

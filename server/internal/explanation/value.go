@@ -2,12 +2,7 @@
 // it never rules a disease in or out. The package has no database or HTTP dependency.
 package explanation
 
-import (
-	"slices"
-	"strings"
-
-	"terang/server/internal/biomarker"
-)
+import "terang/server/internal/biomarker"
 
 // UnconfirmedMeaning replaces DescribeValue for a result that awaits the member's review.
 const UnconfirmedMeaning = "We may have misread this result. Check it against your report, " +
@@ -32,20 +27,16 @@ func DescribeValue(
 	result := &Result{Biomarker: marker, Measurement: measurement, Interpretation: interpretation}
 	switch {
 	case !result.isNumeric():
-		return describeWord(result)
+		return describeQualitativeValue(result)
 	case marker.IsTumourMarker && !interpretation.Flag.IsOutOfRange():
 		// Outside the range, the catalogue's own text carries the caveat.
-		return joinSentences(describeNumber(result), TumourMarkerCaveat)
+		return joinSentences(describeNumericValue(result), TumourMarkerCaveat)
 	default:
-		return describeNumber(result)
+		return describeNumericValue(result)
 	}
 }
 
-var prepositionsByFlag = map[biomarker.Flag]string{
-	biomarker.FlagLow: "below", biomarker.FlagNormal: "within", biomarker.FlagHigh: "above",
-}
-
-func describeNumber(result *Result) string {
+func describeNumericValue(result *Result) string {
 	interpretation := result.Interpretation
 	quantity := biomarker.FormatMeasurement(result.Measurement)
 	if interpretation.Flag == biomarker.FlagUnknown {
@@ -94,7 +85,7 @@ func describeLaboratoryMark(result *Result) string {
 	return ""
 }
 
-func describeWord(result *Result) string {
+func describeQualitativeValue(result *Result) string {
 	interpretation := result.Interpretation
 	opening := "Your result was " + quoteText(result.Measurement.ValueText) + "."
 	switch {
@@ -107,17 +98,4 @@ func describeWord(result *Result) string {
 	default:
 		return joinSentences(opening, result.Biomarker.Explanation.Low)
 	}
-}
-
-func quoteText(text string) string {
-	return "“" + text + "”"
-}
-
-// joinSentences joins the sentences that are not empty.
-func joinSentences(sentences ...string) string {
-	return strings.Join(removeEmptyStrings(sentences), " ")
-}
-
-func removeEmptyStrings(texts []string) []string {
-	return slices.DeleteFunc(texts, func(text string) bool { return text == "" })
 }
