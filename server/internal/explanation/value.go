@@ -36,21 +36,32 @@ func DescribeValue(
 	}
 }
 
+// DescribePosition returns a clause such as "within the lab’s range (3.5 to 5.1 mmol/L)". It returns "" for
+// biomarker.FlagUnknown and for a qualitative result.
+func DescribePosition(measurement biomarker.Measurement, interpretation biomarker.Interpretation) string {
+	if interpretation.Flag == biomarker.FlagUnknown || interpretation.IsQualitative {
+		return ""
+	}
+	preposition, bounds := prepositionsByFlag[interpretation.Flag], biomarker.FormatRange(interpretation.Range, measurement.Unit)
+	switch interpretation.RangeSource {
+	case biomarker.RangeSourceReport:
+		return preposition + " the lab’s range (" + bounds + ")"
+	case biomarker.RangeSourceCatalogue:
+		return preposition + " Terang’s general range for adults (" + bounds + ")"
+	default:
+		return "marked " + string(interpretation.Flag) + " by the lab"
+	}
+}
+
 func describeNumericValue(result *Result) string {
 	interpretation := result.Interpretation
 	quantity := biomarker.FormatMeasurement(result.Measurement)
 	if interpretation.Flag == biomarker.FlagUnknown {
 		return joinSentences("Your result was "+quantity+".", describeMissingFlag(result), describeLaboratoryMark(result))
 	}
-	position := "Your result of " + quantity + " was " + prepositionsByFlag[interpretation.Flag]
-	bounds := biomarker.FormatRange(interpretation.Range, result.Measurement.Unit)
-	switch interpretation.RangeSource {
-	case biomarker.RangeSourceReport:
-		position += " the lab’s range (" + bounds + ")."
-	case biomarker.RangeSourceCatalogue:
-		position += " Terang’s general range for adults (" + bounds + "), which we use when we find none on the report."
-	case biomarker.RangeSourceNone:
-		position = "The lab marked your result of " + quantity + " as " + string(interpretation.Flag) + "."
+	position := "Your result of " + quantity + " was " + DescribePosition(result.Measurement, interpretation) + "."
+	if interpretation.RangeSource == biomarker.RangeSourceCatalogue {
+		position += " We found no range for it on the report."
 	}
 	switch interpretation.Flag {
 	case biomarker.FlagHigh:

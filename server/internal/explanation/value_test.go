@@ -20,7 +20,7 @@ func describeRow(t *testing.T, row report.Row) (string, biomarker.Explanation) {
 func TestDescribeValueAddsCatalogueTextForHighOrPositiveResult(t *testing.T) {
 	for expectedOpening, row := range map[string]report.Row{
 		"Your result of 130 mg/dL was above the lab’s range (70 to 99 mg/dL).": fixture.NewRow("glucose", 130, "mg/dL", fixture.WithRange(70, 99)),
-		"The lab marked your result of 900 nmol/L as high.":                    fixture.NewRow("cortisol", 900, "nmol/L", fixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
+		"Your result of 900 nmol/L was marked high by the lab.":                fixture.NewRow("cortisol", 900, "nmol/L", fixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
 		"Your result was “Reactive”.":                                          fixture.NewTextRow("hbsag", "Reactive", ""),
 		"Your result was “Positive”.":                                          fixture.NewTextRow("anti_hbs", "Positive", ""),
 	} {
