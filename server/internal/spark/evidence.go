@@ -1,53 +1,46 @@
 package spark
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
 
-	"terang/server/internal/biomarker"
-	"terang/server/internal/calendar"
-	"terang/server/internal/family"
-	"terang/server/internal/metric"
-	"terang/server/internal/prose"
+	"terang/server/internal/citation"
+	"terang/server/internal/report"
 )
 
-// Evidence points to a record behind an insight.
-type Evidence struct {
-	// Ref is "row:<id>", "report:<id>", "metric:<metric>" or "family:<id>".
-	Ref   string
-	Label string
-	// ReportID is set for a row.
-	ReportID *uuid.UUID
-
-	// version changes when the record changes in a way that matters to an insight.
-	version string
+func (f *finding) citeRow(rowID uuid.UUID) citation.Citation {
+	index := slices.IndexFunc(f.results, func(result *report.Result) bool { return result.ID == rowID })
+	return citation.CiteResult(f.results[index])
 }
 
-func citeReading(reading biomarker.Reading) Evidence {
-	label := prose.Capitalize(reading.Biomarker.SentenceName) + ", " + calendar.FormatDate(reading.Date)
-	return Evidence{
-		Ref:      "row:" + reading.RowID.String(),
-		Label:    label,
-		ReportID: new(reading.ReportID),
-		version:  label + " " + biomarker.FormatMeasurement(reading.Measurement) + " " + string(reading.Interpretation.Flag),
+// citeReadings returns the evidence from the newest reading back to start.
+func (f *finding) citeReadings() []citation.Citation {
+	if f.trend == nil {
+		return []citation.Citation{f.citeRow(f.RowID)}
 	}
-}
-
-func citeRelative(relative family.Relative, condition *family.Condition) Evidence {
-	relation := strings.TrimPrefix(family.DescribeRelatives([]family.Relative{relative}), "a ")
-	// The member's own text stays off Home, since it may name a sensitive condition too.
-	return Evidence{Ref: "family:" + relative.ID.String(), Label: prose.Capitalize(relation) + ", " + condition.SentenceName}
-}
-
-func citeMetric(key metric.Key) Evidence {
-	return Evidence{Ref: "metric:" + string(key), Label: metric.GetDefinition(key).Name}
-}
-
-func buildKey(topic string, evidence []Evidence) string {
-	parts := []string{topic}
-	for _, item := range evidence {
-		parts = append(parts, item.Ref, item.version)
+	var evidence []citation.Citation
+	for _, point := range slices.Backward(f.listPointsSinceStart()) {
+		evidence = append(evidence, f.citeRow(point.RowID))
 	}
-	return strings.Join(parts, "\n")
+	return evidence
+}
+
+func citeNewestReadings(findings []*finding) []citation.Citation {
+	evidence := make([]citation.Citation, len(findings))
+	for index, f := range findings {
+		evidence[index] = f.citeRow(f.RowID)
+	}
+	return evidence
+}
+
+// buildKey ignores the order of evidence, so that a change of ranking does not undo a dismissal.
+func buildKey(topic string, evidence []citation.Citation) string {
+	records := make([]string, len(evidence))
+	for index, cited := range evidence {
+		records[index] = cited.Ref + " " + cited.Version
+	}
+	slices.Sort(records)
+	return topic + "\n" + strings.Join(records, "\n")
 }

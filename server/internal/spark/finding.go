@@ -6,6 +6,7 @@ import (
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/family"
+	"terang/server/internal/report"
 	"terang/server/internal/trend"
 )
 
@@ -54,6 +55,8 @@ func (s signal) getKind() Kind {
 type finding struct {
 	// Reading is the biomarker's newest.
 	biomarker.Reading
+	// results is oldest first, and includes unconfirmed and undated ones.
+	results []*report.Result
 	// trend is nil unless the newest reading is a number with an earlier one to compare with.
 	trend *trend.Trend
 	// previous is the point before the latest, and start is the point from which signal is measured.
@@ -66,7 +69,7 @@ type finding struct {
 }
 
 func (d *derivation) buildFinding(readings []biomarker.Reading) *finding {
-	f := &finding{Reading: selectNewestReading(readings)}
+	f := &finding{Reading: selectNewestReading(readings), results: d.History.ListResults(readings[0].Biomarker.Code)}
 	if computed, found := trend.Compute(readings); found && isSameResult(*computed.GetLatestPoint().Reading, f.Reading) {
 		f.Reading = *computed.GetLatestPoint().Reading
 		if previous, found := computed.FindPreviousPoint(); found {
@@ -179,18 +182,6 @@ func (f *finding) computePercentSince(start trend.Point) float64 {
 		return *percent
 	}
 	return 0
-}
-
-// citeReadings returns the evidence from the newest reading back to start.
-func (f *finding) citeReadings() []Evidence {
-	if f.trend == nil {
-		return []Evidence{citeReading(f.Reading)}
-	}
-	var evidence []Evidence
-	for _, point := range slices.Backward(f.listPointsSinceStart()) {
-		evidence = append(evidence, citeReading(*point.Reading))
-	}
-	return evidence
 }
 
 func (f *finding) listPointsSinceStart() []trend.Point {

@@ -1,8 +1,11 @@
 package spark
 
 import (
+	"strings"
+
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
+	"terang/server/internal/citation"
 	"terang/server/internal/report"
 )
 
@@ -20,14 +23,12 @@ func (d *derivation) composeFollowUp() []Insight {
 		if interpreted.Type == report.TypeRadiology {
 			topic = radiologyTopic
 		}
-		evidence := []Evidence{{
-			Ref: "report:" + interpreted.ID.String(), Label: interpreted.Type.GetName() + ", " + calendar.FormatDate(*date),
-		}}
+		evidence := []citation.Citation{citation.CiteReport(interpreted)}
 		return []Insight{{
 			Kind:  KindAttention,
 			Title: "A report " + d.selectTense(*date, "suggests a next step", "suggested a next step"),
-			Body: "Your report of " + calendar.FormatDate(*date) + " includes advice on what to do next. " +
-				"If you haven’t gone over it with your doctor yet, it is worth doing.",
+			Body: "Your " + strings.ToLower(interpreted.Type.GetName()) + " of " + calendar.FormatDate(*date) +
+				" includes advice on what to do next. If you haven’t gone over it with your doctor yet, it is worth doing.",
 			Question:     doctorQuestion,
 			Evidence:     evidence,
 			EvidenceDate: *date,

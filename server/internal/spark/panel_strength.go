@@ -29,7 +29,7 @@ func (d *derivation) composePanelStrengths() []Insight {
 		if slices.ContainsFunc(panel, func(f *finding) bool { return f.isUsed }) {
 			continue
 		}
-		dates := d.listDatesInRange(panel)
+		dates := listDatesInRange(panel)
 		if len(dates) == 0 {
 			continue
 		}
@@ -55,11 +55,11 @@ func (d *derivation) preventsStrength(f *finding) bool {
 
 // listDatesInRange returns, oldest first, the panel's report dates after its last result that was
 // unconfirmed or not within range.
-func (d *derivation) listDatesInRange(panel []*finding) []time.Time {
+func listDatesInRange(panel []*finding) []time.Time {
 	var dates []time.Time
 	var exceptionDate time.Time
 	for _, f := range panel {
-		for _, result := range slices.Backward(d.History.ListResults(f.Biomarker.Code)) {
+		for _, result := range slices.Backward(f.results) {
 			date := result.Report.Date
 			if date == nil {
 				continue

@@ -8,8 +8,6 @@ import (
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
 	"terang/server/internal/explanation"
-	"terang/server/internal/family"
-	"terang/server/internal/prose"
 )
 
 // maximumMovementCount limits the insights on movement within range, since normal variation alone gives
@@ -87,7 +85,7 @@ func (d *derivation) composeGroup(group []*finding) Insight {
 	if links := collectFamilyLinks(group); len(links) > 0 && !first.signal.isPositive() && first.signal != signalCritical {
 		insight.addFamilyHistory(links)
 	}
-	insight.Key = buildKey(string(insight.Kind), insight.Evidence)
+	insight.Key = buildKey(string(insight.Kind)+"_"+string(first.Interpretation.Flag), insight.Evidence)
 	return insight
 }
 
@@ -96,7 +94,7 @@ func (d *derivation) composeSensitiveResults(group []*finding) Insight {
 	date := calendar.FormatDate(group[0].Date)
 	evidence := citeNewestReadings(group)
 	for index := range evidence {
-		evidence[index].Label = "Result, " + date
+		evidence[index].Label = "Result · " + date
 	}
 	return Insight{
 		Kind:         KindAttention,
@@ -146,39 +144,4 @@ func selectKind(group []*finding) Kind {
 		return KindAttention
 	}
 	return group[0].signal.getKind()
-}
-
-func citeNewestReadings(findings []*finding) []Evidence {
-	evidence := make([]Evidence, len(findings))
-	for index, f := range findings {
-		evidence[index] = citeReading(f.Reading)
-	}
-	return evidence
-}
-
-func collectFamilyLinks(group []*finding) []family.Link {
-	var links []family.Link
-	for _, f := range group {
-		for _, link := range f.familyLinks {
-			if !slices.ContainsFunc(links, func(other family.Link) bool { return other.Condition == link.Condition }) {
-				links = append(links, link)
-			}
-		}
-	}
-	return links
-}
-
-func (i *Insight) addFamilyHistory(links []family.Link) {
-	mentions := make([]string, len(links))
-	for index, link := range links {
-		mentions[index] = link.Condition.SentenceName + " in " + family.DescribeRelatives(link.Relatives)
-		for _, relative := range link.Relatives {
-			evidence := citeRelative(relative, link.Condition)
-			if !slices.ContainsFunc(i.Evidence, func(other Evidence) bool { return other.Ref == evidence.Ref }) {
-				i.Evidence = append(i.Evidence, evidence)
-			}
-		}
-	}
-	i.Body += " You’ve noted " + prose.JoinList(mentions) + ", so this is one to explore with your doctor."
-	i.Question, i.Source = familyQuestion, links[0].Condition.Source
 }

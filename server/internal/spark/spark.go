@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"terang/server/internal/biomarker"
+	"terang/server/internal/citation"
 	"terang/server/internal/pattern"
 	"terang/server/internal/trend"
 )
@@ -28,13 +29,13 @@ type Insight struct {
 	Title, Body string
 	// Question is about this insight, in a form that the assistant answers.
 	Question     string
-	Evidence     []Evidence
+	Evidence     []citation.Citation
 	EvidenceDate time.Time
 	Source       biomarker.Source
 	// Trend or Pattern, when set, is the evidence to chart.
 	Trend   *trend.Trend
 	Pattern *pattern.Result
-	// Key stays the same until the evidence changes. It contains health values, so it is never stored.
+	// Key stays the same until the evidence changes. It reveals health data, so it is never stored.
 	Key string
 
 	score float64

@@ -30,13 +30,16 @@ func (t Trend) FormatPoint(point Point) string {
 	return biomarker.FormatMeasurement(t.convertMeasurement(point)) + " on " + calendar.FormatDate(point.Date)
 }
 
-// ConvertRange returns point's own reference range in the trend's unit.
+// ConvertRange returns point's own reference range in the trend's unit, rounded for display.
 func (t Trend) ConvertRange(point Point) biomarker.Range {
 	convertBound := func(bound *float64) *float64 {
 		if bound == nil {
 			return nil
 		}
 		value, _ := t.Biomarker.ConvertValue(*bound, point.Measurement.Unit, t.Unit)
+		if value != *bound {
+			value = biomarker.RoundValue(value, biomarker.ChooseDecimals(value))
+		}
 		return &value
 	}
 	bounds := point.Interpretation.Range

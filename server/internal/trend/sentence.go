@@ -13,18 +13,15 @@ import (
 const maximumStatedPercentPerYear = 100
 
 var rangePositions = map[biomarker.Flag]string{
-	biomarker.FlagLow:    "below range",
-	biomarker.FlagNormal: "within range",
-	biomarker.FlagHigh:   "above range",
+	biomarker.FlagLow:    " (below range)",
+	biomarker.FlagNormal: " (within range)",
+	biomarker.FlagHigh:   " (above range)",
 }
 
 // Describe states the trend in one sentence. Its numbers come from ListFittedPoints and LaterReading.
 func (t Trend) Describe() string {
 	sentence := "Your " + t.Biomarker.SentenceName + " " + t.DescribeMovementSince(t.ListFittedPoints()[0])
-	if position, found := rangePositions[t.GetLatestPoint().Interpretation.Flag]; found {
-		sentence += " (" + position + ")"
-	}
-	sentence += t.DescribeRate()
+	sentence += t.DescribeLatestPosition() + t.DescribeRate()
 	if later := t.LaterReading; later != nil {
 		sentence += fmt.Sprintf("; a newer result, %s on %s, cannot be charted",
 			biomarker.FormatMeasurement(later.Measurement), calendar.FormatDate(later.Date))
@@ -53,6 +50,11 @@ func (t Trend) DescribeMovementSince(start Point) string {
 		return fmt.Sprintf("%s from %s to %s",
 			SelectByDirection(difference > 0, "rose", "fell"), t.FormatPoint(start), t.FormatPoint(latest))
 	}
+}
+
+// DescribeLatestPosition writes the latest point's flag, as in " (above range)", or "" when it is unknown.
+func (t Trend) DescribeLatestPosition() string {
+	return rangePositions[t.GetLatestPoint().Interpretation.Flag]
 }
 
 // DescribeRate writes the clause, with its leading punctuation, that follows the movement over

@@ -4,21 +4,23 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"terang/server/internal/api/openapi"
+	"terang/server/internal/chart"
 	"terang/server/internal/metric"
 	"terang/server/internal/pattern"
 	"terang/server/internal/spark"
 )
 
+// maxSparkPointCount is the number of points that a card's small chart can show apart.
+const maxSparkPointCount = 10
+
 // MapSpark returns item with the chart of its evidence.
 func MapSpark(item spark.Spark) openapi.Spark {
 	mapped := openapi.Spark{
-		ID:    item.ID,
-		Kind:  openapi.SparkKind(item.Kind),
-		Title: item.Title,
-		Body:  item.Body,
-		Evidence: MapItems(item.Evidence, func(evidence spark.Evidence) openapi.Citation {
-			return openapi.Citation{Kind: openapi.CitationKindData, Ref: evidence.Ref, Label: evidence.Label, ReportID: evidence.ReportID}
-		}),
+		ID:           item.ID,
+		Kind:         openapi.SparkKind(item.Kind),
+		Title:        item.Title,
+		Body:         item.Body,
+		Evidence:     MapItems(item.Evidence, MapCitation),
 		EvidenceDate: types.Date{Time: item.EvidenceDate},
 		Source:       new(MapSource(item.Source)),
 		Question:     item.Question,
@@ -26,16 +28,16 @@ func MapSpark(item spark.Spark) openapi.Spark {
 		CreatedAt:    item.CreatedAt,
 	}
 	if item.Trend != nil {
-		mapped.Chart = new(MapTrendChart(*item.Trend))
+		points := item.Trend.Points
+		mapped.Chart = MapChart(chart.PlotTrend(*item.Trend, points[max(0, len(points)-maxSparkPointCount):]))
 	}
 	if item.Pattern != nil {
-		mapped.Comparison = new(MapComparison(*item.Pattern))
+		mapped.Comparison = new(mapComparison(*item.Pattern))
 	}
 	return mapped
 }
 
-// MapComparison returns the two groups of result.
-func MapComparison(result pattern.Result) openapi.GroupComparison {
+func mapComparison(result pattern.Result) openapi.GroupComparison {
 	outcome := metric.GetDefinition(result.Comparison.Outcome)
 	mapGroup := func(label string, group pattern.Group) openapi.ComparisonGroup {
 		return openapi.ComparisonGroup{

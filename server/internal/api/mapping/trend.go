@@ -55,21 +55,6 @@ func MapTrendDetail(history *report.History, biomarkerCode string) (openapi.Tren
 	return detail, true
 }
 
-// MapTrendChart returns the points of computed with its latest range.
-func MapTrendChart(computed trend.Trend) openapi.SeriesChart {
-	bounds := computed.GetLatestPoint().Interpretation.Range
-	return openapi.SeriesChart{
-		BiomarkerCode: &computed.Biomarker.Code,
-		Name:          computed.Biomarker.Name,
-		DisplayUnit:   biomarker.FormatUnit(computed.Unit),
-		RefLow:        bounds.Low,
-		RefHigh:       bounds.High,
-		Points: MapItems(computed.Points, func(point trend.Point) openapi.SeriesPoint {
-			return openapi.SeriesPoint{Date: types.Date{Time: point.Date}, Value: point.Value, DisplayValue: computed.FormatValue(point)}
-		}),
-	}
-}
-
 func mapTrend(computed trend.Trend) openapi.Trend {
 	marker, latest := computed.Biomarker, computed.GetLatestPoint()
 	item := openapi.Trend{

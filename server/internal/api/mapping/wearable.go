@@ -5,6 +5,7 @@ import (
 
 	"terang/server/internal/api/openapi"
 	"terang/server/internal/biomarker"
+	"terang/server/internal/chart"
 	"terang/server/internal/metric"
 	"terang/server/internal/pattern"
 	"terang/server/internal/wearable"
@@ -59,14 +60,6 @@ func MapMetricOverview(catalogue *biomarker.Catalogue, set metric.SeriesSet, win
 	}
 }
 
-// MapMetricChart returns the points of series.
-func MapMetricChart(series metric.Series) openapi.SeriesChart {
-	definition := series.Definition
-	return openapi.SeriesChart{
-		Metric: new(openapi.Metric(definition.Key)), Name: definition.Name, DisplayUnit: definition.Unit, Points: mapSeriesPoints(series),
-	}
-}
-
 func mapSeries(catalogue *biomarker.Catalogue, series metric.Series, window metric.Window) openapi.MetricSeries {
 	definition := series.Definition
 	source, _ := catalogue.FindSource(definition.SourceTopic)
@@ -77,7 +70,7 @@ func mapSeries(catalogue *biomarker.Catalogue, series metric.Series, window metr
 		DisplayUnit: definition.Unit,
 		Description: definition.Description,
 		Source:      MapSource(source),
-		Points:      mapSeriesPoints(series),
+		Points:      MapItems(chart.PlotMetric(series, window).Points, mapChartPoint),
 	}
 	for _, dayCount := range chartWindowDays {
 		if average, found := series.ComputeAverage(metric.NewWindow(window.End, dayCount)); found {
@@ -85,12 +78,4 @@ func mapSeries(catalogue *biomarker.Catalogue, series metric.Series, window metr
 		}
 	}
 	return item
-}
-
-func mapSeriesPoints(series metric.Series) []openapi.SeriesPoint {
-	return MapItems(series.Points, func(point metric.Point) openapi.SeriesPoint {
-		return openapi.SeriesPoint{
-			Date: types.Date{Time: point.Date}, Value: point.Value, DisplayValue: series.Definition.FormatValue(point.Value),
-		}
-	})
 }

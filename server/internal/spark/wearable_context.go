@@ -7,8 +7,8 @@ import (
 	"time"
 
 	"terang/server/internal/calendar"
+	"terang/server/internal/citation"
 	"terang/server/internal/metric"
-	"terang/server/internal/pattern"
 	"terang/server/internal/report"
 	"terang/server/internal/trend"
 )
@@ -49,35 +49,6 @@ func FindContextDates(history *report.History) (earlier, later time.Time, found 
 	return time.Time{}, time.Time{}, false
 }
 
-func (d *derivation) composePatterns() []Insight {
-	var insights []Insight
-	for _, result := range d.Patterns {
-		if result.Status != pattern.StatusPassed {
-			continue
-		}
-		insight := Insight{
-			Kind:         KindPattern,
-			Title:        result.Comparison.FormatTitle(),
-			Body:         result.Describe(),
-			Question:     result.Comparison.FormatQuestion(),
-			Evidence:     []Evidence{citeMetric(result.Comparison.Outcome), citeMetric(result.Comparison.Predictor)},
-			EvidenceDate: result.LatestDate,
-			Source:       d.getSource(result.Comparison.SourceTopic),
-			Pattern:      &result,
-			score:        scorePattern,
-		}
-		if len(insights) > 0 {
-			// Patterns often overlap, so only the first competes with results for the top of Home.
-			insight.score = scoreWearableContext
-		}
-		// The averages shift every week; the finding changes only when its direction does.
-		direction := trend.SelectByDirection(result.Matching.Average > result.Other.Average, "higher", "lower")
-		insight.Key = buildKey("pattern_"+direction, insight.Evidence)
-		insights = append(insights, insight)
-	}
-	return insights
-}
-
 // addWearableContext sets one biomarker's change beside a change in sleep or activity: in an insight of
 // its own for a biomarker that no insight mentions, or else in the insight that the biomarker leads.
 func (d *derivation) addWearableContext(insights []Insight) []Insight {
@@ -94,7 +65,7 @@ func (d *derivation) addWearableContext(insights []Insight) []Insight {
 		leadIndex := slices.IndexFunc(candidates, func(f *finding) bool { return f.trend == insight.Trend })
 		if leadIndex >= 0 {
 			insights[index].Body += " " + d.describeAverages(earlier, later)
-			insights[index].Evidence = append(insight.Evidence, citeMetric(later.Definition.Key))
+			insights[index].Evidence = append(insights[index].Evidence, citation.CiteMetric(later.Definition, later.Window.End))
 			break
 		}
 	}
@@ -103,7 +74,7 @@ func (d *derivation) addWearableContext(insights []Insight) []Insight {
 
 func (d *derivation) composeWearableContext(f *finding, earlier, later metric.Average) Insight {
 	f.isUsed = true
-	evidence := append(f.citeReadings(), citeMetric(later.Definition.Key))
+	evidence := append(f.citeReadings(), citation.CiteMetric(later.Definition, later.Window.End))
 	title := fmt.Sprintf("Your %s %s while your %s %s",
 		f.Biomarker.SentenceName, trend.SelectByDirection(f.isRising(), "rose", "fell"),
 		later.Definition.SentenceName, trend.SelectByDirection(later.Value > earlier.Value, "went up", "went down"))

@@ -1,0 +1,11 @@
+package mapping
+
+import (
+	"terang/server/internal/api/openapi"
+	"terang/server/internal/citation"
+)
+
+// MapCitation returns cited without a state.
+func MapCitation(cited citation.Citation) openapi.Citation {
+	return openapi.Citation{Kind: openapi.CitationKind(cited.Kind), Ref: cited.Ref, Label: cited.Label, ReportID: cited.ReportID}
+}
