@@ -9,19 +9,35 @@ import { Text } from '@/ui/text';
 
 const SECTION_KEYS = ['measures', 'meaning', 'influences'] as const;
 
-export function ExplanationCard({ explanation }: { explanation: ResultExplanation }): ReactElement {
+interface ExplanationSectionsProps {
+  explanation: ResultExplanation;
+  titles: Record<(typeof SECTION_KEYS)[number], string>;
+}
+
+export function ExplanationSections({
+  explanation,
+  titles,
+}: ExplanationSectionsProps): ReactElement {
   return (
-    <Card className="gap-4">
+    <>
       {SECTION_KEYS.filter((key) => explanation[key] !== '').map((key) => (
         <View key={key} className="gap-1">
           <Text role="heading" variant="label">
-            {strings.trends.detail[key]}
+            {titles[key]}
           </Text>
           <Text color="secondary">{explanation[key]}</Text>
         </View>
       ))}
       <Divider />
       <SourceLink source={explanation.source} />
+    </>
+  );
+}
+
+export function ExplanationCard({ explanation }: { explanation: ResultExplanation }): ReactElement {
+  return (
+    <Card className="gap-4">
+      <ExplanationSections explanation={explanation} titles={strings.trends.detail} />
     </Card>
   );
 }

@@ -11,7 +11,7 @@ export interface TrendFilter {
 export const EMPTY_FILTER: TrendFilter = { searchText: '', panelCode: null };
 
 /** Removes case, whitespace and punctuation, so that "ldl c" matches "LDL-C". */
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name.toLowerCase().replace(/[\s(),./-]/g, '');
 }
 

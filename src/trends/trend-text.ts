@@ -49,7 +49,7 @@ export function describeTrend(trend: Trend): string {
 }
 
 export function describeRange(
-  { displayRange, rangeSource }: TrendReading,
+  { displayRange, rangeSource }: Pick<TrendReading, 'displayRange' | 'rangeSource'>,
   displayUnit: string,
 ): string {
   if (displayRange === null || rangeSource === 'none') return text.detail.ranges.none;

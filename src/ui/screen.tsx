@@ -12,9 +12,7 @@ import { NavigationBar, ScreenHeader, type ScreenHeaderProps } from './screen-he
 import { useBottomClearance, useTopInset } from './screen-insets';
 import { spacing } from './tokens';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
-
-/** Scroll offset, in points, at which the large title has left the viewport. */
-const TITLE_COLLAPSE_OFFSET = 60;
+import { useTitleCollapse } from './use-title-collapse';
 
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
@@ -133,7 +131,7 @@ export function StackScreen({
   children,
   ...content
 }: TabScreenProps & { onBack?: () => void }): ReactElement {
-  const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
+  const { isTitleCollapsed, onScroll } = useTitleCollapse();
   return (
     <ScreenFrame>
       <NavigationBar
@@ -141,12 +139,7 @@ export function StackScreen({
         actions={actions}
         onBack={onBack}
       />
-      <ScrollContent
-        {...content}
-        onScroll={(event) =>
-          setIsTitleCollapsed(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET)
-        }
-      >
+      <ScrollContent {...content} onScroll={onScroll}>
         <ScreenHeader title={title} overline={overline} subtitle={subtitle} />
         {children}
       </ScrollContent>
