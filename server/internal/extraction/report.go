@@ -82,6 +82,6 @@ func (r Row) NeedsReview() bool { return len(r.ReviewReasons) > 0 }
 
 // Passage is prose quoted verbatim, except that identifiers are masked.
 type Passage struct {
-	Text       string
-	PageNumber int
+	Text       string `json:"text"`
+	PageNumber int    `json:"pageNumber"`
 }

@@ -1,0 +1,155 @@
+// Package analyte matches printed test names and units to the biomarkers of the catalogue.
+package analyte
+
+import (
+	"slices"
+
+	"terang/server/internal/biomarker"
+)
+
+// Quality is the strength of a Match.
+type Quality int
+
+// Values of Quality, from weakest to strongest.
+const (
+	QualityNone Quality = iota
+	// QualityPartial means that the name contains an alias and unknown words.
+	QualityPartial
+	// QualityLikely needs the unit as confirmation: a very short name, an abbreviation in
+	// parentheses, or a name with a corrected OCR error.
+	QualityLikely
+	QualityExact
+)
+
+// Match holds the biomarkers that a name may mean. Unit and specimen decide between them.
+type Match struct {
+	// Candidates are in catalogue order.
+	Candidates []*biomarker.Biomarker
+	Quality    Quality
+	// IsPair means that Candidates are the two parts of a value such as 120/80.
+	IsPair bool
+	// HasSpecimen means that the name states its specimen, which overrides the section's.
+	HasSpecimen bool
+	// IsGeneric means that the name has only neutral words, such as "Blood".
+	IsGeneric bool
+}
+
+// Matcher matches names whole, in any word order. It is safe for concurrent use.
+type Matcher struct {
+	profiles             []*profile
+	profileIndexesByTerm map[string][]int
+	termsByJoinedAlias   map[string][]string
+	speller              *speller
+}
+
+// NewMatcher indexes the aliases of catalogue.
+func NewMatcher(catalogue *biomarker.Catalogue) *Matcher {
+	matcher := &Matcher{profileIndexesByTerm: map[string][]int{}, termsByJoinedAlias: map[string][]string{}, speller: newSpeller()}
+	for _, marker := range catalogue.ListBiomarkers() {
+		matcher.addProfile([]*biomarker.Biomarker{marker}, marker.Aliases)
+	}
+	for _, pair := range lexicon.Pairs {
+		var markers []*biomarker.Biomarker
+		for _, code := range pair.Codes {
+			if marker, isFound := catalogue.FindBiomarker(code); isFound {
+				markers = append(markers, marker)
+			}
+		}
+		matcher.addProfile(markers, pair.Aliases)
+	}
+	matcher.speller.addWords(slices.Concat(lexicon.UrineWords, lexicon.NeutralWords, lexicon.ModifierWords))
+	return matcher
+}
+
+func (m *Matcher) addProfile(markers []*biomarker.Biomarker, aliases []string) {
+	added := newProfile(markers, aliases)
+	for term := range added.terms {
+		m.profileIndexesByTerm[term] = append(m.profileIndexesByTerm[term], len(m.profiles))
+	}
+	for _, alias := range added.aliases {
+		m.termsByJoinedAlias[alias.joinTerms()] = alias.terms
+	}
+	m.profiles = append(m.profiles, added)
+	m.speller.addWords(aliases)
+}
+
+// MatchName matches a printed name. With isRecognized it also corrects OCR errors.
+func (m *Matcher) MatchName(text string, isRecognized bool) Match {
+	match := m.matchParsedName(parseName(text))
+	if !isRecognized || match.Quality == QualityExact {
+		return match
+	}
+	correctedText, maxQuality := m.speller.correctText(text)
+	corrected := m.matchParsedName(parseName(correctedText))
+	corrected.Quality = min(corrected.Quality, maxQuality)
+	if corrected.Quality >= match.Quality {
+		return corrected
+	}
+	return match
+}
+
+// matchParsedName reads a slash as division first ("LDL/HDL"), then as "or" ("ALT/SGPT").
+func (m *Matcher) matchParsedName(printed name) Match {
+	if printed.numerator != nil {
+		if fits := m.findBestFits(printed.convertToRatio()); len(fits) > 0 && fits[0].profile.terms[ratioTerm] {
+			return buildMatch(printed, slices.DeleteFunc(fits, func(candidate fit) bool { return !candidate.profile.hasNumerator(printed) }))
+		}
+	}
+	return buildMatch(printed, m.findBestFits(printed))
+}
+
+// findBestFits returns the profiles that explain printed equally well.
+func (m *Matcher) findBestFits(printed name) []fit {
+	fits := m.compareProfiles(printed)
+	if aliasTerms, isAlias := m.termsByJoinedAlias[printed.joinTerms()]; isAlias && (len(fits) == 0 || fits[0].quality < QualityExact) {
+		printed.terms, printed.mainTerms = aliasTerms, buildTermSet(aliasTerms)
+		return m.compareProfiles(printed)
+	}
+	return fits
+}
+
+func (m *Matcher) compareProfiles(printed name) []fit {
+	var indexes []int
+	for _, term := range printed.terms {
+		indexes = append(indexes, m.profileIndexesByTerm[term]...)
+	}
+	slices.Sort(indexes)
+
+	var best []fit
+	for _, index := range slices.Compact(indexes) {
+		current := m.profiles[index].measureFit(printed, m.isCatalogueTerm)
+		switch {
+		case current.quality == QualityNone:
+		case len(best) == 0 || compareFits(current, best[0]) > 0:
+			best = []fit{current}
+		case compareFits(current, best[0]) == 0:
+			best = append(best, current)
+		}
+	}
+	return best
+}
+
+func (m *Matcher) isCatalogueTerm(term string) bool {
+	return len(m.profileIndexesByTerm[term]) > 0
+}
+
+func buildMatch(printed name, fits []fit) Match {
+	// Names such as "K" and "Ca" also occur as initials and OCR noise.
+	const minDistinctiveLength = 3
+	if len(fits) == 0 {
+		return Match{}
+	}
+	match := Match{
+		Quality:     fits[0].quality,
+		IsPair:      len(fits[0].profile.markers) > 1,
+		HasSpecimen: printed.isUrine || printed.isSerum,
+		IsGeneric:   fits[0].coveredCount == 0,
+	}
+	for _, candidate := range fits {
+		match.Candidates = append(match.Candidates, candidate.profile.markers...)
+	}
+	if len(printed.joinTerms()) < minDistinctiveLength && !match.HasSpecimen {
+		match.Quality = min(match.Quality, QualityLikely)
+	}
+	return match
+}

@@ -1,0 +1,120 @@
+package analyte
+
+import (
+	_ "embed"
+	"regexp"
+	"slices"
+	"strings"
+
+	"golang.org/x/text/unicode/norm"
+
+	"terang/server/internal/extraction/vocabulary"
+)
+
+//go:embed vocabulary.yaml
+var vocabularyData []byte
+
+var lexicon = vocabulary.MustDecode[struct {
+	Synonyms      map[string]string `yaml:"synonyms"`
+	UrineWords    []string          `yaml:"urine_words"`
+	SerumWords    []string          `yaml:"serum_words"`
+	NeutralWords  []string          `yaml:"neutral_words"`
+	ModifierWords []string          `yaml:"modifier_words"`
+	Pairs         []struct {
+		Codes   []string `yaml:"codes"`
+		Aliases []string `yaml:"aliases"`
+	} `yaml:"pairs"`
+}](vocabularyData)
+
+const ratioTerm = "ratio"
+
+var (
+	urineTerms    = buildTermSet(lexicon.UrineWords)
+	serumTerms    = buildTermSet(lexicon.SerumWords)
+	neutralTerms  = buildTermSet(lexicon.NeutralWords)
+	modifierTerms = buildTermSet(lexicon.ModifierWords)
+
+	symbolReplacer = strings.NewReplacer(
+		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " absolute ", "é", "e",
+		" to ", "/", ":", "/", "[", "(", "]", ")")
+	spellingReplacer = strings.NewReplacer("ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
+	termPattern      = regexp.MustCompile(`[a-z]+|\d+|[()/]`)
+)
+
+type termSet map[string]bool
+
+// name is a printed name or an alias as normalised terms. "HbA1c" has the terms "hba", "1" and "c".
+type name struct {
+	terms []string
+	// mainTerms occur outside parentheses.
+	mainTerms termSet
+	// numerator holds the terms before the first slash, if there is one.
+	numerator        []string
+	isUrine, isSerum bool
+}
+
+func normalizeText(text string) string {
+	return symbolReplacer.Replace(strings.ToLower(norm.NFKC.String(text)))
+}
+
+func parseName(text string) name {
+	parsed := name{mainTerms: termSet{}}
+	depth := 0
+	for _, part := range termPattern.FindAllString(normalizeText(text), -1) {
+		switch term := normalizeTerm(part); {
+		case term == "(":
+			depth++
+		case term == ")":
+			depth = max(depth-1, 0)
+		case term == "/":
+			if parsed.numerator == nil && depth == 0 {
+				parsed.numerator = slices.Clone(parsed.terms)
+			}
+		case urineTerms[term]:
+			parsed.isUrine = true
+		default:
+			parsed.isSerum = parsed.isSerum || serumTerms[term]
+			parsed.terms = append(parsed.terms, term)
+			parsed.mainTerms[term] = parsed.mainTerms[term] || depth == 0
+		}
+	}
+	return parsed
+}
+
+func normalizeTerm(word string) string {
+	// A shorter word that ends in "s" is usually an abbreviation: "DHEAS" is not "DHEA".
+	const minPluralLength = 6
+	if synonym, hasSynonym := lexicon.Synonyms[word]; hasSynonym {
+		word = synonym
+	}
+	if len(word) < minPluralLength {
+		return word
+	}
+	return strings.TrimSuffix(spellingReplacer.Replace(word), "s")
+}
+
+func buildTermSet(words []string) termSet {
+	terms := termSet{}
+	for _, word := range words {
+		terms[normalizeTerm(word)] = true
+	}
+	return terms
+}
+
+// joinTerms returns a key that is independent of spacing: "RDWcv" and "RDW-CV" have the same key.
+func (n name) joinTerms() string {
+	return strings.Join(n.terms, "")
+}
+
+// convertToRatio adds the term that a slash implies: "Chol/HDL" is "Chol/HDL ratio".
+func (n name) convertToRatio() name {
+	if n.numerator != nil && !slices.Contains(n.terms, ratioTerm) {
+		n.terms = append(slices.Clone(n.terms), ratioTerm)
+	}
+	return n
+}
+
+// HasModifier reports whether text has a word that changes which test a name means, such as "ratio" or "free".
+func HasModifier(text string) bool {
+	return slices.ContainsFunc(parseName(text).terms, func(term string) bool { return modifierTerms[term] })
+}

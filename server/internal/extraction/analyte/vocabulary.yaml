@@ -1,0 +1,73 @@
+# Abbreviations and variants of one word. They apply to catalogue aliases and printed names alike.
+synonyms:
+  ab: antibody
+  abs: absolute
+  adj: adjusted
+  antibodies: antibody
+  apo: apolipoprotein
+  avg: average
+  bili: bilirubin
+  calc: calculated
+  casts: cast
+  cells: cell
+  chol: cholesterol
+  cholest: cholesterol
+  cnt: count
+  conc: concentration
+  corp: corpuscular
+  corpusc: corpuscular
+  corr: corrected
+  creat: creatinine
+  dist: distribution
+  distrib: distribution
+  est: estimated
+  estim: estimated
+  filt: filtration
+  glom: glomerular
+  glu: glucose
+  hep: hepatitis
+  hgb: hb
+  hours: hour
+  hr: hour
+  hrs: hour
+  mins: min
+  minutes: min
+  rbcs: rbc
+  sat: saturation
+  sens: sensitivity
+  sensitive: sensitivity
+  surf: surface
+  tot: total
+  vit: vitamin
+  vol: volume
+  wbcs: wbc
+
+urine_words: [urine, urinary, ur, urinalysis]
+serum_words: [serum, plasma, venous]
+
+# Words that never change which analyte a name means: specimens, methods and sentence glue.
+neutral_words: [
+  serum, plasma, venous, blood, whole, edta, fluoride, heparin, s, se, sr, ser, plas, bld, p,
+  level, test, count, total, value, result, reading, assay, estimation, measurement, concentration, screen,
+  screening, quantitative, quant, qn, qualitative, qual, ql, calculated, measured, derived, automated, auto,
+  manual, random, spot, fasting, patient, method, by, with, w, in, of, the, and, for, your, is, was, were, are, at,
+  hplc, clia, cmia, eclia, eia, elisa, ia, ise, ifcc, ngsp, dcct, idms, enzymatic, jaffe, hexokinase, kinetic,
+  photometry, colorimetric, immunoassay, immunoturbidimetry, turbidimetry, impedance, microscopy, dipstick,
+  friedewald, martin, hopkins, sampson, westergren, ckd, epi, mdrd, formula, equation, standardised, si, percent,
+  sitting, seated, resting, new, marker, tumour, virus]
+
+# Words that make a name mean a different test, unless one of the biomarker's own aliases has them.
+modifier_words: [
+  free, bound, bioavailable, active, direct, indirect, conjugated, unconjugated, ionised, ionic, corrected,
+  adjusted, non, ratio, index, score, risk, category, stage, clearance, excretion, uptake, binding, saturation,
+  reverse, antibody, anti, receptor, igm, igg, iga, ige, dna, rna, pcr, load, isoenzyme, mb, fraction, particle,
+  size, pattern, small, medium, large, dense, oxidised, remnant, atypical, reactive, immature, band, variant,
+  foetal, electrophoresis, morphology, clumps, rbc, red, erythrocyte, saliva, salivary, csf, fluid, stool,
+  faecal, faeces, semen, hair, sweat, arterial, hour, min, post, tolerance, dihydroxy, ideal, target, goal,
+  previous, desirable, loss, gain, change, control, vision, pressure, mass, function, resistance, sensitivity,
+  pancreatic, bone, ratio, feet, inches, tablet, capsule, supplement, intake, profile, panel, studies]
+
+# Names of two biomarkers that are printed as one pair, such as 120/80.
+pairs:
+  - codes: [systolic_blood_pressure, diastolic_blood_pressure]
+    aliases: [Blood pressure, BP, B.P., Systolic/Diastolic, Blood pressure (systolic/diastolic), BP (sys/dia), NIBP]

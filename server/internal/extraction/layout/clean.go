@@ -1,0 +1,59 @@
+package layout
+
+import (
+	"regexp"
+	"strings"
+
+	"terang/server/internal/document"
+)
+
+// rulePattern matches dot leaders and rules that are drawn with characters.
+var rulePattern = regexp.MustCompile(`[.·]{4,}|^\.{3}|\.{3}$|…{2,}|^[…|¦.]$|[-=]{3,}|_+|\*{4,}|[\x{2500}-\x{259F}]+`)
+
+// cleanWords removes leaders, rules and words without text or area.
+func cleanWords(words []document.Word, isRecognized bool) []document.Word {
+	cleaned := make([]document.Word, 0, len(words))
+	for _, word := range words {
+		word.Text = strings.Join(strings.Fields(word.Text), "")
+		if word.LayoutBox.Height <= 0 {
+			continue
+		}
+		for _, part := range splitAtRules(word) {
+			if isRecognized {
+				part = repairWord(part)
+			}
+			if part.Text != "" {
+				cleaned = append(cleaned, part)
+			}
+		}
+	}
+	return cleaned
+}
+
+func splitAtRules(word document.Word) []document.Word {
+	var parts []document.Word
+	start := 0
+	for _, rule := range rulePattern.FindAllStringIndex(word.Text, -1) {
+		parts = append(parts, sliceWord(word, start, rule[0]))
+		start = rule[1]
+	}
+	return append(parts, sliceWord(word, start, len(word.Text)))
+}
+
+var (
+	// misreadDecimalPattern matches a decimal or a range in which OCR may have read digits as letters.
+	misreadDecimalPattern = regexp.MustCompile(`^[(<>]*[\dOolIS]+\.[\dOolIS]+(?:-[\dOolIS.]+)?\)?$`)
+	digitReplacer         = strings.NewReplacer("O", "0", "o", "0", "l", "1", "I", "1", "S", "5")
+	symbolReplacer        = strings.NewReplacer("«", "<", "‹", "<", "»", ">", "›", ">", "{", "(", "}", ")")
+)
+
+// repairWord removes the specks that OCR reads as quotation marks, and restores digits in a decimal.
+func repairWord(word document.Word) document.Word {
+	word.Text = symbolReplacer.Replace(strings.Trim(word.Text, "‘’“”'\"`|"))
+	if misreadDecimalPattern.MatchString(word.Text) && strings.ContainsAny(word.Text, "0123456789") {
+		repaired := digitReplacer.Replace(word.Text)
+		word.IsUncertain = word.IsUncertain || repaired != word.Text
+		word.Text = repaired
+	}
+	return word
+}

@@ -1,0 +1,97 @@
+// Package narrative quotes the findings, impression and follow-up advice of a report in prose.
+package narrative
+
+import (
+	_ "embed"
+	"slices"
+
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/vocabulary"
+)
+
+//go:embed vocabulary.yaml
+var vocabularyData []byte
+
+var lexicon = vocabulary.MustDecode[struct {
+	Headings           map[sectionKind]vocabulary.PhraseSet `yaml:"headings"`
+	Modalities         vocabulary.PhraseSet                 `yaml:"modalities"`
+	ExaminationLabels  vocabulary.PhraseSet                 `yaml:"examination_labels"`
+	ClinicalWords      vocabulary.PhraseSet                 `yaml:"clinical_words"`
+	FollowUpWords      vocabulary.PhraseSet                 `yaml:"follow_up_words"`
+	NonFollowUpPhrases vocabulary.PhraseSet                 `yaml:"non_follow_up_phrases"`
+	Closings           vocabulary.PhraseSet                 `yaml:"closings"`
+	SignatureWords     vocabulary.PhraseSet                 `yaml:"signature_words"`
+	FieldLabels        vocabulary.PhraseSet                 `yaml:"field_labels"`
+	Abbreviations      vocabulary.PhraseSet                 `yaml:"abbreviations"`
+}](vocabularyData)
+
+// Passage is a paragraph, list item or sentence, as printed.
+type Passage struct {
+	Text       string
+	PageNumber int
+}
+
+// Narrative holds the passages of a document in reading order.
+type Narrative struct {
+	Impressions, Findings []Passage
+	// FollowUps holds the items of an advice section, and each sentence elsewhere that advises a next step.
+	FollowUps []Passage
+}
+
+// ReadNarrative returns the passages of pages. A line with one of resultCells is a row of a
+// result table, which ends a section.
+func ReadNarrative(pages []layout.Page, resultCells map[*layout.Cell]bool) Narrative {
+	if !mentionsAny(pages, lexicon.ClinicalWords) && !mentionsAny(pages, lexicon.Modalities) {
+		return Narrative{}
+	}
+	var narrative Narrative
+	for _, current := range readParagraphs(pages, resultCells) {
+		switch current.kind {
+		case sectionImpression:
+			narrative.Impressions = appendUnique(narrative.Impressions, current.Passage)
+		case sectionFindings:
+			narrative.Findings = appendUnique(narrative.Findings, current.Passage)
+		}
+		for _, text := range listAdvice(current) {
+			narrative.FollowUps = appendUnique(narrative.FollowUps, Passage{Text: text, PageNumber: current.PageNumber})
+		}
+	}
+	return narrative
+}
+
+func mentionsAny(pages []layout.Page, phrases vocabulary.PhraseSet) bool {
+	for cell := range layout.IterateCells(pages) {
+		if phrases.OccursIn(cell.Terms) {
+			return true
+		}
+	}
+	return false
+}
+
+func appendUnique(passages []Passage, added Passage) []Passage {
+	if slices.ContainsFunc(passages, func(other Passage) bool { return other.Text == added.Text }) {
+		return passages
+	}
+	return append(passages, added)
+}
+
+func listAdvice(source paragraph) []string {
+	sentences := splitSentences(source.Text)
+	if source.kind == sectionFollowUp {
+		if slices.ContainsFunc(sentences, func(sentence string) bool {
+			return asksForFollowUp(sentence) || !lexicon.NonFollowUpPhrases.OccursIn(vocabulary.SplitWords(sentence))
+		}) {
+			return []string{source.Text}
+		}
+		return nil
+	}
+	return slices.DeleteFunc(sentences, func(sentence string) bool { return !asksForFollowUp(sentence) })
+}
+
+// asksForFollowUp judges each clause alone, so that "No further lesion; repeat in a year" is advice.
+func asksForFollowUp(sentence string) bool {
+	return slices.ContainsFunc(clauseSeparatorPattern.Split(sentence, -1), func(clause string) bool {
+		words := vocabulary.SplitWords(clause)
+		return lexicon.FollowUpWords.OccursIn(words) && !lexicon.NonFollowUpPhrases.OccursIn(words)
+	})
+}

@@ -1,0 +1,105 @@
+package extraction
+
+import (
+	"math"
+	"slices"
+
+	"terang/server/internal/biomarker"
+)
+
+const (
+	// maxUsualRangeRatio is how far most laboratories' bounds lie from the catalogue's.
+	maxUsualRangeRatio = 1.35
+	// minUnusualRangeRatio exceeds the spread between laboratories and is less than the factor of
+	// ten that a lost decimal point or a wrong unit makes.
+	minUnusualRangeRatio = 4.0
+	// minDecimalSlipRatio is how far above its range a value lies before a lost decimal point is suspected.
+	minDecimalSlipRatio = 2.0
+)
+
+// reviewDrafts adds a reason to each draft whose evidence disagrees.
+func reviewDrafts(drafts []draft) {
+	printsFlags := slices.ContainsFunc(drafts, func(current draft) bool {
+		return current.PrintedFlag == biomarker.PrintedFlagHigh || current.PrintedFlag == biomarker.PrintedFlagLow
+	})
+	for index := range drafts {
+		current := &drafts[index]
+		if current.marker == nil {
+			continue
+		}
+		for _, check := range []struct {
+			hasFailed bool
+			reason    ReviewReason
+		}{
+			{current.IsValueUncertain || current.IsRangeUncertain || current.result.IsFromProse, ReviewUncertainReading},
+			{current.result.IsRecognized && mayLackDecimalPoint(*current), ReviewUncertainReading},
+			{!current.isPlausible() || (current.isQualitative() && !fitsValue(*current)), ReviewImplausibleValue},
+			{hasFlagConflict(*current, printsFlags), ReviewFlagConflict},
+			{hasUnusualRange(*current), ReviewUnusualRange},
+			{current.HasRivalValue, ReviewMultipleValues},
+		} {
+			if check.hasFailed {
+				current.addReviewReason(check.reason)
+			}
+		}
+	}
+}
+
+// mayLackDecimalPoint detects "42" beside the range "3.5-5.1".
+func mayLackDecimalPoint(current draft) bool {
+	bound := current.Range.High
+	if bound == nil {
+		bound = current.Range.Low
+	}
+	return current.Value != nil && bound != nil && current.Decimals == 0 && current.RangeDecimals > 0 && *current.Value > *bound*minDecimalSlipRatio
+}
+
+// hasFlagConflict compares the printed flag with the printed range. After OCR, a value outside its
+// range without a flag also conflicts, if the report flags other rows.
+func hasFlagConflict(current draft, printsFlags bool) bool {
+	if current.Value == nil || current.Range.IsEmpty() {
+		return false
+	}
+	// A laboratory flags a value that equals a strict bound, as in 5.2 against "<5.2".
+	isAtOrAbove := current.Range.High != nil && *current.Value >= *current.Range.High
+	isAtOrBelow := current.Range.Low != nil && *current.Value <= *current.Range.Low
+	switch current.PrintedFlag {
+	case biomarker.PrintedFlagHigh:
+		return !isAtOrAbove
+	case biomarker.PrintedFlagLow:
+		return !isAtOrBelow
+	case biomarker.PrintedFlagAbnormal:
+		// An asterisk also marks footnotes.
+		return false
+	default:
+		return printsFlags && current.result.IsRecognized && current.Range.ClassifyValue(*current.Value).IsOutOfRange()
+	}
+}
+
+// measureRangeDeviation returns the ratios, at least 1, between the printed and the catalogue's
+// low and high bounds. A ratio is 0 when either bound is missing or zero.
+func measureRangeDeviation(current draft) (lowRatio, highRatio float64, usual biomarker.Range) {
+	usual, _ = current.marker.FindDefaultRange(biomarker.Demographics{}, current.Unit)
+	computeRatio := func(first, second *float64) float64 {
+		if first == nil || second == nil || *first <= 0 || *second <= 0 {
+			return 0
+		}
+		return math.Max(*first / *second, *second / *first)
+	}
+	return computeRatio(current.Range.Low, usual.Low), computeRatio(current.Range.High, usual.High), usual
+}
+
+func hasUsualRange(current draft) bool {
+	lowRatio, highRatio, _ := measureRangeDeviation(current)
+	return max(lowRatio, highRatio) > 0 && max(lowRatio, highRatio) <= maxUsualRangeRatio
+}
+
+// hasUnusualRange ignores the ratio of low bounds near zero, which differ widely between laboratories.
+func hasUnusualRange(current draft) bool {
+	lowRatio, highRatio, usual := measureRangeDeviation(current)
+	printed := current.Range
+	isLowNearZero := usual.Low != nil && usual.High != nil && *usual.Low*minUnusualRangeRatio <= *usual.High
+	areDisjoint := (printed.Low != nil && usual.High != nil && *printed.Low > *usual.High) ||
+		(printed.High != nil && usual.Low != nil && *printed.High <= *usual.Low)
+	return areDisjoint || highRatio >= minUnusualRangeRatio || (lowRatio >= minUnusualRangeRatio && !isLowNearZero)
+}

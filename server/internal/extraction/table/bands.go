@@ -1,0 +1,161 @@
+package table
+
+import (
+	"slices"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+	"terang/server/internal/extraction/vocabulary"
+)
+
+// bandClass is what the label of a band says about the values in it.
+type bandClass int
+
+const (
+	bandUnlabelled bandClass = iota
+	bandAcceptable
+	// bandOther is adverse ("Borderline") or conditional ("Luteal phase").
+	bandOther
+)
+
+// band is one printed range with its label.
+type band struct {
+	*layout.Token
+	line  *line
+	text  string
+	unit  string
+	class bandClass
+	sex   biomarker.Sex
+}
+
+// listBands returns the ranges that are printed for owner.
+func (p *page) listBands(owner *entry) []band {
+	tokens := slices.Concat(owner.fields, owner.details)
+	var rangeTokens []*layout.Token
+	for _, token := range slices.Concat(owner.name, tokens) {
+		isValue := slices.ContainsFunc(owner.values, func(selected value) bool { return selected.Token == token })
+		isNamePart := slices.Contains(owner.name, token) && (!isBracketed(token) || layout.ContainsKind(tokens, rangeKinds...))
+		if token.HasKind(rangeKinds...) && !isValue && !isNamePart && !isAgeRange(token) && !p.isPreviousResult(token) {
+			rangeTokens = append(rangeTokens, token)
+		}
+	}
+	var bands []band
+	for _, token := range rangeTokens {
+		current := band{Token: token, line: p.linesByCell[token.Cell], text: token.Text}
+		if following := token.Cell.Tokens[token.Index+1:]; len(following) > 0 && biomarker.IsKnownUnit(following[0].Text) && len(following[0].Text) > 1 {
+			current.unit = following[0].Text
+		}
+		for _, label := range p.listLabels(token, tokens, len(rangeTokens) > 1) {
+			if current.class, current.sex = classifyBand(label); current.class != bandUnlabelled || current.sex != "" {
+				break
+			}
+		}
+		bands = append(bands, current)
+	}
+	if len(bands) == 0 {
+		return p.joinBoundColumns(owner)
+	}
+	return bands
+}
+
+func isAgeRange(token *layout.Token) bool {
+	tokens := token.Cell.Tokens
+	return (token.Index+1 < len(tokens) && lexicon.NonValueSuffixes.Matches(vocabulary.SplitWords(tokens[token.Index+1].Text))) ||
+		(token.Index > 0 && lexicon.NonValuePrefixes.Matches(vocabulary.SplitWords(tokens[token.Index-1].Text)))
+}
+
+func (p *page) isPreviousResult(token *layout.Token) bool {
+	found := p.findColumn(token)
+	return (found.role == rolePrevious && !isBracketed(token) && layout.MeasureHorizontalOverlap(found.box, token.Box) > -token.Box.Height) ||
+		lexicon.PreviousLabels.OccursIn(findLabel(token.Cell.Tokens, token.Index))
+}
+
+// joinBoundColumns reads a range whose bounds have columns of their own.
+func (p *page) joinBoundColumns(owner *entry) []band {
+	bounds := map[role]*layout.Token{}
+	for _, token := range layout.FilterByKind(owner.fields, notation.KindNumber) {
+		if token != owner.values[0].Token {
+			bounds[p.findColumn(token).role] = token
+		}
+	}
+	switch low, high := bounds[roleLow], bounds[roleHigh]; {
+	case low != nil && high != nil:
+		return []band{{Token: high, line: owner.line, text: low.Text + " - " + high.Text}}
+	case low != nil:
+		return []band{{Token: low, line: owner.line, text: ">" + low.Text}}
+	case high != nil:
+		return []band{{Token: high, line: owner.line, text: "<" + high.Text}}
+	default:
+		return nil
+	}
+}
+
+// listLabels returns the texts that may label a range, closest first. Beside a single range, a word
+// in another cell or a word such as "High" is the status of the result instead.
+func (p *page) listLabels(token *layout.Token, entryTokens []*layout.Token, hasSeveralBands bool) []vocabulary.Words {
+	selectTokens := func(isSelected func(*layout.Token) bool) []*layout.Token {
+		return slices.DeleteFunc(slices.Clone(entryTokens), func(other *layout.Token) bool { return !isSelected(other) })
+	}
+	source := p.linesByCell[token.Cell]
+	labels := []vocabulary.Words{findAdjacentLabel(token, selectTokens(func(other *layout.Token) bool {
+		return other.Cell == token.Cell && (hasSeveralBands || other.Kind != notation.KindFlag)
+	}))}
+	if !hasSeveralBands {
+		return labels
+	}
+	return append(labels,
+		findAdjacentLabel(token, selectTokens(func(other *layout.Token) bool { return p.linesByCell[other.Cell] == source })),
+		splitTokenWords(selectTokens(func(other *layout.Token) bool {
+			gap := other.Box.Y - token.Box.Bottom()
+			return other.Box.Y > layout.ComputeCenterY(token.Box) && gap < token.Box.Height &&
+				layout.MeasureHorizontalOverlap(other.Cell.Box, token.Box) > 0 && !layout.ContainsKind(other.Cell.Tokens, rangeKinds...)
+		})),
+		p.findColumn(token).words)
+}
+
+// findAdjacentLabel returns the words before token or, where the first range has no label before it, after it.
+func findAdjacentLabel(token *layout.Token, tokens []*layout.Token) vocabulary.Words {
+	index := slices.Index(tokens, token)
+	if index < 0 {
+		return nil
+	}
+	isText := func(other *layout.Token) bool {
+		return other.HasKind(textKinds...) || other.Text == "M" || (other.HasKind(rangeKinds...) && isAgeRange(other))
+	}
+	readBefore := func(end int) vocabulary.Words {
+		start := end
+		for start > 0 && isText(tokens[start-1]) && tokens[start-1].Cell == tokens[end-1].Cell {
+			start--
+		}
+		return splitTokenWords(tokens[start:end])
+	}
+	firstIndex := slices.IndexFunc(tokens, func(other *layout.Token) bool { return other.HasKind(rangeKinds...) && !isText(other) })
+	if class, sex := classifyBand(readBefore(firstIndex)); class != bandUnlabelled || sex != "" {
+		return readBefore(index)
+	}
+	start := index + 1
+	if start < len(tokens) && !isText(tokens[start]) && tokens[start].Kind == notation.KindUnit {
+		start++
+	}
+	end := start
+	for end < len(tokens) && isText(tokens[end]) && tokens[end].Cell == tokens[start].Cell {
+		end++
+	}
+	return splitTokenWords(tokens[start:end])
+}
+
+func classifyBand(label vocabulary.Words) (class bandClass, sex biomarker.Sex) {
+	acceptableLength, otherLength := lexicon.Bands.Acceptable.MeasureLongestPhrase(label), lexicon.Bands.Other.MeasureLongestPhrase(label)
+	if acceptableLength > otherLength {
+		class = bandAcceptable
+	} else if otherLength > 0 {
+		class = bandOther
+	}
+	if isMale, isFemale := lexicon.Bands.Male.OccursIn(label), lexicon.Bands.Female.OccursIn(label); isMale && !isFemale {
+		sex = biomarker.SexMale
+	} else if isFemale && !isMale {
+		sex = biomarker.SexFemale
+	}
+	return class, sex
+}

@@ -1,0 +1,108 @@
+package table
+
+import (
+	"slices"
+
+	"terang/server/internal/extraction/analyte"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+const (
+	// maxCardGap, in text heights, leaves room for a gauge between the lines of a card.
+	maxCardGap = 4.0
+	// minTitleHeight, as a fraction of a card title's height, separates the next title from smaller captions.
+	minTitleHeight = 0.93
+)
+
+// lacksValue reports whether the line of candidate holds no more than a name and a range.
+func (p *page) lacksValue(candidate *entry) bool {
+	if !candidate.hasOwnValue() {
+		return true
+	}
+	values := layout.FilterByKind(candidate.fields, valueKinds...)
+	return len(values) == 1 && values[0].Kind == notation.KindInterval && !mayHaveIntervalValue(candidate)
+}
+
+// attachCard collects the value, unit and range that a card or a gauge prints under or over its title.
+func (p *page) attachCard(title *entry) {
+	if title.name[0].Index > maxBulletTokenCount || len(title.name) > maxNameTokenCount || title.name[0].Text == "(" || title.match.IsGeneric {
+		return
+	}
+	cells := p.listCardCells(title)
+	if above := p.listValueCellsAbove(title, cells); len(above) > 0 {
+		cells = append(above, slices.DeleteFunc(cells, func(cell *layout.Cell) bool {
+			return !layout.ContainsKind(cell.Tokens, rangeKinds...) || layout.ContainsKind(cell.Tokens, plainValueKinds...)
+		})...)
+	}
+	if len(cells) == 0 {
+		return
+	}
+	tokens := layout.NewLine(cells).Tokens
+	isComplete := layout.ContainsKind(tokens, notation.KindUnit) && layout.ContainsKind(tokens, rangeKinds...)
+	if containsOwnValue(tokens) && (title.match.Quality >= analyte.QualityLikely || isComplete) {
+		title.fields, title.isCard = append(title.fields, p.claimCells(cells)...), true
+	}
+}
+
+// listCardCells returns the cells without prose between title and the next result.
+func (p *page) listCardCells(title *entry) []*layout.Cell {
+	var cardCells []*layout.Cell
+	upper := title.line
+	for range maxDetailLineCount {
+		source := upper.below
+		if source == nil || startsOtherResult(title, source) || startsOtherCard(title, source) ||
+			source.Box.Y-upper.Box.Bottom() > maxCardGap*title.getNameBox().Height {
+			break
+		}
+		upper = source
+		cells := p.listFreeCells(title, source)
+		for index, cell := range cells {
+			followsCaption := index > 0 && lexicon.AdministrativeWords.OccursIn(cells[index-1].Terms) && countProseWords(cells[index-1].Tokens) > 0 &&
+				!layout.ContainsKind(cells[index-1].Tokens, notation.KindDate)
+			if !followsCaption && p.isDataCell(cell) {
+				cardCells = append(cardCells, cell)
+			}
+		}
+	}
+	return cardCells
+}
+
+func (p *page) isDataCell(cell *layout.Cell) bool {
+	proseWordCount := countProseWords(cell.Tokens)
+	if proseWordCount == 0 {
+		return true
+	}
+	startsWithData := cell.Tokens[0].HasKind(valueKinds...) || allLabels.MeasurePrefix(cell.Terms) > 0
+	return startsWithData && proseWordCount <= maxDetailProseWordCount+1
+}
+
+// startsOtherCard reports whether source holds the title of a test that is not in the catalogue.
+func startsOtherCard(title *entry, source *line) bool {
+	return slices.ContainsFunc(source.entries, func(other *entry) bool {
+		return title.spansCell(other.name[0].Cell) && areLeftAligned(title.getNameBox(), other.getNameBox()) &&
+			other.getNameBox().Height >= minTitleHeight*title.getNameBox().Height &&
+			len(other.name) == len(other.name[0].Cell.Tokens) && isTestName(other) &&
+			allLabels.MeasurePrefix(other.name[0].Cell.Terms) == 0
+	})
+}
+
+// listValueCellsAbove returns the value of a tile that prints its title under the value.
+func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*layout.Cell {
+	above := title.line.above
+	if above == nil || above.isHeader || len(above.entries) > 0 {
+		return nil
+	}
+	cells := p.listFreeCells(title, above)
+	if len(cells) == 0 || !cells[0].Tokens[0].HasKind(plainValueKinds...) || layout.MeasureHorizontalOverlap(cells[0].Box, title.name[0].Cell.Box) <= 0 {
+		return nil
+	}
+	gap := title.getNameBox().Y - cells[0].Box.Bottom()
+	hasCloserValueBelow := slices.ContainsFunc(cellsBelow, func(cell *layout.Cell) bool {
+		return containsOwnValue(cell.Tokens) && cell.Box.Y-title.getNameBox().Bottom() <= distanceTolerance*gap
+	})
+	if gap > title.getNameBox().Height || hasCloserValueBelow {
+		return nil
+	}
+	return cells
+}

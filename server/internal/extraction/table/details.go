@@ -1,0 +1,161 @@
+package table
+
+import (
+	"slices"
+
+	"terang/server/internal/extraction/analyte"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+const (
+	// maxDetailLineCount covers a card, or a range with a band on each line.
+	maxDetailLineCount = 8
+	// maxDetailGap, in text heights, is the space between the lines of one row.
+	maxDetailGap = 2.0
+	// maxDetailProseWordCount allows for band labels that the vocabulary lacks.
+	maxDetailProseWordCount = 2
+)
+
+// attachDetails gives each entry the values, units and ranges that are printed on other lines.
+func (p *page) attachDetails() {
+	for _, current := range p.entries {
+		if current.hasOwnValue() {
+			p.attachBandsAbove(current)
+		}
+	}
+	for _, current := range p.entries {
+		switch {
+		case p.claimedCells[current.name[0].Cell] && p.linesByCell[current.name[0].Cell] == current.line:
+			current.fields = nil
+		case p.lacksValue(current):
+			p.attachCard(current)
+		default:
+			p.attachLinesBelow(current)
+		}
+	}
+}
+
+// listFreeCells returns the unclaimed cells of source within the horizontal bounds of owner.
+func (p *page) listFreeCells(owner *entry, source *line) []*layout.Cell {
+	return slices.DeleteFunc(slices.Clone(source.Cells), func(cell *layout.Cell) bool {
+		return p.claimedCells[cell] || !owner.spansCell(cell)
+	})
+}
+
+func (e *entry) spansCell(cell *layout.Cell) bool {
+	center := layout.ComputeCenterX(cell.Box)
+	return center >= e.left && center < e.right
+}
+
+// startsOtherResult reports whether source has another result within the horizontal bounds of owner.
+func startsOtherResult(owner *entry, source *line) bool {
+	return slices.ContainsFunc(source.entries, func(other *entry) bool {
+		if !owner.spansCell(other.name[0].Cell) {
+			return false
+		}
+		isRemark := other.name[0].Text == "(" || other.match.IsGeneric || other.name[0].Index > 0
+		return (other.match.Quality >= analyte.QualityLikely && (!isRemark || other.hasOwnValue())) ||
+			(other.hasOwnValue() && !isRemark && !isAdministrative(other) && len(other.name) <= maxUnknownNameWordCount &&
+				areLeftAligned(owner.getNameBox(), other.getNameBox()))
+	})
+}
+
+func (p *page) claimCells(cells []*layout.Cell) []*layout.Token {
+	var tokens []*layout.Token
+	for _, cell := range cells {
+		p.claimedCells[cell] = true
+		tokens = append(tokens, cell.Tokens...)
+	}
+	return tokens
+}
+
+// attachBandsAbove handles a range of several lines that is centred on its row. The lines between
+// two rows are divided at the widest gap.
+func (p *page) attachBandsAbove(owner *entry) {
+	var run []*line
+	lower := owner.line
+	widestGap, ownedCount := 0.0, 0
+	for upper := lower.above; upper != nil && len(run) <= maxDetailLineCount; lower, upper = upper, upper.above {
+		if gap := measureDistance(upper, lower); gap > distanceTolerance*widestGap || upper.isHeader {
+			widestGap, ownedCount = gap, len(run)
+		}
+		if len(upper.entries) > 0 || !layout.ContainsKind(upper.Tokens, rangeKinds...) || layout.ContainsKind(upper.Tokens, plainValueKinds...) {
+			break
+		}
+		run = append(run, upper)
+	}
+	for _, source := range run[:ownedCount] {
+		if source.Box.X > owner.name[0].Cell.Box.Right() || p.claimedCells[source.Cells[0]] {
+			owner.details = append(p.claimCells(p.listFreeCells(owner, source)), owner.details...)
+		}
+	}
+}
+
+func (p *page) attachLinesBelow(owner *entry) {
+	upper := owner.line
+	for range maxDetailLineCount {
+		source := upper.below
+		if source == nil || source.isHeader || startsOtherResult(owner, source) ||
+			source.Box.Y-upper.Box.Bottom() > maxDetailGap*owner.getNameBox().Height {
+			return
+		}
+		upper = source
+		cells := p.listFreeCells(owner, source)
+		if len(cells) == 0 {
+			continue
+		}
+		if holdsSecondQuantity(owner, cells) {
+			owner.fields = append(owner.fields, p.claimCells(cells)...)
+			continue
+		}
+		details := p.selectDetailCells(owner, cells)
+		if len(details) == 0 && !isAnnotation(cells) {
+			return
+		}
+		owner.details = append(owner.details, p.claimCells(details)...)
+	}
+}
+
+// holdsSecondQuantity reports whether cells repeat the result in another unit, without a name.
+func holdsSecondQuantity(owner *entry, cells []*layout.Cell) bool {
+	tokens := layout.NewLine(cells).Tokens
+	units := layout.FilterByKind(tokens, notation.KindUnit)
+	return countProseWords(tokens) == 0 && layout.ContainsKind(tokens, notation.KindNumber) && len(units) > 0 &&
+		owner.acceptsUnit(units[0].Text) && layout.ContainsKind(owner.fields, notation.KindUnit) &&
+		!slices.ContainsFunc(owner.fields, func(token *layout.Token) bool { return areUnitsEqual(token.Text, units[0].Text) })
+}
+
+// isAnnotation reports whether cells are a method or a translation under a name.
+func isAnnotation(cells []*layout.Cell) bool {
+	return len(cells) == 1 && (len(cells[0].Terms) == 0 || cells[0].Tokens[0].Text == "(" || cells[0].Terms[0] == "method")
+}
+
+// selectDetailCells returns the cells that continue the unit or the range of owner.
+func (p *page) selectDetailCells(owner *entry, cells []*layout.Cell) []*layout.Cell {
+	if len(cells) > 1 && areLeftAligned(owner.getNameBox(), cells[0].Box) && !lexicon.RangeLabels.OccursIn(cells[0].Terms) &&
+		!layout.ContainsKind(cells[0].Tokens, rangeKinds...) {
+		// The name column holds a method or the label of an interpretation table.
+		return slices.DeleteFunc(cells[1:], func(cell *layout.Cell) bool { return !p.isInRangeColumn(owner, cell) })
+	}
+	tokens := layout.NewLine(cells).Tokens
+	hasRangeLabel := lexicon.RangeLabels.MeasurePrefix(cells[0].Terms) > 0
+	if !hasRangeLabel && layout.ContainsKind(tokens, plainValueKinds...) && !p.isInRangeColumn(owner, cells[0]) {
+		return nil
+	}
+	proseWordCount := countProseWords(tokens)
+	if proseWordCount == 0 || (layout.ContainsKind(tokens, rangeKinds...) &&
+		(hasRangeLabel || (proseWordCount <= maxDetailProseWordCount && p.isInRangeColumn(owner, cells[0])))) {
+		return cells
+	}
+	return nil
+}
+
+func (p *page) isInRangeColumn(owner *entry, cell *layout.Cell) bool {
+	for _, token := range layout.FilterByKind(slices.Concat(owner.fields, owner.details), rangeKinds...) {
+		if layout.MeasureHorizontalOverlap(token.Cell.Box, cell.Box) > 0 {
+			return true
+		}
+	}
+	return p.findColumn(cell.Tokens[0]).role == roleRange
+}

@@ -1,0 +1,139 @@
+package table
+
+import (
+	"math"
+	"slices"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/document"
+	"terang/server/internal/extraction/analyte"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+const (
+	// maxIndent, in text heights, is how far the names of one table may be from its left edge.
+	maxIndent = 3.0
+	// neighbourCount is the number of entries on each side whose columns are compared with an entry's.
+	neighbourCount = 8
+)
+
+// entry is a name with the tokens that belong to it. It may turn out to be a heading or a note.
+type entry struct {
+	line  *line
+	name  []*layout.Token
+	match analyte.Match
+	// leading precedes the name on its line.
+	leading []*layout.Token
+	// fields may hold the value: the rest of the line, or the lines of a card.
+	fields []*layout.Token
+	// details are on other lines and hold only ranges, units and labels.
+	details []*layout.Token
+	// left and right bound the entry's cells on other lines.
+	left, right float64
+	isCard      bool
+	// neighbours are nearby matched entries of the same table.
+	neighbours []*entry
+	values     []value
+}
+
+func (e *entry) isMatched() bool { return e.match.Quality > analyte.QualityNone }
+
+func (e *entry) hasValue() bool { return layout.ContainsKind(e.fields, valueKinds...) }
+
+func (e *entry) hasPlainValue() bool { return layout.ContainsKind(e.fields, plainValueKinds...) }
+
+// hasOwnValue is hasValue without the ranges and band labels that may share a line with a wrapped name.
+func (e *entry) hasOwnValue() bool { return containsOwnValue(e.fields) }
+
+func containsOwnValue(tokens []*layout.Token) bool {
+	return slices.ContainsFunc(tokens, func(token *layout.Token) bool {
+		switch token.Kind {
+		case notation.KindNumber, notation.KindPair, notation.KindTitre:
+			return true
+		case notation.KindQualitative:
+			return !isLabelPart(token)
+		case notation.KindBound, notation.KindInterval:
+			return !isBracketed(token) && !allLabels.OccursIn(splitTokenWords(layout.FilterByKind(listNearbyTokens(token), textKinds...)))
+		default:
+			return false
+		}
+	})
+}
+
+// listNearbyTokens returns token and the tokens around it in its cell.
+func listNearbyTokens(token *layout.Token) []*layout.Token {
+	const radius = 3
+	return token.Cell.Tokens[max(token.Index-radius, 0):min(token.Index+radius+1, len(token.Cell.Tokens))]
+}
+
+// isLabelPart reports whether a qualitative word labels a range, as in "Normal range" and "<1.0 Negative".
+func isLabelPart(token *layout.Token) bool {
+	following := token.Cell.Tokens[token.Index+1:]
+	if len(following) > 0 && (following[0].Text == ":" || following[0].HasKind(rangeKinds...) ||
+		(following[0].Kind == notation.KindWord && allLabels.OccursIn(splitTokenWords(following[:1])))) {
+		return true
+	}
+	return token.Index > 0 && token.Cell.Tokens[token.Index-1].HasKind(rangeKinds...)
+}
+
+func (e *entry) getNameBox() document.Box { return e.name[0].Box }
+
+// isInline reports whether the name and its first value share a cell, as in a running line.
+func (e *entry) isInline() bool {
+	values := layout.FilterByKind(e.fields, valueKinds...)
+	return len(values) > 0 && values[0].Cell == e.name[0].Cell
+}
+
+func (e *entry) hasCandidate(isAccepted func(*biomarker.Biomarker) bool) bool {
+	return slices.ContainsFunc(e.match.Candidates, isAccepted)
+}
+
+func (e *entry) acceptsUnit(unit string) bool {
+	return e.hasCandidate(func(marker *biomarker.Biomarker) bool { return marker.AcceptsUnit(unit) })
+}
+
+func areLeftAligned(first, second document.Box) bool {
+	return math.Abs(first.X-second.X) <= maxIndent*first.Height
+}
+
+func areInSameColumn(first, second *layout.Token) bool {
+	// Numbers that are aligned on their decimal point may only touch.
+	const tolerance = 0.5
+	return layout.MeasureHorizontalOverlap(first.Box, second.Box) > -tolerance*first.Box.Height
+}
+
+func (p *page) linkNeighbours() {
+	var anchors []*entry
+	anchorCounts := make([]int, len(p.entries))
+	for index, current := range p.entries {
+		anchorCounts[index] = len(anchors)
+		if current.match.Quality >= analyte.QualityLikely && current.hasValue() {
+			anchors = append(anchors, current)
+		}
+	}
+	for index, current := range p.entries {
+		position := anchorCounts[index]
+		for _, other := range anchors[max(position-neighbourCount, 0):min(position+neighbourCount+1, len(anchors))] {
+			sharesNameColumn := layout.MeasureHorizontalOverlap(current.name[0].Cell.Box, other.name[0].Cell.Box) > 0
+			if other != current && other.line.header == current.line.header && sharesNameColumn {
+				current.neighbours = append(current.neighbours, other)
+			}
+		}
+	}
+}
+
+// measureColumnShare returns the fraction of neighbours that have a token of one of kinds in the column of token.
+func (e *entry) measureColumnShare(token *layout.Token, kinds ...notation.Kind) float64 {
+	alignedCount, totalCount := 0, 0
+	for _, neighbour := range e.neighbours {
+		if !neighbour.hasPlainValue() || neighbour.isInline() {
+			continue
+		}
+		totalCount++
+		if slices.ContainsFunc(neighbour.fields, func(other *layout.Token) bool { return other.HasKind(kinds...) && areInSameColumn(token, other) }) {
+			alignedCount++
+		}
+	}
+	return float64(alignedCount) / float64(max(totalCount, 1))
+}

@@ -1,0 +1,151 @@
+package table
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+// garbledDatePattern matches what OCR leaves of a date: digits in groups that no value or range has.
+var garbledDatePattern = regexp.MustCompile(`^\S*\d\S*/\S*\d\d\S*$|^\d{6,10}$|^\d{1,2}[- ]\S{3}[- ]\d{2,4}$`)
+
+func resemblesDate(cell *layout.Cell) bool {
+	return garbledDatePattern.MatchString(cell.Text) && !layout.ContainsKind(cell.Tokens, notation.KindUnit, notation.KindPair)
+}
+
+func containsOnlyYears(tokens []*layout.Token) bool {
+	values := layout.FilterByKind(tokens, valueKinds...)
+	return len(values) > 1 && !slices.ContainsFunc(values, func(token *layout.Token) bool {
+		_, isYear := notation.ParsePeriodSuffix(token.Text)
+		return !isYear
+	})
+}
+
+// parseDatedColumn parses a header such as "12/03/24", "2023" or "Previous (Mar 2023)".
+func (p *page) parseDatedColumn(cell *layout.Cell) *column {
+	if len(cell.Terms) > maxHeaderWordCount+1 {
+		return nil
+	}
+	dated := &column{role: roleResult, box: cell.Box, isDated: true}
+	labelWordCount := len(layout.FilterByKind(cell.Tokens, notation.KindWord))
+	if dates := layout.FilterByKind(cell.Tokens, notation.KindDate); len(dates) == 1 {
+		date, _ := notation.ParseDatePrefix(dates[0].Text)
+		dated.date = date.Resolve(p.options.IsMonthFirst)
+	} else if start, isPeriod := notation.ParsePeriodSuffix(cell.Text); isPeriod && len(dates) == 0 {
+		// The month, or "Year", is a word.
+		dated.date, labelWordCount = start, labelWordCount-1
+	} else {
+		return nil
+	}
+	labelRole, _ := classifyHeader(cell.Terms)
+	if labelRole == rolePrevious {
+		dated.role = rolePrevious
+	} else if labelRole != roleResult && labelWordCount > 0 {
+		return nil
+	}
+	return dated
+}
+
+func (h *header) hasHistory() bool {
+	return slices.ContainsFunc(h.columns, (*column).isHistory)
+}
+
+func (c *column) isHistory() bool { return c.isDated || c.role == rolePrevious }
+
+func (c *column) holdsValues() bool { return c.role == roleResult || c.role == rolePrevious }
+
+// resolveHistoryColumns decides which column of each cumulative table holds the current result.
+func (p *page) resolveHistoryColumns() {
+	rowsByHeader := map[*header][][]*layout.Token{}
+	for _, current := range p.entries {
+		if active := current.line.header; active != nil && !active.isResolved && current.isMatched() && current.hasValue() {
+			values := layout.FilterByKind(current.fields, notation.KindNumber, notation.KindPair, notation.KindQualitative)
+			rowsByHeader[active] = append(rowsByHeader[active], slices.DeleteFunc(values, hasSiteCodeShape))
+		}
+	}
+	for active, rows := range rowsByHeader {
+		if active.isResolved = true; active.hasHistory() {
+			active.removeSpanningColumns(rows)
+			active.fitColumnsToValues(rows)
+			active.markPreviousColumns(p.IsRecognized)
+		}
+	}
+}
+
+// removeSpanningColumns keeps one column where two header lines label the same values, as "Result"
+// over or under a date does.
+func (h *header) removeSpanningColumns(rows [][]*layout.Token) {
+	all := slices.Clone(h.columns)
+	values := slices.Concat(rows...)
+	h.columns = slices.DeleteFunc(h.columns, func(current *column) bool {
+		if current.isHistory() {
+			return false
+		}
+		isOnOtherLine := false
+		for _, other := range all {
+			if other.isHistory() && layout.MeasureVerticalOverlap(current.box, other.box) <= 0 {
+				isOnOtherLine = true
+				if layout.MeasureHorizontalOverlap(current.box, other.box) > 0 {
+					return true
+				}
+			}
+		}
+		return isOnOtherLine && current.role == roleResult && !slices.ContainsFunc(values, func(token *layout.Token) bool {
+			return layout.MeasureHorizontalOverlap(current.box, token.Box) > 0
+		})
+	})
+	slices.SortStableFunc(h.columns, func(first, second *column) int { return cmp.Compare(first.box.X, second.box.X) })
+}
+
+// fitColumnsToValues moves each value column onto the values of the rows that fill every column,
+// because a header may be aligned left while its numbers are aligned right.
+func (h *header) fitColumnsToValues(rows [][]*layout.Token) {
+	columns := slices.DeleteFunc(slices.Clone(h.columns), func(current *column) bool { return !current.holdsValues() })
+	isFirstRow := true
+	for _, values := range rows {
+		if len(values) != len(columns) || layout.ContainsKind(values, notation.KindQualitative) || !areUnderColumns(values, columns) {
+			continue
+		}
+		for index, token := range values {
+			if isFirstRow {
+				columns[index].box = token.Box
+			}
+			columns[index].box = columns[index].box.Union(token.Box)
+		}
+		isFirstRow = false
+	}
+}
+
+// areUnderColumns reports whether each value lies between the headers on either side of its column.
+func areUnderColumns(values []*layout.Token, columns []*column) bool {
+	for index, token := range values {
+		center := layout.ComputeCenterX(token.Box)
+		if (index > 0 && center < columns[index-1].box.Right()) || (index+1 < len(columns) && center > columns[index+1].box.X) ||
+			layout.MeasureHorizontalOverlap(columns[index].box, token.Box) < -maxColumnDistance*token.Box.Height {
+			return false
+		}
+	}
+	return true
+}
+
+// markPreviousColumns leaves roleResult on an undated result column or, without one, on the latest date.
+func (h *header) markPreviousColumns(isRecognized bool) {
+	dated := slices.DeleteFunc(slices.Clone(h.columns), func(current *column) bool { return !current.isDated })
+	if len(dated) == 0 {
+		return
+	}
+	compareDates := func(first, second *column) int { return first.date.Compare(second.date) }
+	latest := slices.MaxFunc(dated, compareDates).date
+	hasUndatedResult := slices.ContainsFunc(h.columns, func(current *column) bool { return current.role == roleResult && !current.isDated })
+	for _, current := range dated {
+		if hasUndatedResult || (current.date.Before(latest) && !current.date.IsZero()) {
+			current.role = rolePrevious
+		}
+	}
+	isAscending := slices.IsSortedFunc(dated, compareDates)
+	slices.Reverse(dated)
+	h.isOrderUncertain = isRecognized && !hasUndatedResult && !isAscending && !slices.IsSortedFunc(dated, compareDates)
+}

@@ -1,0 +1,129 @@
+package table
+
+import (
+	"slices"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/extraction/notation"
+)
+
+// maxValueToBoundRatio is how far above a range a value may lie before the range must belong to the other unit.
+const maxValueToBoundRatio = 4.0
+
+func filterBands(bands []band, isKept func(band) bool) []band {
+	return slices.DeleteFunc(slices.Clone(bands), func(candidate band) bool { return !isKept(candidate) })
+}
+
+// listBandsOfValue returns the bands that belong to owner.values[index].
+func (p *page) listBandsOfValue(owner *entry, index int, format notation.NumberFormat) []band {
+	bands := p.listBands(owner)
+	var owned []band
+	for position, candidate := range bands {
+		isOwned := areUnitsEqual(candidate.unit, owner.values[index].unit)
+		if candidate.unit == "" || (p.IsRecognized && !isOwned) {
+			isOwned = p.findValueOfBand(owner.values, bands, position, format) == index
+		}
+		if isOwned {
+			owned = append(owned, candidate)
+		}
+	}
+	return owned
+}
+
+// findValueOfBand returns the index of the value that bands[position] is printed for.
+func (p *page) findValueOfBand(values []value, bands []band, position int, format notation.NumberFormat) int {
+	current, lastIndex := bands[position], len(values)-1
+	first, last := values[0], values[lastIndex]
+	switch {
+	case lastIndex == 0:
+		return 0
+	case p.linesByCell[first.Cell] != p.linesByCell[last.Cell]:
+		return slices.IndexFunc(values, func(other value) bool { return p.linesByCell[other.Cell] == current.line })
+	case bands[0].Box.X < first.Box.X:
+		return slices.IndexFunc(values, func(other value) bool { return other.Box.X > current.Box.X })
+	case bands[0].Box.X < last.Box.X:
+		if nextIndex := slices.IndexFunc(values, func(other value) bool { return other.Box.X > current.Box.X }); nextIndex >= 0 {
+			return nextIndex - 1
+		}
+		return lastIndex
+	case len(bands) == len(values) && current.class == bandUnlabelled && current.sex == "":
+		return position
+	}
+	bounds, _ := notation.ParseRange(bands[0].text, format)
+	if number, isNumber := notation.ParseNumber(last.Text, format); isNumber && isFarOutside(number.Value, bounds) {
+		return 0
+	}
+	return lastIndex
+}
+
+func isFarOutside(number float64, bounds biomarker.Range) bool {
+	if bounds.High == nil {
+		return bounds.Low != nil && number > *bounds.Low*maxValueToBoundRatio
+	}
+	return number > *bounds.High*maxValueToBoundRatio
+}
+
+// selectBands returns the bands that make up the reference range, or none when that is ambiguous.
+func (p *page) selectBands(bands []band, valueLine *line) []band {
+	bands = slices.CompactFunc(p.filterBandsBySex(bands), func(first, second band) bool { return first.text == second.text })
+	onValueLine := filterBands(bands, func(candidate band) bool { return candidate.line == valueLine })
+	if len(onValueLine) == 1 && onValueLine[0].class == bandUnlabelled && countProseWords(onValueLine[0].Cell.Tokens) == 0 && !hasAgeLabel(onValueLine[0]) {
+		return onValueLine
+	}
+	if acceptable := filterBands(bands, func(candidate band) bool { return candidate.class == bandAcceptable }); len(acceptable) > 0 {
+		return acceptable
+	}
+	unlabelled := filterBands(bands, func(candidate band) bool { return candidate.class == bandUnlabelled })
+	if bracketed := filterBands(unlabelled, func(candidate band) bool { return isBracketed(candidate.Token) }); len(bracketed) == 1 {
+		return bracketed
+	}
+	if len(unlabelled) == 1 {
+		return unlabelled
+	}
+	return nil
+}
+
+func hasAgeLabel(candidate band) bool {
+	for _, token := range candidate.Cell.Tokens {
+		if token.HasKind(rangeKinds...) && isAgeRange(token) {
+			return true
+		}
+	}
+	return false
+}
+
+// filterBandsBySex drops the bands of the other sex. A band without a sex continues the one before it.
+func (p *page) filterBandsBySex(bands []band) []band {
+	if len(bands) == 1 && p.options.Sex == "" {
+		return bands
+	}
+	var kept []band
+	var sex biomarker.Sex
+	for _, candidate := range bands {
+		if candidate.sex != "" {
+			sex = candidate.sex
+		}
+		if sex == "" || sex == p.options.Sex {
+			kept = append(kept, candidate)
+		}
+	}
+	return kept
+}
+
+// mergeBands returns the range that spans bands. It is empty when one of them is unreadable.
+func mergeBands(bands []band, format notation.NumberFormat) biomarker.Range {
+	var merged biomarker.Range
+	for index, current := range bands {
+		bounds, isValid := notation.ParseRange(current.text, format)
+		if !isValid {
+			return biomarker.Range{}
+		}
+		if index == 0 || bounds.Low == nil || (merged.Low != nil && *bounds.Low < *merged.Low) {
+			merged.Low = bounds.Low
+		}
+		if index == 0 || bounds.High == nil || (merged.High != nil && *bounds.High > *merged.High) {
+			merged.High = bounds.High
+		}
+	}
+	return merged
+}

@@ -1,0 +1,131 @@
+package table
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/extraction/analyte"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+// minDecisiveMargin exceeds weightFollowingUnit, since a unit column also follows the last of several results.
+const minDecisiveMargin = 1.9
+
+// selectValues returns the current result of owner, once for each unit that it is printed in.
+func (p *page) selectValues(owner *entry) []value {
+	p.adoptLeadingFields(owner)
+	if p.IsRecognized {
+		p.markMisreadUnits(owner)
+	}
+	candidates := p.listCandidates(owner)
+	if len(candidates) == 0 {
+		return nil
+	}
+	best := slices.MaxFunc(candidates, func(first, second value) int { return cmp.Compare(first.score, second.score) })
+	if best.score <= 0 {
+		return nil
+	}
+	// A comparator beside a plain number is a reference range, unless a result column holds it.
+	candidates = slices.DeleteFunc(candidates, func(other value) bool {
+		return other.Token != best.Token && !other.HasKind(plainValueKinds...)
+	})
+	best.unit = cmp.Or(p.findOwnUnit(owner, best, candidates), findSharedUnit(owner))
+
+	var values []value
+	for _, other := range candidates {
+		if other.Token == best.Token || best.Kind == notation.KindQualitative {
+			continue
+		}
+		if other.unit = p.findOwnUnit(owner, other, candidates); other.unit != "" && !areUnitsEqual(other.unit, best.unit) {
+			values = append(values, other)
+		} else if best.score-other.score < minDecisiveMargin && other.Text != best.Text && !hasSiteCodeShape(other.Token) {
+			best.hasRival = true
+		}
+	}
+	if best.Kind == notation.KindQualitative && len(candidates) > 1 {
+		// The unit belongs to the assay index beside the word.
+		best.unit = ""
+	}
+	values = append(values, best)
+	slices.SortFunc(values, func(first, second value) int { return cmp.Compare(first.fieldIndex, second.fieldIndex) })
+	return values
+}
+
+// adoptLeadingFields handles columns that stand left of the name.
+func (p *page) adoptLeadingFields(owner *entry) {
+	isValueFirst := !owner.hasPlainValue() && layout.ContainsKind(owner.leading, notation.KindUnit)
+	adopted := slices.DeleteFunc(slices.Clone(owner.leading), func(token *layout.Token) bool {
+		return token.Cell == owner.name[0].Cell ||
+			(!isValueFirst && !slices.Contains([]role{roleResult, roleRange, roleUnit}, p.findColumn(token).role))
+	})
+	owner.fields = append(adopted, owner.fields...)
+}
+
+// markMisreadUnits retypes the words that stand where a unit is expected.
+func (p *page) markMisreadUnits(owner *entry) {
+	hasUnit := layout.ContainsKind(owner.fields, notation.KindUnit)
+	followsValue := false
+	for _, token := range slices.Concat(owner.fields, owner.details) {
+		followsValue = followsValue || token.HasKind(valueKinds...)
+		if token.Kind != notation.KindWord {
+			continue
+		}
+		isInUnitColumn := !owner.isCard && owner.measureColumnShare(token, notation.KindUnit) >= minColumnShare
+		resemblesUnit := owner.hasCandidate(func(marker *biomarker.Biomarker) bool {
+			return len(analyte.ListUnitReadings(marker, token.Text)) > 0
+		})
+		if (followsValue && (resemblesUnit || strings.Contains(token.Text, "/"))) || (isInUnitColumn && !hasUnit) {
+			token.Kind, hasUnit = notation.KindUnit, true
+		}
+	}
+}
+
+// findOwnUnit returns the unit that is printed for current alone, among the values of its entry.
+func (p *page) findOwnUnit(owner *entry, current value, values []value) string {
+	position := slices.IndexFunc(values, func(other value) bool { return other.Token == current.Token })
+	start, end := current.fieldIndex+1, len(owner.fields)
+	if position+1 < len(values) {
+		end = values[position+1].fieldIndex
+	}
+	areUnitsFirst := layout.ContainsKind(owner.fields[:values[0].fieldIndex], notation.KindUnit) &&
+		!layout.ContainsKind(owner.fields[values[len(values)-1].fieldIndex:], notation.KindUnit)
+	if areUnitsFirst {
+		if start, end = 0, current.fieldIndex; position > 0 {
+			start = values[position-1].fieldIndex
+		}
+	}
+	if units := layout.FilterByKind(owner.fields[start:end], notation.KindUnit); len(units) > 0 {
+		return chooseUnit(owner, units)
+	}
+	return p.findColumn(current.Token).unit
+}
+
+// findSharedUnit returns a unit from anywhere in the entry: a unit column, the range or the name.
+func findSharedUnit(owner *entry) string {
+	nameUnits := slices.DeleteFunc(layout.FilterByKind(owner.name, notation.KindUnit), func(token *layout.Token) bool {
+		return !strings.ContainsAny(token.Text, "/%") && (!isBracketed(token) || !owner.acceptsUnit(token.Text))
+	})
+	unit := chooseUnit(owner, append(layout.FilterByKind(slices.Concat(owner.fields, owner.details), notation.KindUnit), nameUnits...))
+	if unit == "" && strings.Contains(layout.JoinTokens(owner.name), "%") {
+		return "%"
+	}
+	return unit
+}
+
+// chooseUnit returns the first of units, skipping words such as "in" and "M" unless the biomarker has that unit.
+func chooseUnit(owner *entry, units []*layout.Token) string {
+	for _, token := range units {
+		isAlsoWord := slices.Contains([]string{"in", "m", "s"}, strings.ToLower(token.Text))
+		if !isAlsoWord || owner.acceptsUnit(token.Text) || (!owner.isMatched() && token.Text == "s") {
+			return token.Text
+		}
+	}
+	return ""
+}
+
+func areUnitsEqual(first, second string) bool {
+	return biomarker.NormalizeUnit(first) == biomarker.NormalizeUnit(second)
+}

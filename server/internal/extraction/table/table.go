@@ -1,0 +1,160 @@
+// Package table finds the results on a page by geometry: in tables, on cards and in running lines.
+//
+// A page passes through these stages, one file each: paragraphs (join wrapped running lines),
+// segment (split lines into named entries), panes (separate side-by-side tables), header and
+// history (column roles), wrap (names over several lines), details (values and ranges on other
+// lines) and section (specimen). Each entry then passes through value, quantity, bands and filter.
+package table
+
+import (
+	"time"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/document"
+	"terang/server/internal/extraction/analyte"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+// Result is one named result as printed. Its biomarker is not yet chosen from Match.Candidates.
+type Result struct {
+	Name string
+	// NameCell is nil when the value shares the cell, as in a running line.
+	NameCell *layout.Cell
+	Match    analyte.Match
+	// Specimen is stated by the closest heading above the result.
+	Specimen Specimen
+	// Quantities holds one element per printed unit, as in "31 %  1.9 x10^9/L".
+	Quantities []Quantity
+	// Date is set when the result's own line or column is dated.
+	Date        time.Time
+	PageNumber  int
+	BoundingBox document.Box
+	// IsRecognized is set when the text comes from OCR.
+	IsRecognized bool
+	// IsFromProse is set when the result is part of a sentence.
+	IsFromProse bool
+}
+
+// Quantity is a measurement with the doubts that its position on the page raises.
+type Quantity struct {
+	biomarker.Measurement
+	// HasRivalValue means that another value on the line could be the result.
+	HasRivalValue bool
+	// IsValueUncertain and IsRangeUncertain mean that OCR may have misread them.
+	IsValueUncertain, IsRangeUncertain bool
+	// RangeDecimals is the most decimals that a bound of the range is printed with.
+	RangeDecimals int
+}
+
+// Options holds facts about the whole document.
+type Options struct {
+	// Sex selects among ranges that are split by sex.
+	Sex biomarker.Sex
+	// IsMonthFirst settles ambiguous dates.
+	IsMonthFirst bool
+}
+
+// page is the working state of one page.
+type page struct {
+	layout.Page
+	options Options
+	matcher *analyte.Matcher
+	// lines and entries are in reading order: a left pane comes before its right pane.
+	lines       []*line
+	entries     []*entry
+	linesByCell map[*layout.Cell]*line
+	// claimedCells belong to an entry on another line.
+	claimedCells map[*layout.Cell]bool
+}
+
+// line is a line of one pane. The first line of a page has the last line of the previous page as predecessor.
+type line struct {
+	layout.Line
+	above, below, predecessor *line
+	entries                   []*entry
+	header                    *header
+	isHeader                  bool
+	specimen                  Specimen
+}
+
+// FindResults returns the results of pages in reading order.
+func FindResults(pages []layout.Page, matcher *analyte.Matcher, options Options) []Result {
+	var analysedPages []*page
+	var lastLine *line
+	for _, source := range pages {
+		current := &page{Page: source, options: options, matcher: matcher, claimedCells: map[*layout.Cell]bool{}}
+		current.findEntries(lastLine)
+		if len(current.lines) > 0 {
+			lastLine = current.lines[len(current.lines)-1]
+		}
+		analysedPages = append(analysedPages, current)
+	}
+
+	format := detectNumberFormat(analysedPages)
+	var results []Result
+	for _, current := range analysedPages {
+		results = append(results, current.readResults(format)...)
+	}
+	return results
+}
+
+func (p *page) findEntries(previousPageLine *line) {
+	var lines []*line
+	for _, source := range joinParagraphs(p.Lines) {
+		lines = append(lines, p.newLine(source))
+	}
+	p.lines = p.splitPanes(lines, nil)
+	p.linesByCell = map[*layout.Cell]*line{}
+	for _, current := range p.lines {
+		if current.predecessor = current.above; current.above == nil {
+			current.predecessor = previousPageLine
+		}
+		for _, cell := range current.Cells {
+			p.linesByCell[cell] = current
+		}
+	}
+	p.assignHeaders()
+	p.joinWrappedNames()
+	for _, current := range p.lines {
+		p.entries = append(p.entries, current.entries...)
+	}
+	p.resolveHistoryColumns()
+	p.attachDetails()
+	p.assignSections()
+	p.linkNeighbours()
+}
+
+func (p *page) newLine(source layout.Line) *line {
+	created := &line{Line: source}
+	created.entries = p.segmentLine(created)
+	return created
+}
+
+func detectNumberFormat(pages []*page) notation.NumberFormat {
+	var numbers []string
+	for _, current := range pages {
+		for _, candidate := range current.entries {
+			if !candidate.isMatched() {
+				continue
+			}
+			for _, token := range layout.FilterByKind(candidate.fields, notation.KindNumber, notation.KindBound, notation.KindInterval) {
+				numbers = append(numbers, token.Text)
+			}
+		}
+	}
+	return notation.DetectNumberFormat(numbers)
+}
+
+func (p *page) readResults(format notation.NumberFormat) []Result {
+	for _, current := range p.entries {
+		current.values = p.selectValues(current)
+	}
+	var results []Result
+	for _, current := range p.entries {
+		if len(current.values) > 0 && p.isResult(current) {
+			results = append(results, p.buildResults(current, format)...)
+		}
+	}
+	return results
+}

@@ -1,0 +1,59 @@
+package extraction
+
+import (
+	"slices"
+	"strings"
+
+	"terang/server/internal/biomarker"
+	"terang/server/internal/extraction/analyte"
+)
+
+// resolveUnit checks the unit of option against its biomarker's units. After OCR, it restores a misread unit.
+func resolveUnit(option *draft) {
+	marker := option.marker
+	switch {
+	case marker.AcceptsUnit(option.Unit):
+		// OCR drops the last exponent of "mL/min/1.73m²".
+		if key := biomarker.NormalizeUnit(option.Unit); option.result.IsRecognized && strings.EqualFold(key, option.Unit+"2") {
+			option.Unit = key
+		}
+	case option.isQualitative() && option.Unit == "":
+	case option.result.IsRecognized:
+		repairUnit(option)
+	default:
+		option.addReviewReason(ReviewUncertainUnit)
+	}
+}
+
+// repairUnit takes the one unit that both resembles the text and suits the numbers. Without a
+// resembling unit, it proposes the one that suits the numbers, for review.
+func repairUnit(option *draft) {
+	readings := analyte.ListUnitReadings(option.marker, option.Unit)
+	suitable := slices.DeleteFunc(slices.Clone(readings), func(reading analyte.UnitReading) bool { return !suitsNumbers(*option, reading.Unit) })
+	if len(suitable) > 0 {
+		readings = suitable
+	}
+	if len(readings) > 0 {
+		option.Unit = readings[0].Unit
+		if slices.ContainsFunc(readings[1:], func(other analyte.UnitReading) bool {
+			factor, _ := option.marker.ConvertValue(1, other.Unit, option.Unit)
+			return other.EditCount == readings[0].EditCount && factor != 1
+		}) {
+			option.addReviewReason(ReviewUncertainUnit)
+		}
+		return
+	}
+	option.addReviewReason(ReviewUncertainUnit)
+	if biomarker.IsKnownUnit(option.Unit) && strings.Contains(option.Unit, "/") {
+		return
+	}
+	units := option.marker.ListUnits()
+	if index := slices.IndexFunc(units, func(unit string) bool { return suitsNumbers(*option, unit) }); index >= 0 {
+		option.Unit = units[index]
+	}
+}
+
+func suitsNumbers(option draft, unit string) bool {
+	option.Unit = unit
+	return option.isPlausible() && !hasUnusualRange(option)
+}
