@@ -1,7 +1,6 @@
 package phrase_test
 
 import (
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -17,14 +16,6 @@ func splitText(t *testing.T, text string) []phrase.Token {
 	return tokenizer.SplitText(text)
 }
 
-func joinWords(tokens []phrase.Token) string {
-	var words []string
-	for _, token := range tokens {
-		words = append(words, token.Word)
-	}
-	return strings.Join(words, " ")
-}
-
 func TestSplitTextNormalizesTypedForms(t *testing.T) {
 	for text, expected := range map[string]string{
 		"What’s my LDL??":   "what is my ldl",
@@ -33,7 +24,7 @@ func TestSplitTextNormalizesTypedForms(t *testing.T) {
 		"in µmol/L pls 🙏":   "in umol l please",
 		"avg steps this wk": "average steps this week",
 	} {
-		assert.Equal(t, expected, joinWords(splitText(t, text)))
+		assert.Equal(t, expected, phrase.JoinWords(splitText(t, text)))
 	}
 }
 
@@ -65,11 +56,11 @@ func TestCompileRejectsUndefinedConcept(t *testing.T) {
 func TestSpellerCorrectsMisspelledVocabulary(t *testing.T) {
 	speller := phrase.NewSpeller([]string{"cholesterol", "chest"}, "")
 
-	assert.Equal(t, "cholesterol chest", joinWords(speller.CorrectTokens(splitText(t, "cholestrel chets"))))
+	assert.Equal(t, "cholesterol chest", phrase.JoinWords(speller.CorrectTokens(splitText(t, "cholestrel chets"))))
 }
 
 func TestSpellerKeepsRealWords(t *testing.T) {
 	speller := phrase.NewSpeller([]string{"creatinine", "chest"}, "Creatine supplements raise it.")
 
-	assert.Equal(t, "creatine cheat", joinWords(speller.CorrectTokens(splitText(t, "creatine cheat"))))
+	assert.Equal(t, "creatine cheat", phrase.JoinWords(speller.CorrectTokens(splitText(t, "creatine cheat"))))
 }

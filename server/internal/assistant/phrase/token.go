@@ -75,3 +75,12 @@ func (t *Tokenizer) SplitText(text string) []Token {
 func SplitWords(text string) []string {
 	return wordPattern.FindAllString(symbolReplacer.Replace(strings.ToLower(norm.NFKC.String(text))), -1)
 }
+
+// JoinWords returns the words of tokens, separated by single spaces.
+func JoinWords(tokens []Token) string {
+	words := make([]string, len(tokens))
+	for index, token := range tokens {
+		words[index] = token.Word
+	}
+	return strings.Join(words, " ")
+}

@@ -1,0 +1,43 @@
+package answer
+
+import (
+	"slices"
+
+	"terang/server/internal/citation"
+	"terang/server/internal/metric"
+	"terang/server/internal/pattern"
+)
+
+// composePatterns states the patterns among the named metrics or, without any, why none is shown.
+func (c *composer) composePatterns() {
+	results := c.listAskedComparisons()
+	passedResults := filterItems(results, isPassed)
+	if len(passedResults) > 0 {
+		results = takeFirst(passedResults, maxExplainedCount)
+	} else if len(results) > 0 {
+		c.addRemark(newParagraph, "I can’t see a clear pattern so far.")
+		results = takeFirst(results, 1)
+	}
+	for _, result := range results {
+		c.addPersonal(newParagraph, result.Describe(),
+			citation.CiteMetric(metric.GetDefinition(result.Comparison.Outcome), result.LatestDate),
+			citation.CiteMetric(metric.GetDefinition(result.Comparison.Predictor), result.LatestDate),
+			citation.CiteSource(c.getSource(result.Comparison.SourceTopic)))
+	}
+}
+
+// listAskedComparisons returns the comparisons of recorded metrics that involve the named ones.
+func (c *composer) listAskedComparisons() []pattern.Result {
+	askedKeys := c.question.Metrics
+	return filterItems(c.Patterns, func(result pattern.Result) bool {
+		keys := []metric.Key{result.Comparison.Predictor, result.Comparison.Outcome}
+		_, hasPredictor := c.Series.FindSeries(keys[0])
+		_, hasOutcome := c.Series.FindSeries(keys[1])
+		namedKeys := filterItems(keys, func(key metric.Key) bool { return slices.Contains(askedKeys, key) })
+		return hasPredictor && hasOutcome && len(namedKeys) == min(len(askedKeys), len(keys))
+	})
+}
+
+func isPassed(result pattern.Result) bool {
+	return result.Status == pattern.StatusPassed
+}
