@@ -11,6 +11,8 @@ import (
 const (
 	// minBaselineOverlap is the fraction of the shorter box's height that two boxes on one line share.
 	minBaselineOverlap = 0.5
+	// maxBaselineOffset, in text heights, is the measurement error of a baseline.
+	maxBaselineOffset = 0.15
 	// maxKerningOverlap, in text heights, is how far a box may start inside the box before it.
 	maxKerningOverlap = 0.6
 	// minBodyTextHeight, as a fraction of a chain's height, separates body text from a superscript.
@@ -33,7 +35,7 @@ func chainItems[T any](items []T, getBox func(T) document.Box, areAdjacent func(
 	for _, item := range items {
 		bucketHeight += 2 * getBox(item).Height / float64(len(items))
 	}
-	findBucket := func(box document.Box) int { return int(ComputeCenterY(box) / bucketHeight) }
+	findBucket := func(box document.Box) int { return int(box.Center().Y / bucketHeight) }
 
 	var chains []*chain[T]
 	buckets := map[int][]*chain[T]{}
@@ -44,7 +46,7 @@ func chainItems[T any](items []T, getBox func(T) document.Box, areAdjacent func(
 		for bucketOffset := -1; bucketOffset <= 1; bucketOffset++ {
 			for _, candidate := range buckets[findBucket(box)+bucketOffset] {
 				last := candidate.items[len(candidate.items)-1]
-				offset := math.Abs(ComputeCenterY(candidate.baselineBox) - ComputeCenterY(box))
+				offset := math.Abs(candidate.baselineBox.Center().Y - box.Center().Y)
 				if offset < minOffset && continuesLine(candidate.baselineBox, getBox(last), box) && areAdjacent(last, item) {
 					closest, minOffset = candidate, offset
 				}
@@ -70,8 +72,11 @@ func chainItems[T any](items []T, getBox func(T) document.Box, areAdjacent func(
 	return groups
 }
 
+// continuesLine rejects a box that lies over or under the previous one. On exactly the same baseline
+// it accepts any overlap, since OCR word boxes may run into their neighbours.
 func continuesLine(baselineBox, lastBox, nextBox document.Box) bool {
 	height := min(baselineBox.Height, nextBox.Height)
+	isOnSameBaseline := math.Abs(baselineBox.Center().Y-nextBox.Center().Y) <= maxBaselineOffset*height
 	return MeasureVerticalOverlap(baselineBox, nextBox) >= minBaselineOverlap*height &&
-		lastBox.Right()-nextBox.X <= maxKerningOverlap*height
+		(isOnSameBaseline || lastBox.Right()-nextBox.X <= maxKerningOverlap*height)
 }

@@ -11,9 +11,3 @@ func MeasureHorizontalOverlap(first, second document.Box) float64 {
 func MeasureVerticalOverlap(first, second document.Box) float64 {
 	return min(first.Bottom(), second.Bottom()) - max(first.Y, second.Y)
 }
-
-// ComputeCenterX returns the x coordinate of the centre of box.
-func ComputeCenterX(box document.Box) float64 { return box.X + box.Width/2 }
-
-// ComputeCenterY returns the y coordinate of the centre of box.
-func ComputeCenterY(box document.Box) float64 { return box.Y + box.Height/2 }

@@ -60,7 +60,7 @@ func ArrangePage(source document.Page) Page {
 		page.Lines = append(page.Lines, NewLine(joinPaddedRanges(lineCells)))
 	}
 	slices.SortStableFunc(page.Lines, func(first, second Line) int {
-		return cmp.Compare(ComputeCenterY(first.Box), ComputeCenterY(second.Box))
+		return cmp.Compare(first.Box.Center().Y, second.Box.Center().Y)
 	})
 	return page
 }

@@ -1,6 +1,7 @@
 package notation
 
 import (
+	"slices"
 	"strings"
 
 	"terang/server/internal/biomarker"
@@ -18,7 +19,7 @@ var (
 
 // IsUnit reports whether text is a catalogue unit or is composed of common unit symbols.
 func IsUnit(text string) bool {
-	return biomarker.IsKnownUnit(text) || (strings.Contains(text, "/") && compoundUnitPattern.MatchString(text))
+	return biomarker.IsKnownUnit(text) || IsDoseUnit(text) || (strings.Contains(text, "/") && compoundUnitPattern.MatchString(text))
 }
 
 // isUnitPhrase is IsUnit for a run of words. NormalizeUnit ignores spaces, asterisks and words such
@@ -39,4 +40,9 @@ func isUnitPhrase(phrase string) bool {
 // IsLaboratoryUnit reports whether text is a concentration, rate or proportion, unlike a dose or a length.
 func IsLaboratoryUnit(text string) bool {
 	return IsUnit(text) && strings.ContainsAny(biomarker.NormalizeUnit(text), "/%")
+}
+
+// IsDoseUnit reports whether text is an amount of a medicine. Case matters: "Mg" is magnesium.
+func IsDoseUnit(text string) bool {
+	return slices.Contains([]string{"g", "mg", "MG", "mcg", "MCG", "ug", "µg", "μg", "ml", "mL", "IU", "iu"}, text)
 }

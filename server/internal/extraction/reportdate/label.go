@@ -4,6 +4,7 @@ import (
 	_ "embed"
 	"slices"
 
+	"terang/server/internal/document"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 	"terang/server/internal/extraction/vocabulary"
@@ -32,6 +33,8 @@ const (
 	maxCaptionWordCount = 10
 	// maxLabelGap, in text heights, is the space between a date and a label over it.
 	maxLabelGap = 1.5
+	// maxRowGap, in text heights, is the space between two rows of a table.
+	maxRowGap = 4.0
 )
 
 //go:embed vocabulary.yaml
@@ -43,16 +46,28 @@ var phrasesByLabel = vocabulary.MustDecode[map[label]vocabulary.PhraseSet](vocab
 type mention struct {
 	notation.Date
 	label label
+	box   document.Box
 }
 
 func listMentions(pages []layout.Page) []mention {
 	var mentions []mention
 	for _, page := range pages {
 		for lineIndex := range page.Lines {
-			mentions = append(mentions, listLineMentions(page.Lines, lineIndex)...)
+			for _, current := range listLineMentions(page.Lines, lineIndex) {
+				if last := len(mentions) - 1; current.label == labelNone && last >= 0 && continuesColumn(mentions[last], current) {
+					current.label = mentions[last].label
+				}
+				mentions = append(mentions, current)
+			}
 		}
 	}
 	return mentions
+}
+
+// continuesColumn reports whether lower is the next date in a column of results' dates.
+func continuesColumn(upper, lower mention) bool {
+	gap := lower.box.Y - upper.box.Bottom()
+	return upper.label != labelBirth && layout.MeasureHorizontalOverlap(upper.box, lower.box) > 0 && gap > 0 && gap <= maxRowGap*lower.box.Height
 }
 
 func listLineMentions(lines []layout.Line, lineIndex int) []mention {
@@ -65,7 +80,7 @@ func listLineMentions(lines []layout.Line, lineIndex int) []mention {
 		}
 		date, _ := notation.ParseDatePrefix(token.Text)
 		words := readLabelBefore(tokens[labelStart:index])
-		current := mention{Date: date, label: classifyLabel(words)}
+		current := mention{Date: date, label: classifyLabel(words), box: token.Box}
 		if current.label == labelNone && lineIndex > 0 {
 			current.label = classifyLabel(readLabelAbove(lines[lineIndex-1], token))
 		}

@@ -108,10 +108,22 @@ func (p *page) listLabels(token *layout.Token, entryTokens []*layout.Token, hasS
 		findAdjacentLabel(token, selectTokens(func(other *layout.Token) bool { return p.linesByCell[other.Cell] == source })),
 		splitTokenWords(selectTokens(func(other *layout.Token) bool {
 			gap := other.Box.Y - token.Box.Bottom()
-			return other.Box.Y > layout.ComputeCenterY(token.Box) && gap < token.Box.Height &&
+			return other.Box.Y > token.Box.Center().Y && gap < token.Box.Height &&
 				layout.MeasureHorizontalOverlap(other.Cell.Box, token.Box) > 0 && !layout.ContainsKind(other.Cell.Tokens, rangeKinds...)
 		})),
-		p.findColumn(token).words)
+		p.readBandHeader(token))
+}
+
+// readBandHeader returns the header over token, in a table that has a column for each band.
+func (p *page) readBandHeader(token *layout.Token) vocabulary.Words {
+	active := p.linesByCell[token.Cell].header
+	if active == nil || !slices.ContainsFunc(active.columns, func(other *column) bool {
+		class, sex := classifyBand(other.words)
+		return class == bandOther || sex != ""
+	}) {
+		return nil
+	}
+	return p.findColumn(token).words
 }
 
 // findAdjacentLabel returns the words before token or, where the first range has no label before it, after it.

@@ -55,7 +55,9 @@ func (p *page) listCardCells(title *entry) []*layout.Cell {
 			source.Box.Y-upper.Box.Bottom() > maxCardGap*title.getNameBox().Height {
 			break
 		}
-		upper = source
+		if upper = source; source.isHeader {
+			continue
+		}
 		cells := p.listFreeCells(title, source)
 		for index, cell := range cells {
 			followsCaption := index > 0 && lexicon.AdministrativeWords.OccursIn(cells[index-1].Terms) && countProseWords(cells[index-1].Tokens) > 0 &&
@@ -105,4 +107,19 @@ func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*l
 		return nil
 	}
 	return cells
+}
+
+// isCardResult tells a card from a column of an interpretation table, whose header also names a test.
+func (p *page) isCardResult(card *entry) bool {
+	first := card.values[0]
+	rowLabel := p.linesByCell[first.Cell].Cells[0]
+	if class, _ := classifyBand(rowLabel.Terms); class != bandUnlabelled && rowLabel.Box.Right() < card.getNameBox().X {
+		return false
+	}
+	if !first.HasKind(rangeKinds...) {
+		return true
+	}
+	isEmphasised := first.score >= weightsByKind[first.Kind]+weightLargePrint
+	return isEmphasised || (first.unit != "" && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1 &&
+		card.line.entries[0].isMatched() && len(card.line.entries[0].leading) == 0)
 }

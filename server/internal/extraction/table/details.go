@@ -44,20 +44,20 @@ func (p *page) listFreeCells(owner *entry, source *line) []*layout.Cell {
 }
 
 func (e *entry) spansCell(cell *layout.Cell) bool {
-	center := layout.ComputeCenterX(cell.Box)
+	center := cell.Box.Center().X
 	return center >= e.left && center < e.right
 }
 
 // startsOtherResult reports whether source has another result within the horizontal bounds of owner.
 func startsOtherResult(owner *entry, source *line) bool {
 	return slices.ContainsFunc(source.entries, func(other *entry) bool {
-		if !owner.spansCell(other.name[0].Cell) {
+		if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return owner.spansCell(token.Cell) }) {
 			return false
 		}
 		isRemark := other.name[0].Text == "(" || other.match.IsGeneric || other.name[0].Index > 0
 		return (other.match.Quality >= analyte.QualityLikely && (!isRemark || other.hasOwnValue())) ||
 			(other.hasOwnValue() && !isRemark && !isAdministrative(other) && len(other.name) <= maxUnknownNameWordCount &&
-				areLeftAligned(owner.getNameBox(), other.getNameBox()))
+				other.getNameBox().X <= owner.getNameBox().X+maxIndent*owner.getNameBox().Height)
 	})
 }
 

@@ -27,17 +27,20 @@ const (
 func (p *page) isResult(candidate *entry) bool {
 	first := candidate.values[0]
 	hasReference := len(p.listBands(candidate)) > 0
-	if !hasReference && lexicon.DoseWords.OccursIn(splitTokenWords(candidate.fields)) {
+	if !hasReference && (notation.IsDoseUnit(first.unit) || lexicon.DoseWords.OccursIn(splitTokenWords(candidate.fields))) {
 		return false
 	}
 	if candidate.isInSentence() {
 		return candidate.match.Quality >= analyte.QualityLikely && statesResult(candidate)
 	}
-	if candidate.isInline() && !hasReference && lexicon.GuidanceWords.OccursIn(splitTokenWords(listSentenceStart(candidate))) {
+	if candidate.isInline() && (!hasReference || first.Kind == notation.KindBound) && lexicon.GuidanceWords.OccursIn(splitTokenWords(listSentenceStart(candidate))) {
 		return false
 	}
 	if candidate.match.Quality < analyte.QualityLikely {
 		return isTestName(candidate) && p.resemblesResult(candidate, hasReference)
+	}
+	if candidate.isCard {
+		return p.isCardResult(candidate)
 	}
 	if first.HasKind(rangeKinds...) {
 		return p.isComparatorResult(candidate)
@@ -98,7 +101,7 @@ func (p *page) isComparatorResult(candidate *entry) bool {
 		!p.isInTable(candidate) {
 		return false
 	}
-	if len(bands) == 1 || candidate.isCard || first.Kind == notation.KindInterval || p.isInTable(candidate) {
+	if len(bands) == 1 || first.Kind == notation.KindInterval || p.isInTable(candidate) {
 		return true
 	}
 	if candidate.isInline() {
@@ -112,7 +115,7 @@ func (p *page) isComparatorResult(candidate *entry) bool {
 // isInTable reports whether the value of candidate is in the same column as the plain values of its neighbours.
 func (p *page) isInTable(candidate *entry) bool {
 	return !candidate.isInline() && slices.ContainsFunc(candidate.neighbours, func(other *entry) bool {
-		return len(other.values) > 0 && !other.values[0].HasKind(rangeKinds...) && areInSameColumn(other.values[0].Token, candidate.values[0].Token) &&
+		return len(other.values) > 0 && !other.isInline() && !other.values[0].HasKind(rangeKinds...) && areInSameColumn(other.values[0].Token, candidate.values[0].Token) &&
 			(candidate.line.header != nil || areClose(candidate, other))
 	})
 }

@@ -177,7 +177,7 @@ func (p *page) parseHeaderCell(cell *layout.Cell) []*column {
 		if remainingWordCount <= 0 && token.Kind != notation.KindPunctuation {
 			words := splitTokenWords(cell.Tokens[index:])
 			var tokenRole role
-			if tokenRole, remainingWordCount = classifyHeader(words); token.Kind == notation.KindUnit && len(columns) == 0 {
+			if tokenRole, remainingWordCount = classifyHeader(words); len(columns) == 0 && token.Kind == notation.KindUnit && notation.IsLaboratoryUnit(token.Text) {
 				tokenRole = cmp.Or(tokenRole, roleResult)
 			}
 			if len(columns) == 0 && tokenRole == roleUnknown {
@@ -197,7 +197,7 @@ func (p *page) parseHeaderCell(cell *layout.Cell) []*column {
 
 func (c *column) addToken(token *layout.Token) {
 	c.box = c.box.Union(token.Box)
-	if token.Kind == notation.KindUnit && len(token.Text) > 1 || token.Text == "%" {
+	if token.Kind == notation.KindUnit && notation.IsLaboratoryUnit(token.Text) {
 		c.unit = token.Text
 	}
 }

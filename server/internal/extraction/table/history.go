@@ -122,7 +122,7 @@ func (h *header) fitColumnsToValues(rows [][]*layout.Token) {
 // areUnderColumns reports whether each value lies between the headers on either side of its column.
 func areUnderColumns(values []*layout.Token, columns []*column) bool {
 	for index, token := range values {
-		center := layout.ComputeCenterX(token.Box)
+		center := token.Box.Center().X
 		if (index > 0 && center < columns[index-1].box.Right()) || (index+1 < len(columns) && center > columns[index+1].box.X) ||
 			layout.MeasureHorizontalOverlap(columns[index].box, token.Box) < -maxColumnDistance*token.Box.Height {
 			return false

@@ -68,6 +68,10 @@ func mayStartName(token *layout.Token) bool {
 	if token.Kind == notation.KindPunctuation {
 		return token.Index == 0 && token.Text == "("
 	}
+	isUnit := token.Kind == notation.KindUnit && (strings.ContainsAny(token.Text, "/ ") || token.Text == "mg")
+	if isUnit || token.HasKind(notation.KindBound, notation.KindPair, notation.KindDate, notation.KindTime) || isMeasuredValue(token) {
+		return false
+	}
 	if token.Index == 0 {
 		return true
 	}
@@ -108,35 +112,40 @@ func startsSecondResult(name, following []*layout.Token, current *entry) bool {
 
 // matchLongestName returns the longest of the best-matching prefixes of tokens.
 func (p *page) matchLongestName(tokens []*layout.Token) (name []*layout.Token, best analyte.Match) {
-	for _, end := range slices.Backward(listNameEnds(tokens)) {
-		match := p.matchTokens(tokens[:end])
-		spansCells := tokens[end-1].Cell != tokens[0].Cell
-		if match.Quality > best.Quality && (!spansCells || match.Quality == analyte.QualityExact) {
+	cellTokens := tokens[0].Cell.Tokens[tokens[0].Index:]
+	for _, end := range slices.Backward(listNameEnds(cellTokens)) {
+		// A colon is part of "A : G ratio", but it ends the heading in "Lipids: Total cholesterol".
+		hasColon := slices.ContainsFunc(tokens[:end], func(token *layout.Token) bool { return token.Text == ":" })
+		if match := p.matchTokens(tokens[:end]); match.Quality > best.Quality && (!hasColon || match.Quality > analyte.QualityPartial) {
 			name, best = tokens[:end], match
 		}
 		if best.Quality == analyte.QualityExact {
 			break
 		}
 	}
+	if len(tokens) == len(cellTokens) || len(cellTokens) > maxNameTokenCount || !isTextCell(tokens[len(cellTokens)].Cell) {
+		return name, best
+	}
+	// The next cell may qualify the name, as "Fasting" or "Urine" does.
+	qualifier := tokens[len(cellTokens)].Cell.Tokens
+	qualified := tokens[:len(cellTokens)+len(qualifier)]
+	match := p.matchTokens(qualified)
+	if match.Quality == analyte.QualityExact && !slices.Equal(match.Candidates, best.Candidates) && p.matchTokens(qualifier).Quality == analyte.QualityNone {
+		return qualified, match
+	}
 	return name, best
 }
 
-// listNameEnds returns the lengths at which a name that starts tokens may end. A name never ends
-// between two words of a cell, so "Haemoglobin A2" cannot match as "Haemoglobin".
-func listNameEnds(tokens []*layout.Token) []int {
+// listNameEnds returns the lengths at which a name that starts cellTokens may end. A name never ends
+// between two words, so "Haemoglobin A2" cannot match as "Haemoglobin".
+func listNameEnds(cellTokens []*layout.Token) []int {
 	var ends []int
-	cellCount := 1
-	for index := 1; index <= min(len(tokens), maxNameTokenCount); index++ {
-		if index == len(tokens) {
+	for index := 1; index <= min(len(cellTokens), maxNameTokenCount); index++ {
+		if index == len(cellTokens) {
 			return append(ends, index)
 		}
-		next := tokens[index]
-		if next.Index == 0 {
-			ends = append(ends, index)
-			if cellCount++; cellCount > 2 || !isTextCell(next.Cell) {
-				break
-			}
-		} else if mayEndName(next) {
+		next := cellTokens[index]
+		if mayEndName(next) {
 			ends = append(ends, index)
 		}
 		if isMeasuredValue(next) && !isBracketed(next) {

@@ -117,6 +117,9 @@ func findSharedUnit(owner *entry) string {
 
 // chooseUnit returns the first of units, skipping words such as "in" and "M" unless the biomarker has that unit.
 func chooseUnit(owner *entry, units []*layout.Token) string {
+	if len(units) > 1 && !strings.ContainsAny(units[0].Text, "/%") && !owner.acceptsUnit(units[0].Text) {
+		return chooseUnit(owner, units[1:])
+	}
 	for _, token := range units {
 		isAlsoWord := slices.Contains([]string{"in", "m", "s"}, strings.ToLower(token.Text))
 		if !isAlsoWord || owner.acceptsUnit(token.Text) || (!owner.isMatched() && token.Text == "s") {

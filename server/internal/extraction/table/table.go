@@ -74,8 +74,10 @@ type line struct {
 	above, below, predecessor *line
 	entries                   []*entry
 	header                    *header
-	isHeader                  bool
-	specimen                  Specimen
+	// absorbed is the line's name after it has become part of the name on an adjacent line.
+	absorbed *entry
+	isHeader bool
+	specimen Specimen
 }
 
 // FindResults returns the results of pages in reading order.

@@ -138,7 +138,7 @@ func findLabel(fields []*layout.Token, index int) vocabulary.Words {
 	}
 	label := fields[start:index]
 	// Words after another value in their cell describe that value.
-	if len(label) > 0 && label[0].Cell != fields[index].Cell && label[0].Index > 0 {
+	if len(label) > 0 && label[0].Cell != fields[index].Cell && (label[0].Index > 0 || label[0].Box.X > fields[index].Box.Right()) {
 		return nil
 	}
 	words := splitTokenWords(label)

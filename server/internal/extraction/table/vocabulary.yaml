@@ -13,7 +13,7 @@ headers:
   unit: [unit, units, uom]
   range: [reference, ref, range, ranges, interval, normal range, normal ranges, normal value, normal values,
     normal limits, normals, bio ref, biological, expected, limits, target, targets, goal, desirable, optimal, ideal,
-    healthy, standard, recommended, cut off, cutoff, threshold, borderline, moderate, julat, lab range, lab reference]
+    healthy, standard, recommended, cut off, cutoff, threshold, borderline, moderate, julat, male, female, men, women, lab range, lab reference]
   low: [low, lower, min, minimum, ref low, ref min, reference low, range low, normal low, from]
   high: [high, upper, max, maximum, ref high, ref max, reference high, range high, normal high, to]
   normal: [normal]

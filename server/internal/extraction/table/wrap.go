@@ -1,6 +1,7 @@
 package table
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
@@ -80,7 +81,7 @@ func getFragment(source *line) *entry {
 }
 
 func measureDistance(first, second *line) float64 {
-	return math.Abs(layout.ComputeCenterY(first.Cells[0].Box) - layout.ComputeCenterY(second.Cells[0].Box))
+	return math.Abs(first.Cells[0].Box.Center().Y - second.Cells[0].Box.Center().Y)
 }
 
 // findAdjacentFragment returns the name on the next line, unless it is closer to the result beyond it.
@@ -113,12 +114,23 @@ func (p *page) extendName(owner *entry) bool {
 		name := joinNames(parts[0], owner, parts[1])
 		match := p.matchTokens(name)
 		isImproved := match.Quality > owner.match.Quality || !slices.Equal(match.Candidates, owner.match.Candidates)
-		if match.Quality >= max(owner.match.Quality, analyte.QualityLikely) && isImproved && !losesUnit(owner, match) {
+		if match.Quality >= max(owner.match.Quality, analyte.QualityLikely) && isImproved && !losesUnit(owner, match) &&
+			!isSeparateName(parts[0], owner, match) && !isSeparateName(parts[1], owner, match) {
 			p.absorbFragments(owner, name, match, parts[0], parts[1])
 			return true
 		}
 	}
 	return false
+}
+
+// isSeparateName reports whether fragment is a heading or an empty row: it means joined by itself, and
+// repeats a word of the name of owner.
+func isSeparateName(fragment, owner *entry, joined analyte.Match) bool {
+	if fragment == nil || !slices.Equal(fragment.match.Candidates, joined.Candidates) {
+		return false
+	}
+	ownWords := splitTokenWords(owner.name)
+	return slices.ContainsFunc(splitTokenWords(fragment.name), func(word string) bool { return slices.Contains(ownWords, word) })
 }
 
 // endsOpen reports whether name ends in a separator, so that the next line must continue it.
@@ -150,10 +162,10 @@ func (p *page) extendTitle(title *entry) {
 func (p *page) inheritParentName(child *entry) {
 	parent := child.line.above
 	for range maxParentDistance {
-		if parent == nil || len(parent.entries) == 0 {
+		if parent == nil {
 			return
 		}
-		if heading := getFragment(parent); heading != nil {
+		if heading := cmp.Or(parent.absorbed, getFragment(parent)); heading != nil {
 			if match := p.matchTokens(joinNames(heading, child)); match.Quality == analyte.QualityExact &&
 				!lexicon.AdministrativeWords.OccursIn(splitTokenWords(child.name)) {
 				child.match = match
@@ -181,7 +193,7 @@ func (p *page) absorbFragments(owner *entry, name []*layout.Token, match analyte
 			continue
 		}
 		owner.details = append(owner.details, fragment.fields...)
-		fragment.line.entries = nil
+		fragment.line.entries, fragment.line.absorbed = nil, fragment
 		// A heading such as "Urine" completes the first name below it and still starts a section.
 		if fragment.line == owner.line.above && len(fragment.name) == 1 && startsSection(fragment.name[0].Cell) {
 			continue
