@@ -2,6 +2,7 @@ package report
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"time"
 
@@ -54,20 +55,29 @@ func newCodec(keyring *encryption.Keyring) encryption.Codec[Content] {
 	return encryption.NewCodec[Content](keyring, Record{}.TableName())
 }
 
-// selectReports returns the reports that the conditions of query match.
+// selectReports returns the reports that the conditions of query match. It scans the rows itself, because GORM's
+// Find would copy every ciphertext once more.
 func (s *Service) selectReports(query *gorm.DB) ([]Report, error) {
-	var records []Record
-	if err := query.Find(&records).Error; err != nil {
+	rows, err := query.Model(&Record{}).Select("id", "user_id", "status", "report_date", "created_at", "ciphertext").Rows()
+	if err != nil {
 		return nil, fmt.Errorf("select reports: %w", err)
 	}
-	reports := make([]Report, len(records))
-	for index, record := range records {
-		var err error
-		if reports[index], err = decryptReport(s.keyring, record); err != nil {
+	defer rows.Close()
+	var reports []Report
+	for rows.Next() {
+		var record Record
+		err := rows.Scan(
+			&record.ID, &record.UserID, &record.Status, &record.ReportDate, &record.CreatedAt, (*sql.RawBytes)(&record.Ciphertext))
+		if err != nil {
+			return nil, fmt.Errorf("scan report: %w", err)
+		}
+		report, err := decryptReport(s.keyring, record)
+		if err != nil {
 			return nil, err
 		}
+		reports = append(reports, report)
 	}
-	return reports, nil
+	return reports, rows.Err()
 }
 
 // selectReport returns a report or unexpired draft of the user with userID, or database.ErrNotFound.
