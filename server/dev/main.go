@@ -57,6 +57,9 @@ func runServer(ctx context.Context, settings config.Config, listener net.Listene
 		return err
 	}
 	defer reader.Close()
+	if err := reader.Preload(); err != nil {
+		return err
+	}
 
 	routes := devRoutes{clock: clock, outbox: outbox.New(os.Stdout), identityProvider: identityProvider}
 	server, err := app.New(ctx, app.Options{

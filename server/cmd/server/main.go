@@ -61,6 +61,9 @@ func runServer(ctx context.Context, settings config.Config, logger *slog.Logger)
 		return err
 	}
 	defer reader.Close()
+	if err := reader.Preload(); err != nil {
+		return err
+	}
 	server, err := app.New(ctx, app.Options{
 		Config:            settings,
 		Logger:            logger,

@@ -10,6 +10,7 @@ import (
 
 	"terang/server/internal/apperror"
 	"terang/server/internal/calendar"
+	"terang/server/internal/optional"
 )
 
 // DisclaimerVersion is the current version of the disclaimer and consent text.
@@ -66,8 +67,8 @@ func (u Update) validate(now time.Time) error {
 }
 
 func (u Update) applyTo(profile *Profile, now time.Time) {
-	profile.BirthDate = resolveNullable(u.BirthDate, profile.BirthDate)
-	profile.HeightCm = resolveNullable(u.HeightCm, profile.HeightCm)
+	profile.BirthDate = optional.ResolveField(u.BirthDate, profile.BirthDate)
+	profile.HeightCm = optional.ResolveField(u.HeightCm, profile.HeightCm)
 	if u.SexAtBirth != nil {
 		profile.SexAtBirth = *u.SexAtBirth
 	}
@@ -78,16 +79,5 @@ func (u Update) applyTo(profile *Profile, now time.Time) {
 	if u.AcceptedDisclaimerVersion != nil && *u.AcceptedDisclaimerVersion > profile.AcceptedDisclaimerVersion {
 		profile.AcceptedDisclaimerVersion = *u.AcceptedDisclaimerVersion
 		profile.DisclaimerAcceptedAt = &now
-	}
-}
-
-func resolveNullable[Value any](field nullable.Nullable[Value], current *Value) *Value {
-	switch {
-	case !field.IsSpecified():
-		return current
-	case field.IsNull():
-		return nil
-	default:
-		return new(field.MustGet())
 	}
 }

@@ -2,8 +2,13 @@ package api
 
 import (
 	"context"
+	"time"
+
+	"github.com/oapi-codegen/nullable"
+	"github.com/oapi-codegen/runtime/types"
 
 	"terang/server/internal/account"
+	"terang/server/internal/api/mapping"
 	"terang/server/internal/api/openapi"
 	"terang/server/internal/deletion"
 )
@@ -16,7 +21,7 @@ type AccountHandler struct {
 
 // GetAccount handles GET /account.
 func (AccountHandler) GetAccount(ctx context.Context, _ openapi.GetAccountRequestObject) (openapi.GetAccountResponseObject, error) {
-	return openapi.GetAccount200JSONResponse(convertUser(getUser(ctx))), nil
+	return openapi.GetAccount200JSONResponse(mapping.MapUser(getUser(ctx))), nil
 }
 
 // UpdateAccount handles PATCH /account.
@@ -31,7 +36,7 @@ func (h AccountHandler) UpdateAccount(ctx context.Context, request openapi.Updat
 	if err != nil {
 		return nil, err
 	}
-	return openapi.UpdateAccount200JSONResponse(convertUser(user)), nil
+	return openapi.UpdateAccount200JSONResponse(mapping.MapUser(user)), nil
 }
 
 // DeleteAccount handles DELETE /account.
@@ -42,16 +47,13 @@ func (h AccountHandler) DeleteAccount(ctx context.Context, _ openapi.DeleteAccou
 	return openapi.DeleteAccount204Response{}, nil
 }
 
-func convertUser(user account.User) openapi.User {
-	return openapi.User{
-		ID:                        user.ID,
-		Email:                     convertZeroToNil(user.Email),
-		Dob:                       wrapOptionalDate(user.BirthDate),
-		SexAtBirth:                openapi.SexAtBirth(user.SexAtBirth),
-		HeightCm:                  user.HeightCm,
-		AppLock:                   user.AppLock,
-		AcceptedDisclaimerVersion: convertZeroToNil(user.AcceptedDisclaimerVersion),
-		DisclaimerAcceptedAt:      user.DisclaimerAcceptedAt,
-		CreatedAt:                 user.CreatedAt,
+func unwrapNullableDate(field nullable.Nullable[types.Date]) nullable.Nullable[time.Time] {
+	switch {
+	case !field.IsSpecified():
+		return nil
+	case field.IsNull():
+		return nullable.NewNullNullable[time.Time]()
+	default:
+		return nullable.NewNullableWithValue(field.MustGet().Time)
 	}
 }

@@ -3,6 +3,7 @@ package api
 import (
 	"context"
 
+	"terang/server/internal/api/mapping"
 	"terang/server/internal/api/openapi"
 	"terang/server/internal/auth"
 )
@@ -26,7 +27,7 @@ func (h AuthHandler) VerifyEmailCode(ctx context.Context, request openapi.Verify
 	if err != nil {
 		return nil, err
 	}
-	return openapi.VerifyEmailCode200JSONResponse(convertSession(session)), nil
+	return openapi.VerifyEmailCode200JSONResponse(mapSession(session)), nil
 }
 
 // SignInWithApple handles POST /auth/apple.
@@ -35,7 +36,7 @@ func (h AuthHandler) SignInWithApple(ctx context.Context, request openapi.SignIn
 	if err != nil {
 		return nil, err
 	}
-	return openapi.SignInWithApple200JSONResponse(convertSession(session)), nil
+	return openapi.SignInWithApple200JSONResponse(mapSession(session)), nil
 }
 
 // SignInWithGoogle handles POST /auth/google.
@@ -44,7 +45,7 @@ func (h AuthHandler) SignInWithGoogle(ctx context.Context, request openapi.SignI
 	if err != nil {
 		return nil, err
 	}
-	return openapi.SignInWithGoogle200JSONResponse(convertSession(session)), nil
+	return openapi.SignInWithGoogle200JSONResponse(mapSession(session)), nil
 }
 
 // SignOut handles POST /auth/signout.
@@ -55,6 +56,6 @@ func (h AuthHandler) SignOut(ctx context.Context, _ openapi.SignOutRequestObject
 	return openapi.SignOut204Response{}, nil
 }
 
-func convertSession(session auth.Session) openapi.Session {
-	return openapi.Session{Token: session.Token, User: convertUser(session.User)}
+func mapSession(session auth.Session) openapi.Session {
+	return openapi.Session{Token: session.Token, User: mapping.MapUser(session.User)}
 }

@@ -38,6 +38,7 @@ func (a *App) createServices() error {
 	a.createInsightServices()
 
 	a.Auth.RegisterJobs(a.Jobs)
+	a.Deletion.RegisterJobs()
 	return a.Reports.RegisterJobs()
 }
 

@@ -25,6 +25,8 @@ const (
 	jobFetchPollInterval = 500 * time.Millisecond
 	// jobDrainTimeout is how long Stop lets running jobs finish before it cancels their contexts.
 	jobDrainTimeout = 20 * time.Second
+	// completedJobRetention is short because job arguments hold the ids of members, who may delete their accounts.
+	completedJobRetention = time.Minute
 )
 
 // Jobs enqueues and runs background jobs. Features register their workers, queues and periodic jobs before Start.
@@ -47,14 +49,15 @@ func NewJobs(ctx context.Context, db *gorm.DB, databaseURL string, logger *slog.
 	}
 	workers := river.NewWorkers()
 	client, err := river.NewClient(riverdatabasesql.NewWithPgxListener(pool, listenerPool), &river.Config{
-		Workers:              workers,
-		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: defaultQueueWorkerCount}},
-		FetchCooldown:        jobFetchCooldown,
-		FetchPollInterval:    jobFetchPollInterval,
-		JobTimeout:           JobTimeout,
-		RescueStuckJobsAfter: JobRescueDelay,
-		SoftStopTimeout:      jobDrainTimeout,
-		Logger:               logger,
+		Workers:                     workers,
+		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: defaultQueueWorkerCount}},
+		FetchCooldown:               jobFetchCooldown,
+		FetchPollInterval:           jobFetchPollInterval,
+		JobTimeout:                  JobTimeout,
+		RescueStuckJobsAfter:        JobRescueDelay,
+		SoftStopTimeout:             jobDrainTimeout,
+		CompletedJobRetentionPeriod: completedJobRetention,
+		Logger:                      logger,
 	})
 	if err != nil {
 		listenerPool.Close()

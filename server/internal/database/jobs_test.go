@@ -5,6 +5,7 @@ import (
 	"errors"
 	"log/slog"
 	"testing"
+	"time"
 
 	"github.com/riverqueue/river"
 	"github.com/stretchr/testify/assert"
@@ -63,4 +64,30 @@ func TestEnqueueRequiresTransaction(t *testing.T) {
 	db, jobs, _ := createJobs(t)
 
 	assert.ErrorContains(t, jobs.Enqueue(t.Context(), db, echoArgs{}, nil), "not a transaction")
+}
+
+type blockingArgs struct{}
+
+func (blockingArgs) Kind() string { return "blocking" }
+
+func TestStopLetsRunningJobFinish(t *testing.T) {
+	db, jobs, _ := createJobs(t)
+	started, released := make(chan struct{}), make(chan struct{})
+	database.AddWorker(jobs, river.WorkFunc(func(ctx context.Context, _ *river.Job[blockingArgs]) error {
+		close(started)
+		<-released
+		return ctx.Err()
+	}))
+	processContext, terminate := context.WithCancel(t.Context())
+	require.NoError(t, jobs.Start(processContext))
+	require.NoError(t, db.Transaction(func(tx *gorm.DB) error { return jobs.Enqueue(t.Context(), tx, blockingArgs{}, nil) }))
+	<-started
+
+	terminate()
+	time.AfterFunc(50*time.Millisecond, func() { close(released) })
+	require.NoError(t, jobs.Stop(t.Context()))
+
+	var states []string
+	require.NoError(t, db.Table("river_job").Pluck("state", &states).Error)
+	assert.Equal(t, []string{"completed"}, states)
 }

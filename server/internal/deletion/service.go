@@ -21,14 +21,19 @@ type Revoker func(tx *gorm.DB, userID uuid.UUID) error
 type Service struct {
 	db       *gorm.DB
 	jobs     *database.Jobs
+	store    *storage.Store
 	clock    clockwork.Clock
 	revokers []Revoker
 }
 
-// NewService returns the deletion service and registers its purge worker with jobs.
+// NewService returns the deletion service.
 func NewService(db *gorm.DB, jobs *database.Jobs, store *storage.Store, clock clockwork.Clock, revokers ...Revoker) *Service {
-	database.AddWorker(jobs, &purgeWorker{db: db, store: store})
-	return &Service{db: db, jobs: jobs, clock: clock, revokers: revokers}
+	return &Service{db: db, jobs: jobs, store: store, clock: clock, revokers: revokers}
+}
+
+// RegisterJobs registers the purge worker.
+func (s *Service) RegisterJobs() {
+	database.AddWorker(s.jobs, &purgeWorker{db: s.db, store: s.store})
 }
 
 // DeleteAccount marks the user as deleted, runs every revoker and enqueues the purge, all in one transaction.

@@ -3,6 +3,7 @@ package encryption_test
 import (
 	"math"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -46,7 +47,9 @@ func TestCodecPreservesAnyContent(t *testing.T) {
 func TestEncryptGivesEqualContentDifferentCiphertexts(t *testing.T) {
 	codec := encryption.NewCodec[result](testkeyring.New(t), "results")
 
-	assert.NotEqual(t, encryptResult(t, codec, glucose), encryptResult(t, codec, glucose))
+	first, second := encryptResult(t, codec, glucose), encryptResult(t, codec, glucose)
+
+	assert.NotEqual(t, first, second)
 }
 
 func TestEncryptOmitsContentFromError(t *testing.T) {
@@ -58,13 +61,16 @@ func TestEncryptOmitsContentFromError(t *testing.T) {
 
 func TestDecryptedContentSurvivesBufferReuse(t *testing.T) {
 	codec := encryption.NewCodec[result](testkeyring.New(t), "results")
-	first, err := codec.Decrypt(rowID, encryptResult(t, codec, glucose))
-	require.NoError(t, err)
+	for _, length := range []int{10, 1000, 100_000} {
+		expected := result{Name: strings.Repeat("a", length)}
+		first, err := codec.Decrypt(rowID, encryptResult(t, codec, expected))
+		require.NoError(t, err)
 
-	_, err = codec.Decrypt(rowID, encryptResult(t, codec, result{Name: "Sodium", Value: 140}))
+		_, err = codec.Decrypt(rowID, encryptResult(t, codec, result{Name: strings.Repeat("b", length)}))
 
-	require.NoError(t, err)
-	assert.Equal(t, glucose, first)
+		require.NoError(t, err)
+		assert.Equal(t, expected, first)
+	}
 }
 
 func TestDecryptRefusesAnyAlteredByte(t *testing.T) {

@@ -49,12 +49,13 @@ func TestSendDeliversTextAndHTML(t *testing.T) {
 
 	delivery := <-server.Deliveries
 	assert.Equal(t, "hello@example.org", delivery.Sender)
-	assert.Equal(t, testMessage, Message{
+	delivered := Message{
 		To:      delivery.Recipient,
 		Subject: delivery.Message.Subject,
 		Text:    string(delivery.Message.Text),
 		HTML:    string(delivery.Message.HTML),
-	})
+	}
+	assert.Equal(t, testMessage, delivered)
 }
 
 func TestSendAuthenticatesWithCredentialsFromURL(t *testing.T) {
