@@ -22,7 +22,7 @@ var (
 var (
 	// niceness lets the API's threads take the CPU from Tesseract.
 	niceness           = 10
-	tesseractArguments = []string{"-", "-", "-l", "eng", "--psm", "13", "--dpi", "300", "-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"}
+	tesseractArguments = []string{"-", "-", "-l", "eng", "--psm", "7", "--dpi", "300", "-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"}
 )
 
 // pipeCloseTimeout bounds the wait for the pipes of a killed process.

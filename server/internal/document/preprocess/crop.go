@@ -87,7 +87,7 @@ func sharpenImage(pixels *image.Gray, style CropStyle) {
 // stretchContrast turns ink levels into black print on white paper.
 func stretchContrast(pixels *image.Gray, gamma float64) {
 	const whiteFraction = 0.1
-	blackLevel := float64(max(1, raster.BuildHistogram(pixels).FindQuantile(blackQuantile)))
+	blackLevel := float64(max(1, raster.BuildHistogram(pixels, pixels.Rect).FindQuantile(blackQuantile)))
 	var levels [256]uint8
 	for level := range levels {
 		darkness := min(max((float64(level)/blackLevel-whiteFraction)/(1-whiteFraction), 0), 1)

@@ -15,10 +15,7 @@ const (
 	// minBackgroundFraction of the paper's brightness limits how far flattening amplifies the
 	// noise of a dark desk.
 	minBackgroundFraction = 0.3
-	// A pixel is ink if it exceeds the paper's level by all of: minInkContrast levels,
-	// noiseMultiple deviations of the noise, and faintInkFraction of the print's contrast.
-	minInkContrast   = 12
-	noiseMultiple    = 4
+	// faintInkFraction of the print's contrast is the least that counts as ink.
 	faintInkFraction = 0.22
 	// strokeRadiusPixels is the distance within which a pixel is compared with the darkest ink.
 	strokeRadiusPixels = 3
@@ -36,7 +33,7 @@ type inkImage struct {
 // flattenIllumination divides gray by its background, which removes shadows and shaded rows.
 func flattenIllumination(gray *image.Gray) inkImage {
 	background := raster.ApplyClosing(raster.Downsample(gray, 2), computeBackgroundRadius(gray)/2)
-	minBackground := max(1, int(minBackgroundFraction*float64(raster.BuildHistogram(background).FindQuantile(0.95))))
+	minBackground := max(1, int(minBackgroundFraction*float64(raster.BuildHistogram(background, background.Rect).FindQuantile(0.95))))
 	var gains [256]int
 	for level := range gains {
 		gains[level] = 255 << 8 / max(level, minBackground)
@@ -49,22 +46,11 @@ func flattenIllumination(gray *image.Gray) inkImage {
 			row[x] = raster.ClampLevel((int(paper) - int(level)) * gains[paper] >> 8)
 		}
 	}
-	return measureInk(pixels)
+	return measureInk(pixels, 2*computeBackgroundRadius(gray))
 }
 
 func computeBackgroundRadius(gray *image.Gray) int {
 	return max(minBackgroundRadiusPixels, int(backgroundRadiusFraction*math.Sqrt(float64(len(gray.Pix)))))
-}
-
-func measureInk(pixels *image.Gray) inkImage {
-	histogram := raster.BuildHistogram(pixels)
-	paperLevel := histogram.FindQuantile(0.5)
-	// The 69th percentile of a normal distribution is half a deviation above its median.
-	noiseDeviation := 2 * (histogram.FindQuantile(0.69) - paperLevel)
-	noiseLevel := min(254, paperLevel+max(minInkContrast, noiseMultiple*noiseDeviation))
-	clear(histogram[:noiseLevel])
-	printLevel := max(noiseLevel+1, histogram.FindQuantile(0.92))
-	return inkImage{pixels: pixels, paperLevel: paperLevel, noiseLevel: noiseLevel, printLevel: printLevel}
 }
 
 // interpolateLevel returns the level at fraction of the way from bare paper to print.

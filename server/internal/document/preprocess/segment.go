@@ -15,7 +15,8 @@ const (
 	// maxDashLength in layout pixels tells a dash from the remains of a rule.
 	maxDashLength = 3 * layoutTextHeight / 2
 	// minRunContrast, as a fraction of the print's, keeps pale print and excludes show-through.
-	minRunContrast = 0.36
+	minRunContrast        = 0.3
+	minStrokeToPaperRatio = 3
 	// maxRunCount bounds the OCR time of a page. A dense cumulative report has about 600 runs.
 	maxRunCount = 1000
 )
@@ -61,13 +62,13 @@ func (p *Page) isRuleFragment(component raster.Component) bool {
 	return 5*adjacentCount > 4*component.Area
 }
 
+// isPrint requires dark strokes with bare paper around them, which the grain of a desk lacks.
 func isPrint(run Run, straight inkImage) bool {
-	var histogram raster.Histogram
 	bounds := convertToRectangle(run.Box)
-	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
-		histogram.Add(raster.SelectRow(straight.pixels, y)[bounds.Min.X:bounds.Max.X])
-	}
-	return histogram.FindQuantile(0.97) >= straight.interpolateLevel(minRunContrast)
+	strokeLevel := raster.BuildHistogram(straight.pixels, bounds).FindQuantile(0.97)
+	paperLevel := raster.BuildHistogram(straight.pixels, bounds.Inset(-layoutTextHeight/2)).FindQuantile(0.4)
+	return float64(strokeLevel-paperLevel) >= minRunContrast*float64(straight.printLevel-straight.paperLevel) &&
+		strokeLevel >= minStrokeToPaperRatio*paperLevel
 }
 
 func convertToBox(bounds image.Rectangle) geometry.Box {

@@ -107,10 +107,13 @@ func (h *Histogram) FindQuantile(fraction float64) int {
 	return 255
 }
 
-// BuildHistogram counts all the pixels of source.
-func BuildHistogram(source *image.Gray) *Histogram {
+// BuildHistogram counts the pixels of source within bounds.
+func BuildHistogram(source *image.Gray, bounds image.Rectangle) *Histogram {
 	var histogram Histogram
-	histogram.Add(source.Pix)
+	bounds = bounds.Intersect(source.Rect)
+	for y := bounds.Min.Y; y < bounds.Max.Y; y++ {
+		histogram.Add(SelectRow(source, y)[bounds.Min.X:bounds.Max.X])
+	}
 	return &histogram
 }
 
