@@ -17,6 +17,7 @@ type Handlers struct {
 	FamilyHandler
 	ConnectionHandler
 	MetricHandler
+	ChatHandler
 
 	unimplementedHandlers
 }

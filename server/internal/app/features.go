@@ -3,6 +3,8 @@ package app
 import (
 	"terang/server/internal/account"
 	"terang/server/internal/api"
+	"terang/server/internal/assistant"
+	"terang/server/internal/assistant/answer"
 	"terang/server/internal/auth"
 	"terang/server/internal/biomarker"
 	"terang/server/internal/deletion"
@@ -27,6 +29,7 @@ type Services struct {
 	Family       *family.Service
 	Wearables    *wearable.Service
 	Sparks       *spark.Service
+	Assistant    *assistant.Service
 }
 
 func (a *App) createServices() error {
@@ -36,6 +39,9 @@ func (a *App) createServices() error {
 	a.createAccountServices()
 	a.createReportServices()
 	a.createInsightServices()
+	if err := a.createAssistantService(); err != nil {
+		return err
+	}
 
 	a.Auth.RegisterJobs(a.Jobs)
 	a.Deletion.RegisterJobs()
@@ -96,6 +102,20 @@ func (a *App) createInsightServices() {
 	}
 }
 
+func (a *App) createAssistantService() (err error) {
+	a.Assistant, err = assistant.NewService(assistant.Dependencies{
+		DB:         a.DB,
+		Keyring:    a.Keyring,
+		Clock:      a.Clock,
+		Logger:     a.Logger,
+		References: answer.References{Catalogue: a.Catalogue, Glossary: a.Glossary, Conditions: a.Conditions},
+		Reports:    a.Reports,
+		Family:     a.Family,
+		Wearables:  a.Wearables,
+	})
+	return err
+}
+
 func (a *App) createHandlers() api.Handlers {
 	return api.Handlers{
 		ServiceHandler: api.ServiceHandler{
@@ -115,6 +135,7 @@ func (a *App) createHandlers() api.Handlers {
 		SparkHandler:      api.SparkHandler{Sparks: a.Sparks},
 		FamilyHandler:     api.FamilyHandler{Family: a.Family, Conditions: a.Conditions},
 		ConnectionHandler: api.ConnectionHandler{Wearables: a.Wearables},
+		ChatHandler:       api.ChatHandler{Assistant: a.Assistant},
 		MetricHandler:     api.MetricHandler{Wearables: a.Wearables, Reports: a.Reports, Catalogue: a.Catalogue},
 	}
 }
