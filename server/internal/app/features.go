@@ -43,7 +43,7 @@ func (a *App) createServices() error {
 		return err
 	}
 
-	a.Auth.RegisterJobs(a.Jobs)
+	a.Auth.RegisterJobs()
 	a.Deletion.RegisterJobs()
 	return a.Reports.RegisterJobs()
 }
@@ -61,8 +61,9 @@ func (a *App) loadReferenceData() (err error) {
 
 func (a *App) createAccountServices() {
 	a.Accounts = account.NewService(a.DB, a.Keyring, a.Clock)
-	a.Auth = auth.NewService(auth.Options{
+	a.Auth = auth.NewService(auth.Dependencies{
 		DB:         a.DB,
+		Jobs:       a.Jobs,
 		Keyring:    a.Keyring,
 		Clock:      a.Clock,
 		Accounts:   a.Accounts,

@@ -17,11 +17,11 @@ type cleanupArgs struct{}
 func (cleanupArgs) Kind() string { return "delete_expired_credentials" }
 
 // RegisterJobs schedules DeleteExpiredCredentials.
-func (s *Service) RegisterJobs(jobs *database.Jobs) {
-	database.AddWorker(jobs, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
+func (s *Service) RegisterJobs() {
+	database.AddWorker(s.jobs, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
 		return s.DeleteExpiredCredentials(ctx)
 	}))
-	jobs.AddPeriodicJob(cleanupInterval, cleanupArgs{})
+	s.jobs.AddPeriodicJob(cleanupInterval, cleanupArgs{})
 }
 
 // DeleteExpiredCredentials removes the sessions and email codes that no longer have any effect.

@@ -14,9 +14,10 @@ import (
 	"terang/server/internal/mail"
 )
 
-// Options are the arguments of NewService.
-type Options struct {
+// Dependencies are the arguments of NewService.
+type Dependencies struct {
 	DB       *gorm.DB
+	Jobs     *database.Jobs
 	Keyring  *encryption.Keyring
 	Clock    clockwork.Clock
 	Accounts *account.Service
@@ -30,6 +31,7 @@ type Options struct {
 // Service issues, checks and revokes sessions.
 type Service struct {
 	db         *gorm.DB
+	jobs       *database.Jobs
 	keyring    *encryption.Keyring
 	clock      clockwork.Clock
 	accounts   *account.Service
@@ -39,20 +41,21 @@ type Service struct {
 }
 
 // NewService returns the auth service. It contacts no identity provider.
-func NewService(options Options) *Service {
+func NewService(dependencies Dependencies) *Service {
 	verifiers := map[Provider]*tokenVerifier{}
-	for _, config := range options.Providers {
+	for _, config := range dependencies.Providers {
 		if len(config.ClientIDs) > 0 {
-			verifiers[config.Provider] = newTokenVerifier(config, options.Clock)
+			verifiers[config.Provider] = newTokenVerifier(config, dependencies.Clock)
 		}
 	}
 	return &Service{
-		db:         options.DB,
-		keyring:    options.Keyring,
-		clock:      options.Clock,
-		accounts:   options.Accounts,
-		mailer:     options.Mailer,
-		sessionKey: options.SessionKey[:],
+		db:         dependencies.DB,
+		jobs:       dependencies.Jobs,
+		keyring:    dependencies.Keyring,
+		clock:      dependencies.Clock,
+		accounts:   dependencies.Accounts,
+		mailer:     dependencies.Mailer,
+		sessionKey: dependencies.SessionKey[:],
 		verifiers:  verifiers,
 	}
 }

@@ -18,6 +18,7 @@ const (
 	birthDate   = "1980-02-29"
 	condition   = "Bowel cancer"
 	pdfPassword = "pdf-password"
+	question    = "Is my cholesterol changing?"
 	reportTitle = "Screening after surgery"
 )
 
@@ -39,14 +40,15 @@ func CreateRecords(tb testing.TB, member *testserver.Client) Records {
 		{"date": "2027-01-14", "provider": "oura", "metric": "resting_hr", "value": 61.2345678},
 	}})
 	report := uploadLockedReport(tb, member)
+	testserver.Post[any](tb, member, "/chat", testserver.Object{"text": question})
 
 	records := Records{
 		Paths: []string{
-			"/account", "/family", "/metrics", "/sparks", "/trends/ldl_cholesterol",
+			"/account", "/chat", "/family", "/metrics", "/sparks", "/trends/ldl_cholesterol",
 			reportclient.BuildPath(report.ID), reportclient.BuildPath(report.ID, "pages", "1"), "/files/" + report.Files[0].Key,
 		},
 		Secrets: []string{
-			member.Token, *member.User.Email, birthDate, condition, "61.2345678",
+			member.Token, *member.User.Email, birthDate, condition, question, "61.2345678",
 			pdfPassword, reportTitle, "%PDF-", "LDL Cholesterol", "ldl_cholesterol", "mmol/L",
 		},
 	}
