@@ -17,7 +17,7 @@ const (
 // unitNotationReplacer unifies notations in a lower-case unit without separators.
 var unitNotationReplacer = strings.NewReplacer(
 	"μ", "u", "micro", "u", "mc", "u",
-	"x10e", "10", "×10e", "10", "10e", "10", "x10", "10", "×10", "10",
+	"xe", "10", "x10e", "10", "×10e", "10", "10e", "10", "x10", "10", "×10", "10",
 	"cumm", "ul", "cmm", "ul", "mm3", "ul",
 	"100ml", "dl", "litre", "l", "liter", "l",
 	"gms", "g", "gm", "g",

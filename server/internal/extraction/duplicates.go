@@ -85,7 +85,8 @@ func isBetterPrinting(candidate, kept draft) bool {
 func areValuesEquivalent(first, second draft) bool {
 	isSameUnit := biomarker.NormalizeUnit(first.Unit) == biomarker.NormalizeUnit(second.Unit) || first.Unit == "" || second.Unit == ""
 	if first.Value == nil || second.Value == nil {
-		return strings.EqualFold(strings.ReplaceAll(first.ValueText, " ", ""), strings.ReplaceAll(second.ValueText, " ", ""))
+		haveSameComparator := first.ValueText != "" && second.ValueText != "" && strings.ContainsAny(first.ValueText[:1], "<>") && first.ValueText[0] == second.ValueText[0]
+		return (haveSameComparator && !isSameUnit) || strings.EqualFold(strings.ReplaceAll(first.ValueText, " ", ""), strings.ReplaceAll(second.ValueText, " ", ""))
 	}
 	if isSameUnit || first.marker == nil {
 		return isSameUnit && *first.Value == *second.Value

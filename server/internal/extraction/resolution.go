@@ -103,7 +103,8 @@ func isPossible(option draft) bool {
 			return false
 		}
 	}
-	if result.Match.Quality < analyte.QualityExact || result.Match.IsGeneric {
+	// A percentage of an analyte, such as "HDL % of total", is another test.
+	if result.Match.Quality < analyte.QualityExact || result.Match.IsGeneric || option.Unit == "%" {
 		return fitsValue(option) && (option.isPlausible() || result.Match.Quality > analyte.QualityPartial)
 	}
 	return true

@@ -13,8 +13,6 @@ const (
 	// minUnusualRangeRatio exceeds the spread between laboratories and is less than the factor of
 	// ten that a lost decimal point or a wrong unit makes.
 	minUnusualRangeRatio = 4.0
-	// minDecimalSlipRatio is how far above its range a value lies before a lost decimal point is suspected.
-	minDecimalSlipRatio = 2.0
 )
 
 // reviewDrafts adds a reason to each draft whose evidence disagrees.
@@ -27,12 +25,14 @@ func reviewDrafts(drafts []draft) {
 		if current.marker == nil {
 			continue
 		}
+		if current.result.IsRecognized {
+			restoreDecimalPoints(current, printsFlags)
+		}
 		for _, check := range []struct {
 			hasFailed bool
 			reason    ReviewReason
 		}{
 			{current.IsValueUncertain || current.IsRangeUncertain || current.result.IsFromProse, ReviewUncertainReading},
-			{current.result.IsRecognized && mayLackDecimalPoint(*current), ReviewUncertainReading},
 			{!current.isPlausible() || (current.isQualitative() && !fitsValue(*current)), ReviewImplausibleValue},
 			{hasFlagConflict(*current, printsFlags), ReviewFlagConflict},
 			{hasUnusualRange(*current), ReviewUnusualRange},
@@ -43,15 +43,6 @@ func reviewDrafts(drafts []draft) {
 			}
 		}
 	}
-}
-
-// mayLackDecimalPoint detects "42" beside the range "3.5-5.1".
-func mayLackDecimalPoint(current draft) bool {
-	bound := current.Range.High
-	if bound == nil {
-		bound = current.Range.Low
-	}
-	return current.Value != nil && bound != nil && current.Decimals == 0 && current.RangeDecimals > 0 && *current.Value > *bound*minDecimalSlipRatio
 }
 
 // hasFlagConflict compares the printed flag with the printed range. After OCR, a value outside its

@@ -10,19 +10,24 @@ import (
 
 // resolveUnit checks the unit of option against its biomarker's units. After OCR, it restores a misread unit.
 func resolveUnit(option *draft) {
-	marker := option.marker
+	isAccepted := option.marker.AcceptsUnit(option.Unit) || (option.isQualitative() && option.Unit == "")
 	switch {
-	case marker.AcceptsUnit(option.Unit):
-		// OCR drops the last exponent of "mL/min/1.73m²".
-		if key := biomarker.NormalizeUnit(option.Unit); option.result.IsRecognized && strings.EqualFold(key, option.Unit+"2") {
-			option.Unit = key
-		}
-	case option.isQualitative() && option.Unit == "":
+	case isAccepted && option.result.IsRecognized:
+		option.Unit = restoreSpelling(option.Unit)
 	case option.result.IsRecognized:
 		repairUnit(option)
-	default:
+	case !isAccepted:
 		option.addReviewReason(ReviewUncertainUnit)
 	}
+}
+
+// restoreSpelling replaces a unit that lost a slash or an exponent with its key.
+func restoreSpelling(unit string) string {
+	spellings := biomarker.ListUnitSpellings(unit)
+	index := slices.IndexFunc(spellings, func(spelling string) bool {
+		return strings.EqualFold(spelling, unit) || strings.EqualFold(spelling, unit+"2")
+	})
+	return spellings[max(index, 0)]
 }
 
 // repairUnit takes the one unit that both resembles the text and suits the numbers. Without a

@@ -36,7 +36,11 @@ func ListUnitReadings(marker *biomarker.Biomarker, text string) []UnitReading {
 	// One character in three may be wrong.
 	const charactersPerEdit = 3
 	lowerCase := strings.ToLower(text)
-	shapes := []string{computeUnitShape(lowerCase), computeUnitShape(microPrefixPattern.ReplaceAllString(lowerCase, "${1}u"))}
+	shapes := []string{
+		computeUnitShape(lowerCase),
+		computeUnitShape(microPrefixPattern.ReplaceAllString(lowerCase, "${1}u")),
+		computeUnitShape(strings.ToLower(strings.ReplaceAll(text, "U", "L/"))),
+	}
 
 	var readings []UnitReading
 	for _, unit := range marker.ListUnits() {

@@ -43,6 +43,9 @@ const (
 	maxPhraseWordCount = 4
 )
 
+// gluedFlagPattern matches a flag with no space before its value: "*5.6", "H5.6".
+var gluedFlagPattern = regexp.MustCompile(`^(?:([*!]{1,3}|[↑↓▲▼])[\d<>]|([HL])\d+\.\d)`)
+
 // numericNotations is in order of precedence.
 var numericNotations = []struct {
 	kind    Kind
@@ -77,6 +80,9 @@ func Scan(text string) []Token {
 func scanToken(text string) (Kind, int) {
 	if kind, length := scanNumericToken(text); length > 0 {
 		return kind, length
+	}
+	if groups := gluedFlagPattern.FindStringSubmatch(text); groups != nil {
+		return KindFlag, len(groups[1] + groups[2])
 	}
 	wordLength := measureWord(text)
 	if wordLength == 0 {

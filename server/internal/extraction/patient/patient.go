@@ -80,10 +80,20 @@ func readSex(line layout.Line, words vocabulary.Words) biomarker.Sex {
 	if layout.ContainsKind(line.Tokens, notation.KindBound) || slices.Contains(candidates, "hormone") {
 		return ""
 	}
-	return classifySex(candidates, lexicon.MaleWords, lexicon.FemaleWords)
+	return ClassifySex(candidates)
 }
 
-func classifySex(words vocabulary.Words, maleWords, femaleWords vocabulary.PhraseSet) biomarker.Sex {
+// ClassifySex returns the one sex that words name, or "".
+func ClassifySex(words vocabulary.Words) biomarker.Sex {
+	return selectSex(words, lexicon.MaleWords, lexicon.FemaleWords)
+}
+
+// ListSexWords returns the words that ClassifySex recognises.
+func ListSexWords() vocabulary.PhraseSet {
+	return vocabulary.MergeSets(lexicon.MaleWords, lexicon.FemaleWords)
+}
+
+func selectSex(words vocabulary.Words, maleWords, femaleWords vocabulary.PhraseSet) biomarker.Sex {
 	switch isMale, isFemale := maleWords.OccursIn(words), femaleWords.OccursIn(words); {
 	case isMale == isFemale:
 		return ""
@@ -107,7 +117,7 @@ func (d *Details) readNames(line layout.Line) {
 		}
 		name := takeNameWords(line.Tokens[index:], labelLength)
 		if d.Sex == "" {
-			d.Sex = classifySex(name, lexicon.MaleTitles, lexicon.FemaleTitles)
+			d.Sex = selectSex(name, lexicon.MaleTitles, lexicon.FemaleTitles)
 		}
 		for _, word := range name {
 			if len(word) > 1 && !lexicon.NonNameWords.Matches(vocabulary.Words{word}) {

@@ -6,8 +6,8 @@ titles: [mr, mrs, ms, mdm, madam, miss, master]
 non_name_words: [mr, mrs, ms, mdm, madam, miss, master, dr, bin, binte, binti, sir, doctor, colleague, patient, test,
   sample, report, details, information, age, sex, male, female, dob, nric, the, and]
 sex_labels: [sex, gender, jantina]
-male_words: [male, m, man, lelaki]
-female_words: [female, f, woman, perempuan]
+male_words: [male, males, m, man, men, lelaki]
+female_words: [female, females, f, woman, women, perempuan]
 male_titles: [mr, master]
 female_titles: [mrs, ms, mdm, madam, miss]
 fasting_statements: [fasting y, fasting yes, fasting status fasting, fasting status yes, specimen type fasting,

@@ -6,6 +6,7 @@ import (
 	"terang/server/internal/biomarker"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
+	"terang/server/internal/extraction/patient"
 	"terang/server/internal/extraction/vocabulary"
 )
 
@@ -15,8 +16,9 @@ type bandClass int
 const (
 	bandUnlabelled bandClass = iota
 	bandAcceptable
-	// bandOther is adverse ("Borderline") or conditional ("Luteal phase").
-	bandOther
+	bandAdverse
+	// bandConditional applies to some people only: "Luteal phase", "Smokers".
+	bandConditional
 )
 
 // band is one printed range with its label.
@@ -119,7 +121,7 @@ func (p *page) readBandHeader(token *layout.Token) vocabulary.Words {
 	active := p.linesByCell[token.Cell].header
 	if active == nil || !slices.ContainsFunc(active.columns, func(other *column) bool {
 		class, sex := classifyBand(other.words)
-		return class == bandOther || sex != ""
+		return class == bandAdverse || sex != ""
 	}) {
 		return nil
 	}
@@ -158,16 +160,14 @@ func findAdjacentLabel(token *layout.Token, tokens []*layout.Token) vocabulary.W
 }
 
 func classifyBand(label vocabulary.Words) (class bandClass, sex biomarker.Sex) {
-	acceptableLength, otherLength := lexicon.Bands.Acceptable.MeasureLongestPhrase(label), lexicon.Bands.Other.MeasureLongestPhrase(label)
-	if acceptableLength > otherLength {
+	adverseLength, conditionalLength := lexicon.Bands.Adverse.MeasureLongestPhrase(label), lexicon.Bands.Conditional.MeasureLongestPhrase(label)
+	switch {
+	case lexicon.Bands.Acceptable.MeasureLongestPhrase(label) > max(adverseLength, conditionalLength):
 		class = bandAcceptable
-	} else if otherLength > 0 {
-		class = bandOther
+	case adverseLength > 0:
+		class = bandAdverse
+	case conditionalLength > 0:
+		class = bandConditional
 	}
-	if isMale, isFemale := lexicon.Bands.Male.OccursIn(label), lexicon.Bands.Female.OccursIn(label); isMale && !isFemale {
-		sex = biomarker.SexMale
-	} else if isFemale && !isMale {
-		sex = biomarker.SexFemale
-	}
-	return class, sex
+	return class, patient.ClassifySex(label)
 }

@@ -2,6 +2,7 @@ package table
 
 import (
 	"slices"
+	"time"
 
 	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
@@ -119,7 +120,27 @@ func (p *page) isCardResult(card *entry) bool {
 	if !first.HasKind(rangeKinds...) {
 		return true
 	}
-	isEmphasised := first.score >= weightsByKind[first.Kind]+weightLargePrint
-	return isEmphasised || (first.unit != "" && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1 &&
+	isEmphasised := isLargePrint(card, first.Token) || lexicon.ValueLabels.OccursIn(findLabel(card.fields, first.fieldIndex))
+	return isEmphasised || (first.unit != "" && card.acceptsUnit(first.unit) && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1 &&
 		card.line.entries[0].isMatched() && len(card.line.entries[0].leading) == 0)
+}
+
+// dropEarlierValues removes the history from a card that lists one dated value per line. An undated
+// value before the list is the current one.
+func (p *page) dropEarlierValues(candidates []value) []value {
+	datesByToken := map[*layout.Token]time.Time{}
+	var latest time.Time
+	for _, candidate := range candidates {
+		if dates := layout.FilterByKind(p.linesByCell[candidate.Cell].Tokens, notation.KindDate); len(dates) == 1 {
+			date := p.parseDate(dates[0])
+			if datesByToken[candidate.Token] = date; date.After(latest) {
+				latest = date
+			}
+		}
+	}
+	hasUndatedValue := len(candidates) > 0 && candidates[0].HasKind(plainValueKinds...) && datesByToken[candidates[0].Token].IsZero()
+	return slices.DeleteFunc(candidates, func(candidate value) bool {
+		date, isDated := datesByToken[candidate.Token]
+		return isDated && (hasUndatedValue || date.Before(latest))
+	})
 }

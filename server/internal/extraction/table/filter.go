@@ -36,8 +36,8 @@ func (p *page) isResult(candidate *entry) bool {
 	if candidate.isInline() && (!hasReference || first.Kind == notation.KindBound) && lexicon.GuidanceWords.OccursIn(splitTokenWords(listSentenceStart(candidate))) {
 		return false
 	}
-	if candidate.match.Quality < analyte.QualityLikely {
-		return isTestName(candidate) && p.resemblesResult(candidate, hasReference)
+	if candidate.match.Quality < analyte.QualityLikely && (!isTestName(candidate) || !p.resemblesResult(candidate, hasReference)) {
+		return false
 	}
 	if candidate.isCard {
 		return p.isCardResult(candidate)
@@ -87,29 +87,6 @@ func statesResult(candidate *entry) bool {
 	sentence := splitTokenWords(slices.Concat(listSentenceStart(candidate), candidate.fields[:first.fieldIndex], rest))
 	return first.HasKind(plainValueKinds...) && !lexicon.GuidanceWords.OccursIn(sentence) &&
 		(candidate.acceptsUnit(first.unit) || first.Kind == notation.KindPair)
-}
-
-// isComparatorResult tells a result such as ">90" from a row of an interpretation table.
-func (p *page) isComparatorResult(candidate *entry) bool {
-	first := candidate.values[0]
-	active := candidate.line.header
-	if active != nil && !active.hasRole(roleResult) && active.hasRole(roleRange) && !active.hasRows {
-		return false
-	}
-	bands := p.listBands(candidate)
-	if slices.ContainsFunc(bands, func(other band) bool { return other.class == bandOther && other.line == candidate.line }) &&
-		!p.isInTable(candidate) {
-		return false
-	}
-	if len(bands) == 1 || first.Kind == notation.KindInterval || p.isInTable(candidate) {
-		return true
-	}
-	if candidate.isInline() {
-		return slices.ContainsFunc(candidate.neighbours, func(other *entry) bool {
-			return other.isInline() && other.hasPlainValue() && areClose(candidate, other)
-		})
-	}
-	return p.findColumn(first.Token).role == roleResult || layout.ContainsKind(candidate.fields, notation.KindQualitative)
 }
 
 // isInTable reports whether the value of candidate is in the same column as the plain values of its neighbours.

@@ -92,6 +92,9 @@ func (p *page) assignHeaders() {
 			current.header, current.isHeader, current.entries = mergeHeaders(current.header, parsed), true, nil
 			continue
 		}
+		if p.startsOtherTable(current) {
+			current.header = nil
+		}
 		if current.header != nil && slices.ContainsFunc(current.entries, func(candidate *entry) bool {
 			return candidate.isMatched() && candidate.hasPlainValue()
 		}) {
@@ -99,6 +102,19 @@ func (p *page) assignHeaders() {
 			current.header.hasRows = true
 		}
 	}
+}
+
+// startsOtherTable reports whether source has a name where its inherited header expects data.
+func (p *page) startsOtherTable(source *line) bool {
+	if source.header == nil || len(source.entries) == 0 || !isPaneResult(source.entries[0]) || source.entries[0].isInline() {
+		return false
+	}
+	name := source.entries[0].name[0]
+	return source.header.hasRole(roleName) &&
+		!slices.ContainsFunc(source.header.columns, func(other *column) bool {
+			return other.role == roleName && other.box.Right() > name.Box.X-maxColumnDistance*name.Box.Height
+		}) &&
+		slices.Contains([]role{roleResult, roleUnit, roleRange}, p.findColumn(name).role)
 }
 
 // mergeHeaders returns the header in force after the header line parsed.

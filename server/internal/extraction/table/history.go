@@ -32,8 +32,7 @@ func (p *page) parseDatedColumn(cell *layout.Cell) *column {
 	dated := &column{role: roleResult, box: cell.Box, isDated: true}
 	labelWordCount := len(layout.FilterByKind(cell.Tokens, notation.KindWord))
 	if dates := layout.FilterByKind(cell.Tokens, notation.KindDate); len(dates) == 1 {
-		date, _ := notation.ParseDatePrefix(dates[0].Text)
-		dated.date = date.Resolve(p.options.IsMonthFirst)
+		dated.date = p.parseDate(dates[0])
 	} else if start, isPeriod := notation.ParsePeriodSuffix(cell.Text); isPeriod && len(dates) == 0 {
 		// The month, or "Year", is a word.
 		dated.date, labelWordCount = start, labelWordCount-1

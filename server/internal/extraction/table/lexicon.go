@@ -6,6 +6,7 @@ import (
 
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
+	"terang/server/internal/extraction/patient"
 	"terang/server/internal/extraction/vocabulary"
 )
 
@@ -21,13 +22,14 @@ var lexicon = vocabulary.MustDecode[struct {
 	NonValuePrefixes vocabulary.PhraseSet          `yaml:"non_value_prefixes"`
 	NonValueSuffixes vocabulary.PhraseSet          `yaml:"non_value_suffixes"`
 	Bands            struct {
-		Acceptable, Other, Male, Female vocabulary.PhraseSet
+		Acceptable, Adverse, Conditional vocabulary.PhraseSet
 	} `yaml:"bands"`
 	Sections struct {
 		Stool, Urine, Other, Blood vocabulary.PhraseSet
 		BloodPanels                vocabulary.PhraseSet `yaml:"blood_panels"`
 	} `yaml:"sections"`
 	StatusLabels        vocabulary.PhraseSet `yaml:"status_labels"`
+	NoteLabels          vocabulary.PhraseSet `yaml:"note_labels"`
 	StatusWords         vocabulary.PhraseSet `yaml:"status_words"`
 	GuidanceWords       vocabulary.PhraseSet `yaml:"guidance_words"`
 	DoseWords           vocabulary.PhraseSet `yaml:"dose_words"`
@@ -37,7 +39,7 @@ var lexicon = vocabulary.MustDecode[struct {
 // allLabels holds every phrase that may accompany a value without being prose or a name.
 var allLabels = vocabulary.MergeSets(
 	lexicon.ValueLabels, lexicon.RangeLabels, lexicon.PreviousLabels, lexicon.OtherLabels, lexicon.StatusLabels,
-	lexicon.Bands.Acceptable, lexicon.Bands.Other, lexicon.Bands.Male, lexicon.Bands.Female)
+	lexicon.Bands.Acceptable, lexicon.Bands.Adverse, lexicon.Bands.Conditional, patient.ListSexWords())
 
 var (
 	// plainValueKinds are never a reference range.

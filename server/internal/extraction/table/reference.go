@@ -66,6 +66,9 @@ func isFarOutside(number float64, bounds biomarker.Range) bool {
 // selectBands returns the bands that make up the reference range, or none when that is ambiguous.
 func (p *page) selectBands(bands []band, valueLine *line) []band {
 	bands = slices.CompactFunc(p.filterBandsBySex(bands), func(first, second band) bool { return first.text == second.text })
+	if len(bands) == 1 && bands[0].class != bandAdverse {
+		return bands
+	}
 	onValueLine := filterBands(bands, func(candidate band) bool { return candidate.line == valueLine })
 	if len(onValueLine) == 1 && onValueLine[0].class == bandUnlabelled && countProseWords(onValueLine[0].Cell.Tokens) == 0 && !hasAgeLabel(onValueLine[0]) {
 		return onValueLine

@@ -56,7 +56,11 @@ func (p *page) findDate(owner *entry) time.Time {
 	if len(dates) != 1 || len(layout.FilterByKind(owner.fields, plainValueKinds...)) > len(owner.values) {
 		return time.Time{}
 	}
-	date, _ := notation.ParseDatePrefix(dates[0].Text)
+	return p.parseDate(dates[0])
+}
+
+func (p *page) parseDate(token *layout.Token) time.Time {
+	date, _ := notation.ParseDatePrefix(token.Text)
 	return date.Resolve(p.options.IsMonthFirst)
 }
 
@@ -92,8 +96,9 @@ func (p *page) findFlag(owner *entry, current value) biomarker.PrintedFlag {
 	found := biomarker.PrintedFlagNone
 	for _, token := range layout.FilterByKind(slices.Concat(owner.leading, owner.fields), notation.KindFlag) {
 		source := p.linesByCell[token.Cell]
-		isBandLabel := len(token.Text) > len("HH") && token.Cell != current.Cell && len(token.Cell.Tokens) > 1
-		if isBandLabel || (source != owner.line && source != p.linesByCell[current.Cell]) || p.marksOtherValue(owner, token, current) {
+		isWordOfText := token.Cell != current.Cell && !slices.Contains(owner.leading, token) &&
+			(layout.ContainsKind(token.Cell.Tokens, notation.KindWord) || (len(token.Text) > len("HH") && layout.ContainsKind(token.Cell.Tokens, rangeKinds...)))
+		if isWordOfText || token.IsUncertain || (source != owner.line && source != p.linesByCell[current.Cell]) || p.marksOtherValue(owner, token, current) {
 			continue
 		}
 		if flag, _ := notation.ParseFlag(token.Text); found == biomarker.PrintedFlagNone || found == biomarker.PrintedFlagAbnormal {

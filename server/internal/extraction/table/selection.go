@@ -28,11 +28,12 @@ func (p *page) selectValues(owner *entry) []value {
 	if best.score <= 0 {
 		return nil
 	}
-	// A comparator beside a plain number is a reference range, unless a result column holds it.
 	candidates = slices.DeleteFunc(candidates, func(other value) bool {
-		return other.Token != best.Token && !other.HasKind(plainValueKinds...)
+		return other.Token != best.Token && !other.HasKind(plainValueKinds...) && !isComparatorInOtherUnit(owner, other, best)
 	})
-	best.unit = cmp.Or(p.findOwnUnit(owner, best, candidates), findSharedUnit(owner))
+	if best.unit = p.findOwnUnit(owner, best, candidates); best.unit == "" && best.Kind != notation.KindQualitative {
+		best.unit = findSharedUnit(owner)
+	}
 
 	var values []value
 	for _, other := range candidates {
@@ -52,6 +53,18 @@ func (p *page) selectValues(owner *entry) []value {
 	values = append(values, best)
 	slices.SortFunc(values, func(first, second value) int { return cmp.Compare(first.fieldIndex, second.fieldIndex) })
 	return values
+}
+
+// isComparatorInOtherUnit reports whether other repeats best, as in "<0.6 mg/L  <0.06 mg/dL". Any
+// other comparator beside the result is a reference range.
+func isComparatorInOtherUnit(owner *entry, other, best value) bool {
+	unit := findNextField(owner.fields, other.fieldIndex)
+	if best.Kind != notation.KindBound || other.Kind != notation.KindBound || other.score <= 0 || unit == nil || unit.Kind != notation.KindUnit {
+		return false
+	}
+	bestUnit := findNextField(owner.fields, best.fieldIndex)
+	isFirstInUnit := !slices.ContainsFunc(owner.fields[:other.fieldIndex], func(token *layout.Token) bool { return token.Text == unit.Text })
+	return isFirstInUnit && bestUnit != nil && bestUnit.Kind == notation.KindUnit && !areUnitsEqual(unit.Text, bestUnit.Text)
 }
 
 // adoptLeadingFields handles columns that stand left of the name.

@@ -59,6 +59,9 @@ func (p *page) listCandidates(owner *entry) []value {
 			candidates = append(candidates, value{Token: token, fieldIndex: index, score: p.scoreValue(owner, index)})
 		}
 	}
+	if owner.isCard {
+		return p.dropEarlierValues(candidates)
+	}
 	return candidates
 }
 
@@ -160,7 +163,7 @@ func (p *page) scoreValue(owner *entry, index int) float64 {
 		{lexicon.ValueLabels.OccursIn(findLabel(owner.fields, index)), weightValueLabel},
 		{next != nil && next.Kind == notation.KindUnit && (isPlain || isFirstValue(owner, token)), weightFollowingUnit},
 		{next != nil && next.Kind == notation.KindDate && !isFirstValue(owner, token), weightFollowingDate},
-		{owner.isCard && token.Box.Height >= minLargePrintHeight*owner.getNameBox().Height, weightLargePrint},
+		{owner.isCard && isLargePrint(owner, token), weightLargePrint},
 		{isBracketed(token), weightBrackets},
 		{hasSiteCodeShape(token) && (next == nil || next.Kind != notation.KindUnit), weightSiteCode},
 		{token.HasKind(rangeKinds...) && isSoleRange(owner, token), weightSoleRange},
@@ -213,6 +216,10 @@ func scoreWord(owner *entry, token *layout.Token) float64 {
 	default:
 		return 0
 	}
+}
+
+func isLargePrint(owner *entry, token *layout.Token) bool {
+	return token.Box.Height >= minLargePrintHeight*owner.getNameBox().Height
 }
 
 func isFirstValue(owner *entry, token *layout.Token) bool {

@@ -2,7 +2,7 @@
 headers:
   name: [test, tests, test name, test description, analyte, analytes, investigation, investigations, parameter,
     parameters, component, components, examination, description, biomarker, marker, item, items, assay, analysis,
-    measure, measurement, determination, ujian, name, profile, indicator, lab test, laboratory test]
+    measure, measurement, determination, ujian, name, profile, lab test, laboratory test]
   result: [result, results, value, values, your result, your results, your value, your level, your reading, yours,
     observed, observation, test result, test results, patient result, patient value, lab result, reading, readings,
     finding, findings, measured, actual, current, latest, this visit, this year, this time, this screening,
@@ -17,9 +17,9 @@ headers:
   low: [low, lower, min, minimum, ref low, ref min, reference low, range low, normal low, from]
   high: [high, upper, max, maximum, ref high, ref max, reference high, range high, normal high, to]
   normal: [normal]
-  flag: [flag, flags, status, warn, h l, l h, abn, interpretation, remark, remarks, comment, comments, note, notes,
+  flag: [flag, flags, indicator, status, warn, h l, l h, abn, interpretation, remark, remarks, comment, comments, note, notes,
     assessment, abnormal flag, result flag, result status, category, classification, rating]
-  ignored: [lab, site, loc, location, code, test code, loinc, method, methodology, specimen, sample, "no", s no, s n,
+  ignored: [lab, site, loc, location, code, test code, loinc, method, methodology, technology, specimen, sample, "no", s no, s n,
     sr no, sl no, change, delta, difference, diff, trend, date, time, result date, test date, qty, quantity, price,
     unit price, amount, charge, charges, fee, cost, dose, dosage]
 
@@ -35,7 +35,7 @@ status_labels: [in range, out of range, within range, above range, below range, 
   above normal range, below normal range, outside normal range, within reference range, above reference range,
   below reference range, outside reference range, above target, below target, on target]
 status_words: [normal, abnormal, borderline, increased, raised, elevated, within normal limits]
-other_labels: [unit, units, flag, status, final, above, below, within, outside, abnormal, is,
+other_labels: [unit, units, flag, status, indicator, final, above, below, within, outside, abnormal, is,
   was, of, to, and, or, at, calc, calculated, see note, see below, h, l, total, hgb, risk, level, levels, years, yrs]
 
 # Words before or after a number that show it is no result.
@@ -48,14 +48,12 @@ bands:
     healthy, good, target, low risk, lower risk, no risk, near optimal, non diabetic, nondiabetic, non diabetes,
     no diabetes, negative, non reactive, nonreactive, adult, adults, non smoker, non smokers, nonsmoker, nonsmokers,
     non pregnant, replete, euthyroid]
-  other: [low, high, borderline, elevated, raised, increased, decreased, moderate, intermediate, average, abnormal,
+  adverse: [low, high, borderline, elevated, raised, increased, decreased, moderate, intermediate, average, abnormal,
     deficient, deficiency, insufficient, insufficiency, toxic, toxicity, excess, diabetes, diabetic, prediabetes,
     prediabetic, impaired, at risk, high normal, above optimal, sub optimal, suboptimal, undesirable, poor, fair,
-    good control, positive, reactive, equivocal, underweight, overweight, obese, stage, mild, severe, critical,
-    child, children, infant, newborn, paediatric, pediatric, smoker, smokers, pregnant, pregnancy, trimester,
+    good control, positive, reactive, equivocal, underweight, overweight, obese, stage, mild, severe, critical]
+  conditional: [premenopausal, child, children, infant, newborn, paediatric, pediatric, smoker, smokers, pregnant, pregnancy, trimester,
     follicular, luteal, ovulation, ovulatory, midcycle, mid cycle, menopause, menopausal, postmenopausal]
-  male: [male, males, men, man, m]
-  female: [female, females, women, woman, f]
 
 # Words of a heading that state the specimen of the results below it.
 sections:
@@ -74,6 +72,7 @@ guidance_words: [target, targets, goal, goals, aim, should, may, might, can, if,
   considered, consider, diagnostic, diagnosis, patients, people, individuals, adults, keep, maintain, every, each,
   example, previous, previously, last, prior, usually, typically, corresponds, equivalent, associated, exceeding,
   exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means]
+note_labels: [interpretation, interpretive, note, notes, comment, comments, classification, reference, desirable, optimal]
 dose_words: [tablet, tablets, tab, tabs, capsule, capsules, cap, caps, injection, syrup, sachet, daily, nightly, weekly,
   twice, od, bd, tds, om, prn, take, oral, orally, dose]
 
