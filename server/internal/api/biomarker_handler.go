@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"slices"
 
 	"terang/server/internal/api/openapi"
 	"terang/server/internal/biomarker"
@@ -24,11 +25,25 @@ func (h BiomarkerHandler) ListBiomarkers(context.Context, openapi.ListBiomarkers
 			PanelCode:     marker.Panel.Code,
 			PanelName:     marker.Panel.Name,
 			CanonicalUnit: marker.CanonicalUnit,
-			// A qualitative test has no units, and nil would encode as null.
-			Units:       append([]string{}, marker.ListUnits()...),
-			Direction:   openapi.BiomarkerDirection(marker.Direction),
-			Explanation: marker.Explanation.Measures,
+			Units:         listDisplayUnits(marker),
+			Direction:     openapi.BiomarkerDirection(marker.Direction),
+			Explanation:   marker.Explanation.Measures,
 		}
 	}
 	return openapi.ListBiomarkers200JSONResponse{Items: items}, nil
+}
+
+// listDisplayUnits returns the units of marker as a row's displayUnit writes them. A dimensionless unit is empty.
+func listDisplayUnits(marker *biomarker.Biomarker) []string {
+	displayUnits := []string{}
+	for _, unit := range marker.ListUnits() {
+		displayUnit := biomarker.FormatUnit(unit)
+		if !marker.AcceptsUnit(displayUnit) {
+			displayUnit = unit // An "index" displays as nothing, but a test that has real units needs it named.
+		}
+		if !slices.Contains(displayUnits, displayUnit) {
+			displayUnits = append(displayUnits, displayUnit)
+		}
+	}
+	return displayUnits
 }
