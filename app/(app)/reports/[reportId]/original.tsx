@@ -1,0 +1,1 @@
+export { PageViewerScreen as default } from '@/reports/pages/page-viewer-screen';

@@ -1,0 +1,1 @@
+export { ResultEditorScreen as default } from '@/reports/editor/result-editor-screen';

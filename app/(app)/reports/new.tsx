@@ -1,0 +1,1 @@
+export { AddReportScreen as default } from '@/reports/add/add-report-screen';

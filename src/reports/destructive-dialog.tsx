@@ -1,0 +1,62 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/connectivity';
+import { Dialog } from '@/ui/dialog';
+import { showToast } from '@/ui/toast';
+import { useDeferredAction } from '@/ui/use-deferred-action';
+
+import { ErrorNotice } from './request-error';
+
+interface DestructiveDialogProps {
+  text: { title: string; message: string; confirm: string; done: string };
+  mutation: UseMutationResult<unknown, Error, void>;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Runs after `mutation` has succeeded and the dialog has closed, so it may unmount the dialog. */
+  onCompleted: () => void;
+}
+
+/** Confirms an irreversible request, and stays open until it succeeds or is cancelled. */
+export function DestructiveDialog({
+  text,
+  mutation,
+  isOpen,
+  onClose,
+  onCompleted,
+}: DestructiveDialogProps): ReactElement {
+  const isOnline = useIsOnline();
+  const { deferAction, runDeferredAction } = useDeferredAction();
+
+  function handleSuccess(): void {
+    deferAction(() => {
+      onCompleted();
+      showToast({ message: text.done });
+    });
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={text.title}
+      message={text.message}
+      isDestructive
+      isOpen={isOpen}
+      onClose={() => {
+        if (!mutation.isPending) onClose();
+      }}
+      onClosed={() => {
+        mutation.reset();
+        runDeferredAction();
+      }}
+      confirmAction={{
+        label: text.confirm,
+        isLoading: mutation.isPending || mutation.isSuccess,
+        isDisabled: !isOnline,
+        onPress: () => mutation.mutate(undefined, { onSuccess: handleSuccess }),
+      }}
+    >
+      <ErrorNotice error={mutation.error} />
+    </Dialog>
+  );
+}
