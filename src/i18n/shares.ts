@@ -1,1 +1,53 @@
-export const shares = {} as const;
+import { formatCount } from './plural';
+
+export const shares = {
+  overline: 'Sharing',
+  title: 'Shared links',
+  newLink: 'New link',
+  endedTitle: 'No longer available',
+  privacy:
+    'Anyone with a link can read the reports in it, and nothing else, until it expires or you revoke it.',
+  empty: {
+    title: 'Nothing is shared',
+    message: 'Make a link for a doctor or relative. They won’t need an account to read it.',
+  },
+  ready: 'Your link is ready',
+  reportCount: (count: number): string => formatCount(count, 'report'),
+  moreReports: (count: number): string => `and ${count} more`,
+  noReports: 'Its reports were deleted',
+  withOriginals: 'With original files',
+  resultsOnly: 'Results only',
+  expires: (dateTime: string): string => `Expires ${dateTime}`,
+  created: (date: string): string => `Made ${date}`,
+  lastOpened: (relativeTime: string): string => `Last opened ${relativeTime}`,
+  neverOpened: 'Not opened',
+  expired: 'Expired',
+  revoked: 'Revoked',
+  copy: 'Copy link',
+  copied: 'Link copied',
+  send: 'Send link',
+  preview: 'Preview',
+  revoke: 'Revoke',
+  revocation: {
+    title: 'Revoke this link?',
+    message: 'It stops working at once for everyone who has it.',
+    confirm: 'Revoke link',
+    done: 'Link revoked',
+  },
+  form: {
+    title: 'Make a link',
+    subtitle: 'A read-only page that a doctor or relative can open without an account.',
+    reports: 'Reports in this link',
+    showMoreReports: 'Show more reports',
+    expiry: 'Link expires after',
+    days: (count: number): string => formatCount(count, 'day'),
+    originals: 'Include original files',
+    originalsHint: 'They usually show your name and NRIC.',
+    tooManyReports: (limit: number): string => `A link holds up to ${limit} reports.`,
+    submit: 'Create link',
+    empty: {
+      title: 'No reports to share yet',
+      message: 'Once a report has been read, you can share it from here.',
+    },
+  },
+} as const;

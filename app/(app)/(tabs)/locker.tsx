@@ -1,0 +1,1 @@
+export { LockerScreen as default } from '@/locker/locker-screen';

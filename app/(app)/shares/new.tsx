@@ -1,0 +1,1 @@
+export { NewShareScreen as default } from '@/shares/new-share-screen';
