@@ -86,6 +86,18 @@ func TestListTrendsGivesTwoReportsAChangeButNoLabel(t *testing.T) {
 	assert.Equal(t, "+0.3", item.TotalChange.DisplayDifference)
 }
 
+func TestListTrendsShowsANewerComparatorAsTheLatestValue(t *testing.T) {
+	t.Parallel()
+	server, member, _ := signInBesideOtherMember(t)
+	bound := reportfixture.WithHighBound(5)
+	storeYearlyRows(t, server, member, reportfixture.NewRow("crp", 2, "mg/L", bound), reportfixture.NewTextRow("crp", ">200", "mg/L", bound))
+
+	item := getOnlyTrend(t, member)
+
+	assert.Equal(t, ">200", item.DisplayValue)
+	assert.Equal(t, openapi.FlagHigh, item.Flag)
+}
+
 func TestListTrendsFollowsAnEditedValue(t *testing.T) {
 	t.Parallel()
 	server, member, _ := signInBesideOtherMember(t)

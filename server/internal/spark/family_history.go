@@ -8,22 +8,20 @@ import (
 	"terang/server/internal/prose"
 )
 
-func collectFamilyLinks(group []*finding) []family.Link {
-	var links []family.Link
-	for _, f := range group {
-		for _, link := range f.familyLinks {
-			if !slices.ContainsFunc(links, func(other family.Link) bool { return other.Condition == link.Condition }) {
-				links = append(links, link)
-			}
-		}
-	}
-	return links
+func (f *finding) hasFamilyLink() bool {
+	return len(f.familyLinks) > 0
 }
 
-func (i *Insight) addFamilyHistory(links []family.Link) {
-	mentions := make([]string, len(links))
-	for index, link := range links {
-		mentions[index] = link.Condition.SentenceName + " in " + family.DescribeRelatives(link.Relatives)
+// addFamilyHistory extends the insight of group with the conditions linked to its first linked biomarker.
+func (i *Insight) addFamilyHistory(group []*finding) {
+	linked := group[slices.IndexFunc(group, (*finding).hasFamilyLink)]
+	subject := "this"
+	if linked != group[0] {
+		subject = "your " + linked.Biomarker.SentenceName
+	}
+	i.Body += " You’ve noted " + describeConditions(linked.familyLinks) + ", so " + subject + " is one to explore with your doctor."
+	i.Question, i.Source = familyQuestion, linked.familyLinks[0].Condition.Source
+	for _, link := range linked.familyLinks {
 		for _, relative := range link.Relatives {
 			// The member's own text stays off Home, since it may also name a sensitive condition.
 			relative.Condition = link.Condition.Name
@@ -33,6 +31,17 @@ func (i *Insight) addFamilyHistory(links []family.Link) {
 			}
 		}
 	}
-	i.Body += " You’ve noted " + prose.JoinList(mentions) + ", so this is one to explore with your doctor."
-	i.Question, i.Source = familyQuestion, links[0].Condition.Source
+}
+
+// describeConditions writes, for example, "heart disease and stroke in a parent".
+func describeConditions(links []family.Link) string {
+	relatives := family.DescribeRelatives(links[0].Relatives)
+	names := make([]string, len(links))
+	for index, link := range links {
+		names[index] = link.Condition.SentenceName
+		if !slices.EqualFunc(link.Relatives, links[0].Relatives, func(a, b family.Relative) bool { return a.ID == b.ID }) {
+			relatives = "your family"
+		}
+	}
+	return prose.JoinList(names) + " in " + relatives
 }

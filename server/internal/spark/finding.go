@@ -145,8 +145,10 @@ func (f *finding) classifyMovement() {
 		f.signal, f.start = signalDrifting, drift[0]
 	case isInRange && drift != nil:
 		f.signal, f.start = signalMoving, drift[0]
-	case isInRange && len(f.familyLinks) > 0 && f.hasMovedAdverselySince(first):
+	case isInRange && f.hasFamilyLink() && f.hasMovedAdverselySince(first):
 		f.signal, f.start = signalMoving, first
+	case isInRange && f.hasFamilyLink() && f.trend.IsLastStepAdverse() && f.trend.IsLastStepLarge():
+		f.signal = signalMoving
 	case f.trend.Label == trend.LabelImproving && f.isImprovementMeaningful():
 		f.signal, f.start = signalImproving, first
 	}

@@ -6,13 +6,12 @@ import (
 	"slices"
 
 	"terang/server/internal/biomarker"
+	"terang/server/internal/prose"
 )
 
 const (
 	maximumChangeCount = 3
-	// A large change exceeds both limits. The second excludes small counts, such as basophils, whose
-	// percentages swing widely.
-	minimumChangePercent       = 10
+	// minimumChangeRangeFraction excludes small counts, such as basophils, whose percentages swing widely.
 	minimumChangeRangeFraction = 0.2
 )
 
@@ -23,12 +22,12 @@ func (d *derivation) composeLargestChanges() []Insight {
 	}
 	date := slices.MaxFunc(d.findings, func(a, b *finding) int { return a.Date.Compare(b.Date) }).Date
 	var changed []*finding
-	subject := "The largest changes"
+	singular, plural := "The largest change", "The largest changes"
 	for _, f := range d.findings {
 		switch {
 		case !f.Date.Equal(date) || !f.hasLargeChange():
 		case f.isUsed || f.Biomarker.IsSensitive || f.Biomarker.IsTumourMarker:
-			subject = "Other changes"
+			singular, plural = "Another change", "Other changes"
 		default:
 			changed = append(changed, f)
 		}
@@ -37,7 +36,12 @@ func (d *derivation) composeLargestChanges() []Insight {
 		return nil
 	}
 	slices.SortStableFunc(changed, compareLatestChanges)
+	changed = changed[:min(len(changed), maximumChangeCount)]
+	return []Insight{d.composeChanges(prose.SelectForm(len(changed), singular, plural), changed)}
+}
 
+func (d *derivation) composeChanges(subject string, changed []*finding) Insight {
+	date := changed[0].Date
 	insight := Insight{
 		Kind:         KindTrend,
 		Title:        subject + d.selectTense(date, " in your latest report", ""),
@@ -47,13 +51,14 @@ func (d *derivation) composeLargestChanges() []Insight {
 		Trend:        changed[0].trend,
 		score:        scoreLargestChanges,
 	}
-	for _, f := range changed[:min(len(changed), maximumChangeCount)] {
+	for _, f := range changed {
 		f.isUsed = true
 		insight.Body = joinSentences(insight.Body, f.describeLatestChange(changed[0]))
 		insight.Evidence = append(insight.Evidence, f.citeReadings()...)
 	}
+	insight.Body = joinSentences(insight.Body, d.confirmInRange(changed...))
 	insight.Key = buildKey("largest_changes", insight.Evidence)
-	return []Insight{insight}
+	return insight
 }
 
 // describeLatestChange leaves out the dates when the sentence on first has given them.
@@ -66,7 +71,7 @@ func (f *finding) describeLatestChange(first *finding) string {
 }
 
 func (f *finding) hasLargeChange() bool {
-	if f.trend == nil || math.Abs(f.computePercentSince(f.previous)) < minimumChangePercent {
+	if f.trend == nil || !f.trend.IsLastStepLarge() {
 		return false
 	}
 	width, _ := computeWidth(f.Interpretation.Range)

@@ -3,7 +3,6 @@ package spark
 import (
 	"cmp"
 	"fmt"
-	"math"
 	"slices"
 	"time"
 
@@ -15,8 +14,6 @@ import (
 
 const (
 	maximumStrengthCount = 3
-	// toleratedStepPercent is the adverse last step, within range, that still counts as normal variation.
-	toleratedStepPercent = 10
 	// consistencyBonus is earned for each report in range, up to maximumCountedReports.
 	consistencyBonus      = 2
 	maximumCountedReports = 5
@@ -49,8 +46,7 @@ func (d *derivation) preventsStrength(f *finding) bool {
 	if !d.allowsReassurance(f) || f.Biomarker.CanonicalUnit == "" {
 		return true
 	}
-	return f.trend != nil && (f.trend.Label == trend.LabelAttention ||
-		(f.trend.IsLastStepAdverse() && math.Abs(f.computePercentSince(f.previous)) >= toleratedStepPercent))
+	return f.trend != nil && (f.trend.Label == trend.LabelAttention || (f.trend.IsLastStepAdverse() && f.trend.IsLastStepLarge()))
 }
 
 // listDatesInRange returns, oldest first, the panel's report dates after its last result that was

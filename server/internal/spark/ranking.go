@@ -68,7 +68,7 @@ func (f *finding) computeScore() float64 {
 	if f.signal == signalNone || f.signal.isPositive() {
 		return score
 	}
-	if len(f.familyLinks) > 0 {
+	if f.hasFamilyLink() {
 		score += familyBonus
 	}
 	if f.findDrift() != nil {

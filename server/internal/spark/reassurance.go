@@ -4,8 +4,10 @@ import (
 	"slices"
 	"time"
 
+	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
 	"terang/server/internal/explanation"
+	"terang/server/internal/prose"
 	"terang/server/internal/report"
 )
 
@@ -15,6 +17,16 @@ const concernDays = 90
 // allowsReassurance reports whether f may appear in a strength or a positive trend.
 func (d *derivation) allowsReassurance(f *finding) bool {
 	return !f.Biomarker.IsTumourMarker && !f.Biomarker.IsSensitive && f.Date.After(d.concernDate.AddDate(0, 0, concernDays))
+}
+
+// confirmInRange returns the sentence that puts a change in proportion, or "" unless it holds for all of findings.
+func (d *derivation) confirmInRange(findings ...*finding) string {
+	if slices.ContainsFunc(findings, func(f *finding) bool {
+		return f.Interpretation.Flag != biomarker.FlagNormal || !d.allowsReassurance(f)
+	}) {
+		return ""
+	}
+	return "The newer " + prose.SelectForm(len(findings), "result was", "results were") + " within range."
 }
 
 func findConcernDate(history *report.History) time.Time {

@@ -47,7 +47,7 @@ func (d *derivation) composeSignalInsights() []Insight {
 	var surplus [][]*finding
 	movementCount := 0
 	for _, group := range groupFindings(signalled, (*finding).getGroupKey) {
-		if group[0].signal.isMovementInRange() && len(collectFamilyLinks(group)) == 0 {
+		if group[0].signal.isMovementInRange() && !slices.ContainsFunc(group, (*finding).hasFamilyLink) {
 			if movementCount++; movementCount > maximumMovementCount {
 				surplus = append(surplus, group)
 				continue
@@ -82,8 +82,8 @@ func (d *derivation) composeGroup(group []*finding) Insight {
 		score:        first.score,
 	}
 	insight.Evidence = append(insight.Evidence, citeNewestReadings(others)...)
-	if links := collectFamilyLinks(group); len(links) > 0 && !first.signal.isPositive() && first.signal != signalCritical {
-		insight.addFamilyHistory(links)
+	if slices.ContainsFunc(group, (*finding).hasFamilyLink) && !first.signal.isPositive() && first.signal != signalCritical {
+		insight.addFamilyHistory(group)
 	}
 	insight.Key = buildKey(string(insight.Kind)+"_"+string(first.Interpretation.Flag), insight.Evidence)
 	return insight

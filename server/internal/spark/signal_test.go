@@ -23,7 +23,7 @@ func TestEachSignalHasItsKindAndWording(t *testing.T) {
 		"Your HbA1c has moved above range": {yearlyValues{"hba1c": {5.5, 5.7, 6, 6.2}}, spark.KindAttention,
 			"It has risen steadily from 5.5% on 5 Mar 2023."},
 		"Your LDL cholesterol is rising within its range": {yearlyValues{"ldl_cholesterol": {100, 112, 125}}, spark.KindAttention,
-			"It rose from 100 mg/dL on 5 Mar 2024 to 125 mg/dL on 5 Mar 2026, about 11% a year. That is still within"},
+			"It rose from 100 mg/dL on 5 Mar 2024 to 125 mg/dL on 5 Mar 2026, about 11% a year. That was still within"},
 		"Your HbA1c has been drifting up": {yearlyValues{"hba1c": {5.3, 5.5, 5.7, 5.9}}, spark.KindAttention,
 			"to 5.9% on 5 Mar 2026, step by step over 4 reports."},
 		"Your haemoglobin has gone down": {yearlyValues{"haemoglobin": {14.2, 13.2, 12.2}}, spark.KindTrend,
@@ -31,11 +31,11 @@ func TestEachSignalHasItsKindAndWording(t *testing.T) {
 		"Your ALT is back in range": {yearlyValues{"alt": {72, 35}}, spark.KindStrength,
 			"It fell from 72 U/L on 5 Mar 2025 to 35 U/L on 5 Mar 2026, within the lab’s range (up to 50 U/L)."},
 		"Your LDL cholesterol has been improving": {yearlyValues{"ldl_cholesterol": {125, 112, 100}}, spark.KindTrend,
-			"about 11% a year. That is within"},
+			"about 11% a year. That was within"},
 		"Your kidney results have stayed in range": {yearlyValues{"creatinine": {80, 82, 81}, "urea": {5, 5.1, 5}}, spark.KindStrength,
 			"Your creatinine and urea were within range on 5 Mar 2026. That makes 3 reports in a row, going back to 5 Mar 2024."},
 		"The largest changes in your latest report": {yearlyValues{"ferritin": {250, 150}, "tsh": {1, 2}}, spark.KindTrend,
-			"Your TSH rose from 1 mIU/L on 5 Mar 2025 to 2 mIU/L on 5 Mar 2026. Your ferritin went from 250 to 150 µg/L."},
+			"Your TSH rose from 1 mIU/L on 5 Mar 2025 to 2 mIU/L on 5 Mar 2026. Your ferritin went from 250 to 150 µg/L. The newer results were within range."},
 	} {
 		t.Run(expectedTitle, func(t *testing.T) {
 			insight := requireOne(t, deriveInsights(t, testCase.values))
@@ -111,6 +111,24 @@ func TestFamilyHistoryAndRisingMarkerGiveOneInsight(t *testing.T) {
 
 	assert.Contains(t, insight.Body, "You’ve noted diabetes in a parent, so this is one to explore with your doctor.")
 	assert.Equal(t, "Family history · Diabetes", insight.Evidence[len(insight.Evidence)-1].Label)
+}
+
+func TestFamilyHistoryNamesItsBiomarkerWhenAnotherLeadsThePanel(t *testing.T) {
+	profile := buildProfile(t, yearlyValues{"triglycerides": {400}, "ldl_cholesterol": {100, 120}}.buildReports()...)
+	profile.FamilyLinks = linkParent(t, "stroke")
+
+	assert.Contains(t, requireOne(t, spark.DeriveInsights(profile)).Body, "stroke in a parent, so your LDL cholesterol is one to explore")
+}
+
+func TestChangeOverWeeksIsCalledAnEarlySign(t *testing.T) {
+	reports := yearlyValues{"ldl_cholesterol": {100, 101, 102}}.buildReports()
+	for index := range reports {
+		reports[index].Date = new(latestDate.AddDate(0, 0, -7*index))
+	}
+
+	body := requireOne(t, spark.DeriveInsights(buildProfile(t, reports...))).Body
+
+	assert.Contains(t, body, "to 102 mg/dL on 5 Mar 2026, which is only an early sign after 14 days.")
 }
 
 func TestFamilyHistoryAloneGivesNoInsight(t *testing.T) {

@@ -35,8 +35,10 @@ func (f *finding) composePredicates() (present, past string) {
 		state = trend.SelectByDirection(f.isRising(), "drifting up", "drifting down")
 		return "has been " + state, "was " + state
 	case signalMoving:
-		state = trend.SelectByDirection(f.isRising(), "up", "down")
-		return "has gone " + state, "went " + state
+		if f.isRising() {
+			return "has gone up", "was higher"
+		}
+		return "has gone down", "was lower"
 	case signalRecovered:
 		state = "back in range"
 	default:
@@ -70,13 +72,18 @@ func (f *finding) describe() string {
 	case f.signal == signalRecovered:
 		return movement + ", " + position + "."
 	case f.signal == signalImproving:
-		return movement + f.trend.DescribeRate() + ". That is " + position + "."
+		return movement + f.trend.DescribeRate() + ". That was " + position + "."
 	case f.signal == signalDrifting:
 		movement += fmt.Sprintf(", step by step over %d reports", len(f.listPointsSinceStart()))
-	case f.signal == signalApproaching || f.trend.IsEarlySign:
+	case f.signal == signalApproaching:
 		movement += f.trend.DescribeRate()
+	case calendar.CountDays(f.start.Date, f.Date) < trend.EarlySignDays:
+		movement += ", which is only an early sign"
 	}
-	return movement + ". That is still " + position + "."
+	if f.start.Interpretation.Flag == biomarker.FlagNormal {
+		position = "still " + position
+	}
+	return movement + ". That was " + position + "."
 }
 
 func (f *finding) describeAbnormalResult() string {

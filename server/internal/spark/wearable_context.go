@@ -6,7 +6,6 @@ import (
 	"slices"
 	"time"
 
-	"terang/server/internal/calendar"
 	"terang/server/internal/citation"
 	"terang/server/internal/metric"
 	"terang/server/internal/report"
@@ -27,6 +26,11 @@ var lifestyleCodes = []string{
 
 // contextMetrics is in order of preference.
 var contextMetrics = []metric.Key{metric.Steps, metric.ActiveMinutes, metric.SleepMinutes}
+
+// rateSuffixes follows a daily average in a sentence.
+var rateSuffixes = map[metric.Key]string{
+	metric.Steps: "a day", metric.ActiveMinutes: "of activity a day", metric.SleepMinutes: "of sleep a night",
+}
 
 // ReportContext holds the wearable averages of the days before a report.
 type ReportContext struct {
@@ -64,7 +68,7 @@ func (d *derivation) addWearableContext(insights []Insight) []Insight {
 	for index, insight := range insights {
 		leadIndex := slices.IndexFunc(candidates, func(f *finding) bool { return f.trend == insight.Trend })
 		if leadIndex >= 0 {
-			insights[index].Body += " " + d.describeAverages(earlier, later)
+			insights[index].Body += " " + describeAverages(earlier, later)
 			insights[index].Evidence = append(insights[index].Evidence, citation.CiteMetric(later.Definition, later.Window.End))
 			break
 		}
@@ -81,7 +85,7 @@ func (d *derivation) composeWearableContext(f *finding, earlier, later metric.Av
 	return Insight{
 		Kind:         KindTrend,
 		Title:        d.selectTense(f.Date, title, title),
-		Body:         f.describeLatestChange(f) + " " + d.describeAverages(earlier, later),
+		Body:         joinSentences("It "+f.trend.DescribeMovementSince(f.previous)+".", d.confirmInRange(f), describeAverages(earlier, later)),
 		Question:     composeQuestion([]*finding{f}),
 		Evidence:     evidence,
 		EvidenceDate: f.Date,
@@ -92,12 +96,11 @@ func (d *derivation) composeWearableContext(f *finding, earlier, later metric.Av
 	}
 }
 
-func (d *derivation) describeAverages(earlier, later metric.Average) string {
+func describeAverages(earlier, later metric.Average) string {
 	definition := later.Definition
-	return fmt.Sprintf("Your daily %s averaged %s in the %d days before %s, and %s before %s. "+
+	return fmt.Sprintf("You averaged %s %s in the %d days before the previous test, and %s before this one. "+
 		"The two changes happened together, but one may not explain the other.",
-		definition.SentenceName, definition.FormatQuantity(earlier.Value), metric.ContextDays,
-		calendar.FormatDate(d.EarlierContext.Date), definition.FormatQuantity(later.Value), calendar.FormatDate(d.LaterContext.Date))
+		definition.FormatQuantity(earlier.Value), rateSuffixes[definition.Key], metric.ContextDays, definition.FormatQuantity(later.Value))
 }
 
 func (d *derivation) hasChangedBetweenContexts(f *finding) bool {

@@ -18,8 +18,8 @@ const (
 	maximumFittedPointCount = 5
 	daysPerYear             = 365.25
 	stablePercentPerYear    = 5
-	// earlySignDays is the span below which a yearly rate misleads: 2% in two weeks is 52% a year.
-	earlySignDays = 180
+	// EarlySignDays is the span below which a yearly rate misleads: 2% in two weeks is 52% a year.
+	EarlySignDays = 180
 	// finalQuarter is the progress across a range at which a value counts as close to the bound ahead.
 	finalQuarter = 0.75
 )
@@ -44,7 +44,7 @@ func (t *Trend) assignLabel() {
 		years[index] = float64(calendar.CountDays(fitted[0].Date, point.Date)) / daysPerYear
 		values[index] = *point.Interpretation.CanonicalValue
 	}
-	t.Label, t.IsEarlySign = LabelStable, t.countFittedDays() < earlySignDays
+	t.Label, t.IsEarlySign = LabelStable, t.countFittedDays() < EarlySignDays
 	mean := stat.Mean(values, nil)
 	if mean == 0 {
 		return

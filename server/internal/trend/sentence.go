@@ -1,8 +1,10 @@
 package trend
 
 import (
+	"cmp"
 	"fmt"
 	"math"
+	"slices"
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
@@ -20,13 +22,31 @@ var rangePositions = map[biomarker.Flag]string{
 
 // Describe states the trend in one sentence. Its numbers come from ListFittedPoints and LaterReading.
 func (t Trend) Describe() string {
-	sentence := "Your " + t.Biomarker.SentenceName + " " + t.DescribeMovementSince(t.ListFittedPoints()[0])
-	sentence += t.DescribeLatestPosition() + t.DescribeRate()
+	sentence := "Your " + t.Biomarker.SentenceName + " " + t.composePredicate()
 	if later := t.LaterReading; later != nil {
 		sentence += fmt.Sprintf("; a newer result, %s on %s, cannot be charted",
 			biomarker.FormatMeasurement(later.Measurement), calendar.FormatDate(later.Date))
 	}
 	return sentence + "."
+}
+
+// composePredicate avoids "rose" and "fell" for a stable trend, unless its last step deserves them.
+func (t Trend) composePredicate() string {
+	fitted, latest, position := t.ListFittedPoints(), t.GetLatestPoint(), t.DescribeLatestPosition()
+	if t.Label != LabelStable || t.IsEarlySign || t.FindDrift() != nil {
+		return t.DescribeMovementSince(fitted[0]) + position + t.DescribeRate()
+	}
+	startDate := calendar.FormatDate(fitted[0].Date)
+	previous, _ := t.FindPreviousPoint()
+	if t.IsLastStepLarge() || previous.Interpretation.Flag != latest.Interpretation.Flag {
+		return fmt.Sprintf("%s%s, though it has been stable overall since %s", t.DescribeMovementSince(previous), position, startDate)
+	}
+	compareValues := func(a, b Point) int { return cmp.Compare(a.Value, b.Value) }
+	lowest, highest := t.FormatValue(slices.MinFunc(fitted, compareValues)), t.FormatValue(slices.MaxFunc(fitted, compareValues))
+	if lowest == highest {
+		return fmt.Sprintf("was %s%s, unchanged since %s", t.FormatPoint(latest), position, startDate)
+	}
+	return fmt.Sprintf("was %s%s and has been stable since %s, between %s and %s", t.FormatPoint(latest), position, startDate, lowest, highest)
 }
 
 // DescribeMissingTrend replaces Describe for a biomarker that has results, but no point.
@@ -68,7 +88,7 @@ func (t Trend) DescribeRate() string {
 	case t.IsEarlySign:
 		return ", which is only an early sign after " + prose.FormatCount(t.countFittedDays(), "day", "days")
 	case t.Label == LabelStable && t.FindDrift() != nil:
-		return fmt.Sprintf(", a gradual drift that counts as stable at under %d%% a year", stablePercentPerYear)
+		return fmt.Sprintf(", a slow drift, though under %d%% a year counts as stable", stablePercentPerYear)
 	case t.Label == LabelStable:
 		return fmt.Sprintf(", which counts as stable at under %d%% a year overall", stablePercentPerYear)
 	default:

@@ -10,6 +10,10 @@ const (
 	approachPercentPerYear = 10
 	// minimumDriftPercent is the total change below which a run in one direction is not worth telling.
 	minimumDriftPercent = 5
+	// maximumDriftPointCount exceeds the fitted points, since a slow drift shows only over many reports.
+	maximumDriftPointCount = 10
+	// largeStepPercent is the change between two reports from which it is worth a mention.
+	largeStepPercent = 10
 )
 
 // IsApproachingBound reports a value within its range that moves at least 10% a year towards a bound
@@ -35,8 +39,12 @@ func (t Trend) FindDrift() []Point {
 	if t.Label == LabelNone || t.Label == LabelImproving {
 		return nil
 	}
+	points := t.Points[max(0, len(t.Points)-maximumDriftPointCount):]
+	if t.IsEarlySign {
+		points = t.ListFittedPoints()
+	}
 	for _, isRising := range []bool{true, false} {
-		run, moveCount := findRun(t.ListFittedPoints(), isRising)
+		run, moveCount := findRun(points, isRising)
 		first, last := *run[0].Interpretation.CanonicalValue, *run[len(run)-1].Interpretation.CanonicalValue
 		if moveCount >= 2 && 100*math.Abs(last-first) >= minimumDriftPercent*math.Abs(first) && t.IsAdverseMovement(isRising) {
 			return run
@@ -53,6 +61,16 @@ func (t Trend) IsLastStepAdverse() bool {
 	}
 	difference := t.ComputeChangeSince(previous).Difference
 	return difference != 0 && t.IsAdverseMovement(difference > 0)
+}
+
+// IsLastStepLarge reports whether the latest point differs from the previous one by 10% or more.
+func (t Trend) IsLastStepLarge() bool {
+	previous, found := t.FindPreviousPoint()
+	if !found {
+		return false
+	}
+	change := t.ComputeChangeSince(previous)
+	return change.Difference != 0 && (change.Percent == nil || math.Abs(*change.Percent) >= largeStepPercent)
 }
 
 // findRun returns the longest suffix of points that never moves against isRising and repeats a value

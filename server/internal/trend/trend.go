@@ -79,6 +79,9 @@ func SortByPriority(trends []Trend) {
 
 func (t Trend) computeRank() int {
 	latest := t.GetLatestPoint().Interpretation
+	if t.LaterReading != nil {
+		latest = t.LaterReading.Interpretation
+	}
 	return slices.Index([]bool{
 		latest.IsCritical,
 		latest.NeedsAttention && t.Label == LabelAttention,

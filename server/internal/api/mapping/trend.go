@@ -76,7 +76,11 @@ func mapTrend(computed trend.Trend) openapi.Trend {
 			return openapi.TrendPoint{RowID: point.RowID, Date: types.Date{Time: point.Date}, Value: point.Value}
 		}),
 	}
-	if previous, found := computed.FindPreviousPoint(); found {
+	if later := computed.LaterReading; later != nil && biomarker.FormatUnit(later.Measurement.Unit) == item.DisplayUnit {
+		// A newer ">90" has no point, but an older number must not be shown as the latest value.
+		item.Flag, item.NeedsAttention = openapi.Flag(later.Interpretation.Flag), later.Interpretation.NeedsAttention
+		item.DisplayValue = biomarker.FormatValue(later.Measurement)
+	} else if previous, found := computed.FindPreviousPoint(); found {
 		first := computed.Points[0]
 		item.LatestChange = MapChange(*previous.Reading, computed.ComputeChangeSince(previous))
 		item.TotalChange = MapChange(*first.Reading, computed.ComputeChangeSince(first))
