@@ -12,6 +12,7 @@ import (
 	"strings"
 	"syscall"
 
+	"terang/server/dev/demo"
 	"terang/server/dev/identityprovider"
 	"terang/server/dev/outbox"
 	"terang/server/internal/app"
@@ -75,8 +76,12 @@ func runServer(ctx context.Context, settings config.Config, listener net.Listene
 	}
 	defer server.Close()
 	server.Handler = routes.wrapHandler(server.Handler)
+	if err := demo.SeedMember(ctx, server, identityProvider); err != nil {
+		return err
+	}
 
 	fmt.Printf("Terang's API is at %s\n", settings.PublicURL)
 	fmt.Println("Sign in with any email address; its code is printed here, and no mail is sent.")
+	fmt.Printf("Sign in as %s for a member with five years of fictional reports.\n", demo.Email)
 	return server.Run(ctx, listener)
 }

@@ -6,6 +6,7 @@ import (
 	"terang/server/internal/api/mapping"
 	"terang/server/internal/api/openapi"
 	"terang/server/internal/family"
+	"terang/server/internal/optional"
 )
 
 // FamilyHandler serves the family history.
@@ -45,11 +46,7 @@ func (h FamilyHandler) UpdateFamilyMember(ctx context.Context, request openapi.U
 		if body.Condition != nil {
 			details.Condition = *body.Condition
 		}
-		if body.OnsetAge.IsNull() {
-			details.OnsetAge = nil
-		} else if body.OnsetAge.IsSpecified() {
-			details.OnsetAge = new(body.OnsetAge.MustGet())
-		}
+		details.OnsetAge = optional.ResolveField(body.OnsetAge, details.OnsetAge)
 	})
 	if err != nil {
 		return nil, err
