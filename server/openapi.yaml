@@ -1391,6 +1391,7 @@ components:
         - isEarlySign
         - flag
         - needsAttention
+        - latestDate
         - displayValue
         - displayUnit
         - refLow
@@ -1413,6 +1414,12 @@ components:
           type: boolean
         flag: { $ref: '#/components/schemas/Flag' }
         needsAttention: { type: boolean }
+        latestDate:
+          description: >-
+            The date of `displayValue`. It follows the last point when the latest reading is a
+            comparator such as ">90".
+          type: string
+          format: date
         displayValue: { type: string }
         displayUnit: { type: string }
         refLow: { type: number, format: double, nullable: true }
