@@ -63,7 +63,7 @@ func (o *overview) announceFollowUp() string {
 	if !o.HasFollowUp {
 		return ""
 	}
-	return "The report includes advice on what to do next, to go over with your doctor."
+	return "The report has " + o.joinWrittenParts() + ", to go over with your doctor."
 }
 
 func (o *overview) announceUnconfirmedResults() string {
@@ -75,7 +75,7 @@ func (o *overview) announceUnconfirmedResults() string {
 }
 
 func (o *overview) announceWrittenFindings() string {
-	if !o.HasWrittenFindings {
+	if !o.HasWrittenFindings || o.HasFollowUp {
 		return ""
 	}
 	return "Open the report to read its written findings, with the medical terms explained."

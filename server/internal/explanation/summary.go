@@ -113,18 +113,29 @@ func (o *overview) describeSensitiveResults() string {
 }
 
 func (o *overview) describeWrittenParts() string {
+	parts := o.joinWrittenParts()
 	switch {
-	case o.HasWrittenFindings && o.HasFollowUp:
-		return "This report has written findings and advice on what to do next. Go over both with your doctor, " +
-			"who can tell you what they mean for you."
-	case o.HasFollowUp:
-		return "This report includes advice on what to do next, which is worth going over with your doctor."
-	case o.HasWrittenFindings:
-		return "This report has written findings. We explain the medical terms, and your doctor can tell you " +
-			"what they mean for you."
-	default:
+	case parts == "":
 		return ""
+	case len(o.critical)+len(o.sensitive)+len(o.listNotableResults()) > 0:
+		// An earlier sentence already refers the member to a doctor.
+		return "The report also has " + parts + "."
+	case o.HasFollowUp:
+		return "This report has " + parts + ". It is worth going over with your doctor, who can arrange any next step."
+	default:
+		return "This report has " + parts + ". We explain the medical terms, and your doctor can tell you what they mean for you."
 	}
+}
+
+func (o *overview) joinWrittenParts() string {
+	var parts []string
+	if o.HasWrittenFindings {
+		parts = append(parts, "written findings")
+	}
+	if o.HasFollowUp {
+		parts = append(parts, "advice on what to do next")
+	}
+	return prose.JoinList(parts)
 }
 
 func (o *overview) describeBenignResults() string {

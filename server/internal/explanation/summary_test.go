@@ -115,7 +115,20 @@ func TestSummaryDoesNotReassureOverFollowUp(t *testing.T) {
 	interpreted.Narrative.FollowUps = []extraction.Passage{{Text: "Repeat the CT in 6 months.", PageNumber: 1}}
 	summary := interpreted.Summarize()
 	assert.NotRegexp(t, reassurancePattern, summary.Text)
-	assert.Equal(t, "The report includes advice on what to do next, to go over with your doctor.", summary.Headline)
+	assert.Equal(t, "The report has advice on what to do next, to go over with your doctor.", summary.Headline)
+}
+
+func TestSummaryOfProseReportRefersToADoctorOnce(t *testing.T) {
+	passages := []extraction.Passage{{Text: "Mild fatty liver.", PageNumber: 1}}
+	for _, narrative := range []report.Narrative{{Impressions: passages}, {Findings: passages, FollowUps: passages}} {
+		for _, rows := range [][]report.Row{nil, {highLDL}} {
+			interpreted := interpretRows(t, rows...)
+			interpreted.Narrative = narrative
+			summary := interpreted.Summarize()
+			assert.Equal(t, 1, strings.Count(summary.Text, "doctor"), summary.Text)
+			assert.Equal(t, 1, strings.Count(summary.Headline, "written findings"), summary.Headline)
+		}
+	}
 }
 
 func TestHeadlineRefersToAdverseSensitiveResultWithoutItsName(t *testing.T) {
