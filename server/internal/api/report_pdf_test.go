@@ -91,3 +91,22 @@ func TestLockedPDFIsReadFromACopyAndKeptAsUploaded(t *testing.T) {
 	member.Send(t, http.MethodGet, reportclient.BuildPath(draftID, "pages", "2"), nil).RequireStatus(t, http.StatusOK)
 	assert.Equal(t, data, member.Send(t, http.MethodGet, "/files/"+detail.FileKeys[0], nil).Body)
 }
+
+func TestLockedPDFLeavesNoPasswordOrContentInTheClear(t *testing.T) {
+	t.Parallel()
+	server, member := startReportServer(t)
+	draftID := reportclient.CreateDraft(t, member, 1)
+	reportclient.SendFile(t, member, draftID, 0, buildLockedPDF("secret-1980"), url.Values{"password": {"secret-1980"}}).
+		RequireStatus(t, http.StatusOK)
+	reportclient.WaitForExtraction(t, member, draftID)
+
+	textsByLocation := server.DumpTables(t)
+	textsByLocation["logs"] = server.ReadLogs()
+	for key, data := range server.ReadStoredFiles(t) {
+		textsByLocation[key] = string(data)
+	}
+
+	for location, text := range textsByLocation {
+		assert.NotRegexp(t, `secret-1980|%PDF-|[Gg]lucose|mg/dL`, text, location)
+	}
+}

@@ -41,7 +41,11 @@ func (s *Service) ReadPageImage(ctx context.Context, report *Report, pageNumber 
 	if err != nil {
 		return nil, err
 	}
-	if image, err = s.reader.RenderPage(ctx, data, options); err != nil {
+	image, err = s.reader.RenderPage(ctx, data, options)
+	if errors.Is(err, document.ErrDamagedFile) {
+		err = errors.Join(err, storage.ErrNotFound)
+	}
+	if err != nil {
 		return nil, fmt.Errorf("render page %d of report %s: %w", pageNumber, report.ID, err)
 	}
 	if err := s.store.WriteFile(ctx, key, image); err != nil {

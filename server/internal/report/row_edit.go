@@ -8,6 +8,7 @@ import (
 	"github.com/oapi-codegen/nullable"
 
 	"terang/server/internal/biomarker"
+	"terang/server/internal/optional"
 )
 
 // maxMagnitude exceeds any printed result, and keeps differences and slopes finite.
@@ -87,8 +88,8 @@ func (e RowEdit) applyQuantity(measurement *biomarker.Measurement) error {
 // applyRange ignores bounds that repeat displayedRange, so that a catalogue default never becomes the laboratory's.
 func (e RowEdit) applyRange(measurement *biomarker.Measurement, displayedRange biomarker.Range) error {
 	bounds := biomarker.Range{
-		Low:  applyBound(e.LowBound, measurement.Range.Low),
-		High: applyBound(e.HighBound, measurement.Range.High),
+		Low:  optional.ResolveField(e.LowBound, measurement.Range.Low),
+		High: optional.ResolveField(e.HighBound, measurement.Range.High),
 	}
 	if isSameRange(bounds, displayedRange) {
 		return nil
@@ -99,17 +100,6 @@ func (e RowEdit) applyRange(measurement *biomarker.Measurement, displayedRange b
 	}
 	measurement.Range = bounds
 	return nil
-}
-
-func applyBound(field nullable.Nullable[float64], current *float64) *float64 {
-	switch {
-	case !field.IsSpecified():
-		return current
-	case field.IsNull():
-		return nil
-	default:
-		return new(field.MustGet())
-	}
 }
 
 func validateResult(catalogue *biomarker.Catalogue, row *Row) error {
