@@ -95,6 +95,7 @@ func TestListTrendsShowsANewerComparatorAsTheLatestValue(t *testing.T) {
 	item := getOnlyTrend(t, member)
 
 	assert.Equal(t, ">200", item.DisplayValue)
+	assert.Equal(t, "2027-01-05", item.LatestDate.String())
 	assert.Equal(t, openapi.FlagHigh, item.Flag)
 }
 

@@ -97,18 +97,24 @@ func (d *derivation) buildFinding(readings []biomarker.Reading) *finding {
 // selectNewestReading prefers, among the readings of the newest date, a critical one, then an adverse
 // one, then the first uploaded, so that a duplicate upload does not change the evidence.
 func selectNewestReading(readings []biomarker.Reading) biomarker.Reading {
-	getSeverity := func(reading biomarker.Reading) int {
-		return -slices.Index([]bool{reading.Interpretation.IsCritical, reading.Interpretation.NeedsAttention, true}, true)
-	}
 	newestDate := readings[len(readings)-1].Date
 	start := slices.IndexFunc(readings, func(reading biomarker.Reading) bool { return reading.Date.Equal(newestDate) })
 	return slices.MaxFunc(readings[start:], func(a, b biomarker.Reading) int { return getSeverity(a) - getSeverity(b) })
 }
 
+func getSeverity(reading biomarker.Reading) int {
+	switch {
+	case reading.Interpretation.IsCritical:
+		return 2
+	case reading.Interpretation.NeedsAttention:
+		return 1
+	default:
+		return 0
+	}
+}
+
 func isSameResult(a, b biomarker.Reading) bool {
-	return a.Date.Equal(b.Date) && a.Interpretation.Flag == b.Interpretation.Flag &&
-		a.Interpretation.NeedsAttention == b.Interpretation.NeedsAttention &&
-		a.Interpretation.IsCritical == b.Interpretation.IsCritical
+	return a.Date.Equal(b.Date) && a.Interpretation.Flag == b.Interpretation.Flag && getSeverity(a) == getSeverity(b)
 }
 
 // isAbnormal reports an adverse result that is not a quantity above or below a range.

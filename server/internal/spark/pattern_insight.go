@@ -29,7 +29,7 @@ func (d *derivation) composePatterns() []Insight {
 		}
 		if len(insights) > 0 {
 			// Patterns often overlap, so only the first competes with results for the top of Home.
-			insight.score = scoreWearableContext
+			insight.score = scoreFurtherPattern
 		}
 		// The averages shift every week; the finding changes only when its direction does.
 		direction := trend.SelectByDirection(result.Matching.Average > result.Other.Average, "higher", "lower")

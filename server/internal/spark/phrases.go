@@ -8,6 +8,7 @@ import (
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
+	"terang/server/internal/explanation"
 	"terang/server/internal/prose"
 )
 
@@ -40,16 +41,7 @@ func formatReading(reading biomarker.Reading) string {
 
 // describePosition writes, for example, "above the lab’s range (up to 3.3 mmol/L)".
 func describePosition(reading biomarker.Reading) string {
-	interpretation := reading.Interpretation
-	if interpretation.Range.IsEmpty() {
-		return "marked " + string(interpretation.Flag) + " by the lab"
-	}
-	owner := "the lab’s"
-	if interpretation.RangeSource == biomarker.RangeSourceCatalogue {
-		owner = "Terang’s general"
-	}
-	return fmt.Sprintf("%s %s range (%s)",
-		prepositions[interpretation.Flag], owner, biomarker.FormatRange(interpretation.Range, reading.Measurement.Unit))
+	return explanation.DescribePosition(reading.Measurement, reading.Interpretation)
 }
 
 func joinNames(findings []*finding) string {

@@ -18,9 +18,10 @@ const (
 	scoreRecovered       = 420
 	scoreApproaching     = 400
 	scoreDrifting        = 390
-	scoreMoving          = 330
 	scoreImproving       = 340
+	scoreMoving          = 330
 	scoreWearableContext = 300
+	scoreFurtherPattern  = 280
 	scoreLargestChanges  = 250
 	scorePanelStrength   = 200
 	scoreOtherMovements  = 100

@@ -82,12 +82,18 @@ func (t Trend) computeRank() int {
 	if t.LaterReading != nil {
 		latest = t.LaterReading.Interpretation
 	}
-	return slices.Index([]bool{
-		latest.IsCritical,
-		latest.NeedsAttention && t.Label == LabelAttention,
-		latest.NeedsAttention,
-		t.Label == LabelAttention,
-		t.Label == LabelImproving,
-		true,
-	}, true)
+	switch {
+	case latest.IsCritical:
+		return 0
+	case latest.NeedsAttention && t.Label == LabelAttention:
+		return 1
+	case latest.NeedsAttention:
+		return 2
+	case t.Label == LabelAttention:
+		return 3
+	case t.Label == LabelImproving:
+		return 4
+	default:
+		return 5
+	}
 }

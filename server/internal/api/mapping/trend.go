@@ -68,6 +68,7 @@ func mapTrend(computed trend.Trend) openapi.Trend {
 		IsEarlySign:    computed.IsEarlySign,
 		Flag:           openapi.Flag(latest.Interpretation.Flag),
 		NeedsAttention: latest.Interpretation.NeedsAttention,
+		LatestDate:     types.Date{Time: latest.Date},
 		DisplayValue:   computed.FormatValue(latest),
 		DisplayUnit:    biomarker.FormatUnit(computed.Unit),
 		RefLow:         latest.Interpretation.Range.Low,
@@ -79,7 +80,7 @@ func mapTrend(computed trend.Trend) openapi.Trend {
 	if later := computed.LaterReading; later != nil && biomarker.FormatUnit(later.Measurement.Unit) == item.DisplayUnit {
 		// A newer ">90" has no point, but an older number must not be shown as the latest value.
 		item.Flag, item.NeedsAttention = openapi.Flag(later.Interpretation.Flag), later.Interpretation.NeedsAttention
-		item.DisplayValue = biomarker.FormatValue(later.Measurement)
+		item.LatestDate, item.DisplayValue = types.Date{Time: later.Date}, biomarker.FormatValue(later.Measurement)
 	} else if previous, found := computed.FindPreviousPoint(); found {
 		first := computed.Points[0]
 		item.LatestChange = MapChange(*previous.Reading, computed.ComputeChangeSince(previous))
