@@ -78,6 +78,9 @@ func parseName(text string) name {
 			parsed.mainTerms[term] = parsed.mainTerms[term] || depth == 0
 		}
 	}
+	if len(parsed.numerator) == len(parsed.terms) {
+		parsed.numerator = nil
+	}
 	return parsed
 }
 

@@ -55,14 +55,17 @@ func ArrangePage(source document.Page) Page {
 	for _, cellWords := range chainItems(words, func(word document.Word) document.Box { return word.LayoutBox }, areWordsAdjacent) {
 		cells = append(cells, newCell(cellWords))
 	}
-	page := Page{Number: source.Number, IsRecognized: source.IsRecognized}
+	return Page{Number: source.Number, Lines: ArrangeLines(cells), IsRecognized: source.IsRecognized}
+}
+
+// ArrangeLines groups cells into lines, from top to bottom.
+func ArrangeLines(cells []*Cell) []Line {
+	var lines []Line
 	for _, lineCells := range chainItems(cells, func(cell *Cell) document.Box { return cell.Box }, func(_, _ *Cell) bool { return true }) {
-		page.Lines = append(page.Lines, NewLine(joinPaddedRanges(lineCells)))
+		lines = append(lines, NewLine(joinPaddedRanges(lineCells)))
 	}
-	slices.SortStableFunc(page.Lines, func(first, second Line) int {
-		return cmp.Compare(first.Box.Center().Y, second.Box.Center().Y)
-	})
-	return page
+	slices.SortStableFunc(lines, func(first, second Line) int { return cmp.Compare(first.Box.Center().Y, second.Box.Center().Y) })
+	return lines
 }
 
 func areWordsAdjacent(left, right document.Word) bool {

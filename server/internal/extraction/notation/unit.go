@@ -14,7 +14,7 @@ var (
 	// compoundUnitPattern recognises units outside the catalogue, such as "mOsm/kg" or "mg/24h".
 	compoundUnitPattern = compileWhole(`(?:` + unitAtomExpression + `)?(?:/(?:` + unitAtomExpression + `))+`)
 	// powerUnitPattern recognises a count unit even when its exponent is flattened or garbled: "109/L", "x10°/L".
-	powerUnitPattern = compilePrefix(`(?:[x×*] ?1[0O] ?[^\s/]{0,4} ?|[x×] ?E\d\d?|10\(\d\d?\)|10 ?[^\s\d/.,\-–()]{1,2} ?\d{0,2} ?|10\d?(?:[369]|12))/ ?[\pL\d|]{1,4}`)
+	powerUnitPattern = compilePrefix(`(?:[x×*] ?1[0O] ?[^\s/]{0,4} ?|[x×] ?E\d\d?|10\(\d\d?\)|10 ?[\^*E] ?\d\d? ?|10[^\s\d\pL/.,\-–()]{1,2}\d{0,2} ?|10\d?(?:[369]|12))/ ?[\pL\d|]{1,4}`)
 )
 
 // IsUnit reports whether text is a catalogue unit or is composed of common unit symbols.

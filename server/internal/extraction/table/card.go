@@ -16,15 +16,6 @@ const (
 	minTitleHeight = 0.93
 )
 
-// lacksValue reports whether the line of candidate holds no more than a name and a range.
-func (p *page) lacksValue(candidate *entry) bool {
-	if !candidate.hasOwnValue() {
-		return true
-	}
-	values := layout.FilterByKind(candidate.fields, valueKinds...)
-	return len(values) == 1 && values[0].Kind == notation.KindInterval && !mayHaveIntervalValue(candidate)
-}
-
 // attachCard collects the value, unit and range that a card or a gauge prints under or over its title.
 func (p *page) attachCard(title *entry) {
 	if title.name[0].Index > maxBulletTokenCount || len(title.name) > maxNameTokenCount || title.name[0].Text == "(" || title.match.IsGeneric {
@@ -90,24 +81,26 @@ func startsOtherCard(title *entry, source *line) bool {
 	})
 }
 
-// listValueCellsAbove returns the value of a tile that prints its title under the value.
+// listValueCellsAbove returns a value that no earlier title has claimed and that stands directly
+// over title, as on a dashboard tile, or over the range beside title.
 func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*layout.Cell {
 	above := title.line.above
 	if above == nil || above.isHeader || len(above.entries) > 0 {
 		return nil
 	}
 	cells := p.listFreeCells(title, above)
-	if len(cells) == 0 || !cells[0].Tokens[0].HasKind(plainValueKinds...) || layout.MeasureHorizontalOverlap(cells[0].Box, title.name[0].Cell.Box) <= 0 {
+	if len(cells) == 0 || !layout.ContainsKind(cells[0].Tokens, plainValueKinds...) || countProseWords(cells[0].Tokens) > 0 {
 		return nil
 	}
+	isUnderValue := func(token *layout.Token) bool { return layout.MeasureHorizontalOverlap(cells[0].Box, token.Box) > 0 }
 	gap := title.getNameBox().Y - cells[0].Box.Bottom()
 	hasCloserValueBelow := slices.ContainsFunc(cellsBelow, func(cell *layout.Cell) bool {
 		return containsOwnValue(cell.Tokens) && cell.Box.Y-title.getNameBox().Bottom() <= distanceTolerance*gap
 	})
-	if gap > title.getNameBox().Height || hasCloserValueBelow {
-		return nil
+	if gap <= title.getNameBox().Height && (slices.ContainsFunc(title.fields, isUnderValue) || (slices.ContainsFunc(title.name, isUnderValue) && !hasCloserValueBelow)) {
+		return cells
 	}
-	return cells
+	return nil
 }
 
 // isCardResult tells a card from a column of an interpretation table, whose header also names a test.

@@ -28,7 +28,7 @@ func (p *page) attachDetails() {
 		switch {
 		case p.claimedCells[current.name[0].Cell] && p.linesByCell[current.name[0].Cell] == current.line:
 			current.fields = nil
-		case p.lacksValue(current):
+		case current.lacksValue():
 			p.attachCard(current)
 		default:
 			p.attachLinesBelow(current)
@@ -54,7 +54,7 @@ func startsOtherResult(owner *entry, source *line) bool {
 		if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return owner.spansCell(token.Cell) }) {
 			return false
 		}
-		isRemark := other.name[0].Text == "(" || other.match.IsGeneric || other.name[0].Index > 0
+		isRemark := other.name[0].Text == "(" || isAnnotation(other) || other.match.IsGeneric || other.name[0].Index > 0
 		return (other.match.Quality >= analyte.QualityLikely && (!isRemark || other.hasOwnValue())) ||
 			(other.hasOwnValue() && !isRemark && !isAdministrative(other) && len(other.name) <= maxUnknownNameWordCount &&
 				other.getNameBox().X <= owner.getNameBox().X+maxIndent*owner.getNameBox().Height)
@@ -77,7 +77,7 @@ func (p *page) attachBandsAbove(owner *entry) {
 	lower := owner.line
 	widestGap, ownedCount := 0.0, 0
 	for upper := lower.above; upper != nil && len(run) <= maxDetailLineCount; lower, upper = upper, upper.above {
-		if gap := measureDistance(upper, lower); gap > distanceTolerance*widestGap || upper.isHeader {
+		if gap := measureDistance(upper.Box, lower.Box); gap > distanceTolerance*widestGap || upper.isHeader {
 			widestGap, ownedCount = gap, len(run)
 		}
 		if len(upper.entries) > 0 || !layout.ContainsKind(upper.Tokens, rangeKinds...) || layout.ContainsKind(upper.Tokens, plainValueKinds...) {
@@ -110,7 +110,7 @@ func (p *page) attachLinesBelow(owner *entry) {
 			continue
 		}
 		details := p.selectDetailCells(owner, cells)
-		if len(details) == 0 && !isAnnotation(cells) {
+		if len(details) == 0 && !isNameAnnotation(source, cells) {
 			return
 		}
 		owner.details = append(owner.details, p.claimCells(details)...)
@@ -126,9 +126,10 @@ func holdsSecondQuantity(owner *entry, cells []*layout.Cell) bool {
 		!slices.ContainsFunc(owner.fields, func(token *layout.Token) bool { return areUnitsEqual(token.Text, units[0].Text) })
 }
 
-// isAnnotation reports whether cells are a method or a translation under a name.
-func isAnnotation(cells []*layout.Cell) bool {
-	return len(cells) == 1 && (len(cells[0].Terms) == 0 || cells[0].Tokens[0].Text == "(" || cells[0].Terms[0] == "method")
+// isNameAnnotation reports whether source holds only a method or a translation.
+func isNameAnnotation(source *line, cells []*layout.Cell) bool {
+	return len(cells) == 1 && (len(cells[0].Terms) <= 1 || (len(source.entries) > 0 && isAnnotation(source.entries[0]))) &&
+		!lexicon.NoteLabels.OccursIn(cells[0].Terms)
 }
 
 // selectDetailCells returns the cells that continue the unit or the range of owner.

@@ -46,6 +46,12 @@ func (e *entry) hasPlainValue() bool { return layout.ContainsKind(e.fields, plai
 // hasOwnValue is hasValue without the ranges and band labels that may share a line with a wrapped name.
 func (e *entry) hasOwnValue() bool { return containsOwnValue(e.fields) }
 
+// lacksValue reports whether the entry has no more than a name, a unit and a range.
+func (e *entry) lacksValue() bool {
+	values := layout.FilterByKind(e.fields, valueKinds...)
+	return !e.hasOwnValue() || (len(values) == 1 && values[0].Kind == notation.KindInterval && !mayHaveIntervalValue(e))
+}
+
 func containsOwnValue(tokens []*layout.Token) bool {
 	return slices.ContainsFunc(tokens, func(token *layout.Token) bool {
 		switch token.Kind {

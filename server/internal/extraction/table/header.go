@@ -106,7 +106,7 @@ func (p *page) assignHeaders() {
 
 // startsOtherTable reports whether source has a name where its inherited header expects data.
 func (p *page) startsOtherTable(source *line) bool {
-	if source.header == nil || len(source.entries) == 0 || !isPaneResult(source.entries[0]) || source.entries[0].isInline() {
+	if source.header == nil || len(source.entries) == 0 || !source.entries[0].isMatched() || !source.entries[0].hasValue() || source.entries[0].isInline() {
 		return false
 	}
 	name := source.entries[0].name[0]

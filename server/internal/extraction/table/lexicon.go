@@ -29,6 +29,7 @@ var lexicon = vocabulary.MustDecode[struct {
 		BloodPanels                vocabulary.PhraseSet `yaml:"blood_panels"`
 	} `yaml:"sections"`
 	StatusLabels        vocabulary.PhraseSet `yaml:"status_labels"`
+	MethodLabels        vocabulary.PhraseSet `yaml:"method_labels"`
 	NoteLabels          vocabulary.PhraseSet `yaml:"note_labels"`
 	StatusWords         vocabulary.PhraseSet `yaml:"status_words"`
 	GuidanceWords       vocabulary.PhraseSet `yaml:"guidance_words"`
@@ -49,6 +50,7 @@ var (
 		notation.KindNumber, notation.KindPair, notation.KindTitre, notation.KindQualitative,
 		notation.KindBound, notation.KindInterval,
 	}
+	dataKinds = append([]notation.Kind{notation.KindUnit}, valueKinds...)
 	// textKinds may be part of a label.
 	textKinds = []notation.Kind{notation.KindWord, notation.KindPunctuation, notation.KindFlag, notation.KindQualitative}
 )

@@ -4,13 +4,28 @@ import (
 	"math"
 	"slices"
 
+	"terang/server/internal/document"
 	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
 
-// minPaneResultCount separates a table from a single line with several results.
-const minPaneResultCount = 2
+const (
+	// minPaneNameCount separates a table from a single line with several results.
+	minPaneNameCount = 2
+	// maxPaneLineGap is the most lines between two names of one pane, counting those of the pane beside it.
+	maxPaneLineGap = 16
+	// maxPaneOverhang, in text heights, is how far left of its names a pane's headings and flags may start.
+	maxPaneOverhang = 5.0
+)
+
+// gutter is the empty strip between two tables or two columns of cards.
+type gutter struct {
+	// nameBox is the box of a name of the right pane.
+	nameBox document.Box
+	// left is where the data of the left pane ends.
+	left float64
+}
 
 // splitPanes links lines in reading order. Where tables stand side by side, it cuts the lines at
 // the gutter and puts the left table first. above is the line over lines[0].
@@ -24,102 +39,122 @@ func (p *page) splitPanes(lines []*line, above *line) []*line {
 			ordered, above = append(ordered, current), current
 		}
 	}
-	consumedCount := 0
-	for index := 0; index < len(lines); index++ {
-		gutter, hasGutter := findGutter(lines[index])
-		if !hasGutter {
-			continue
-		}
-		start, end := findPaneSpan(lines[consumedCount:], index-consumedCount, gutter)
+	for {
+		strip, start, end := findPanes(lines)
 		if start == end {
-			continue
+			appendLines(lines)
+			return ordered
 		}
-		appendLines(lines[consumedCount : consumedCount+start])
-		left, right := p.cutLines(lines[consumedCount+start:consumedCount+end], gutter)
+		appendLines(lines[:start])
+		left, right := p.cutLines(lines[start:end], strip)
 		left, right = p.splitPanes(left, above), p.splitPanes(right, above)
-		ordered, above = append(append(ordered, left...), right...), left[len(left)-1]
-		consumedCount += end
-		index = consumedCount - 1
+		ordered, above, lines = slices.Concat(ordered, left, right), left[len(left)-1], lines[end:]
 	}
-	appendLines(lines[consumedCount:])
-	return ordered
 }
 
-// findGutter returns the x coordinate just left of a second result on the line.
-func findGutter(source *line) (float64, bool) {
-	// margin, in text heights, leaves room for a heading that is not indented and for a flag.
-	const margin = 1.5
-	for index := 1; index < len(source.entries); index++ {
-		previous, current := source.entries[index-1], source.entries[index]
-		if previous.hasValue() && isPaneResult(current) && previous.fields[len(previous.fields)-1].Cell != current.name[0].Cell {
-			box := current.name[0].Cell.Box
-			return max(box.X-margin*box.Height, (previous.fields[len(previous.fields)-1].Cell.Box.X+box.X)/2), true
+// findPanes returns the first run of lines with a column of names that has other results on its left.
+func findPanes(lines []*line) (strip gutter, start, end int) {
+	leftmost := math.Inf(1)
+	for _, current := range lines {
+		if names := listNameBoxes(current); len(names) > 0 {
+			leftmost = min(leftmost, names[0].X)
 		}
 	}
-	return 0, false
+	for index, current := range lines {
+		for _, nameBox := range listNameBoxes(current) {
+			if strip = (gutter{nameBox: nameBox, left: nameBox.X - maxPaneOverhang*nameBox.Height}); strip.left <= leftmost {
+				continue
+			}
+			if start, end = strip.findSpan(lines, index); start < end && strip.fitLeftPane(lines[start:end]) {
+				return strip, start, end
+			}
+		}
+	}
+	return gutter{}, 0, 0
 }
 
-func isPaneResult(candidate *entry) bool {
-	return candidate.match.Quality >= analyte.QualityLikely && candidate.hasValue() && candidate.name[0].Index <= 1
+// listNameBoxes returns the cells of source that start with the name of a biomarker.
+func listNameBoxes(source *line) []document.Box {
+	var boxes []document.Box
+	for _, current := range source.entries {
+		if current.match.Quality >= analyte.QualityLikely && current.name[0].Index <= 1 {
+			boxes = append(boxes, current.name[0].Cell.Tokens[0].Box)
+		}
+	}
+	return boxes
 }
 
-// findPaneSpan returns the lines around lines[index] that have a table right of gutter.
-func findPaneSpan(lines []*line, index int, gutter float64) (start, end int) {
-	start, end = index, index+1
-	for start > 0 && respectsGutter(lines[start-1], gutter) {
+// findSpan returns the lines around lines[index] that the gutter runs through.
+func (g gutter) findSpan(lines []*line, index int) (start, end int) {
+	nameCount := 0
+	end = index
+	for next := index; next < min(len(lines), end+maxPaneLineGap) && !g.isCrossedBy(lines[next]); next++ {
+		if slices.ContainsFunc(listNameBoxes(lines[next]), func(box document.Box) bool { return areLeftAligned(g.nameBox, box) }) {
+			nameCount, end = nameCount+1, next+1
+		}
+	}
+	if nameCount < minPaneNameCount {
+		return 0, 0
+	}
+	for start = index; start > 0 && g.continuesThrough(lines[start-1]); {
 		start--
 	}
-	for end < len(lines) && respectsGutter(lines[end], gutter) {
+	for end < len(lines) && g.continuesThrough(lines[end]) {
 		end++
-	}
-	resultCount := 0
-	for _, current := range lines[start:end] {
-		if slices.ContainsFunc(current.entries, func(candidate *entry) bool {
-			return isPaneResult(candidate) && math.Abs(candidate.getNameBox().X-gutter) <= maxIndent*candidate.getNameBox().Height
-		}) {
-			resultCount++
-		}
-	}
-	if resultCount < minPaneResultCount {
-		return 0, 0
 	}
 	return start, end
 }
 
-// respectsGutter reports whether no cell crosses gutter and no result continues past it.
-func respectsGutter(source *line, gutter float64) bool {
-	cutIndex := findCutIndex(source, gutter)
-	if cutIndex > 0 && source.Cells[cutIndex-1].Box.Right() > gutter+maxIndent*source.Cells[0].Box.Height {
-		return false
-	}
-	if cutIndex == 0 || cutIndex == len(source.Cells) {
-		return true
-	}
-	first := source.Cells[cutIndex]
-	startsWithName := slices.ContainsFunc(source.entries, func(candidate *entry) bool {
-		return candidate.isMatched() && candidate.name[0].Cell == first
-	})
-	isAtGutter := first.Box.X-gutter <= 2*maxIndent*first.Box.Height
-	return startsWithName || len(source.entries) == 0 || !source.entries[0].hasValue() ||
-		(isAtGutter && layout.ContainsKind(first.Tokens, notation.KindWord, notation.KindFlag))
+func (g gutter) isCrossedBy(source *line) bool {
+	return slices.ContainsFunc(source.Cells, func(cell *layout.Cell) bool { return cell.Box.X < g.left && cell.Box.Right() > g.nameBox.X })
 }
 
-func findCutIndex(source *line, gutter float64) int {
-	if index := slices.IndexFunc(source.Cells, func(cell *layout.Cell) bool { return cell.Box.X > gutter }); index >= 0 {
+// continuesThrough is false for a row of a full-width table, whose data lies on both sides.
+func (g gutter) continuesThrough(source *line) bool {
+	cutIndex := g.findCutIndex(source)
+	if cutIndex == 0 || cutIndex == len(source.Cells) || len(source.entries) == 0 || !source.entries[0].hasValue() {
+		return !g.isCrossedBy(source)
+	}
+	first := source.Cells[cutIndex]
+	startsWithText := layout.ContainsKind(first.Tokens, notation.KindWord, notation.KindFlag) && first.Box.X <= g.nameBox.X+maxIndent*g.nameBox.Height
+	return !g.isCrossedBy(source) && (startsWithText || layout.ContainsKind(layout.NewLine(source.Cells[cutIndex:]).Tokens, plainValueKinds...) &&
+		containsOwnValue(layout.NewLine(source.Cells[:cutIndex]).Tokens))
+}
+
+// fitLeftPane moves the gutter's left edge to the data of the left pane, and reports whether that pane has results.
+func (g *gutter) fitLeftPane(lines []*line) bool {
+	nameCount, valueCount := 0, 0
+	for _, current := range lines {
+		names := listNameBoxes(current)
+		if len(names) > 0 && names[0].X < g.left {
+			nameCount++
+		}
+		for _, token := range layout.FilterByKind(current.Tokens, dataKinds...) {
+			isName := len(current.entries) > 0 && (slices.Contains(current.entries[0].name, token) || slices.Contains(current.entries[0].leading, token) && len(names) > 0 && names[0].X < g.left)
+			if token.Cell.Box.Right() < g.nameBox.X && !isName {
+				g.left = max(g.left, token.Cell.Box.Right())
+				valueCount++
+			}
+		}
+	}
+	return nameCount > 0 && valueCount >= nameCount
+}
+
+func (g gutter) findCutIndex(source *line) int {
+	if index := slices.IndexFunc(source.Cells, func(cell *layout.Cell) bool {
+		return cell.Box.X >= g.left && cell.Box.Right() > (g.left+g.nameBox.X)/2
+	}); index >= 0 {
 		return index
 	}
 	return len(source.Cells)
 }
 
-func (p *page) cutLines(lines []*line, gutter float64) (left, right []*line) {
+// cutLines groups the cells on each side into lines again, since two tables need not share baselines.
+func (p *page) cutLines(lines []*line, strip gutter) (left, right []*line) {
+	var leftCells, rightCells []*layout.Cell
 	for _, current := range lines {
-		cutIndex := findCutIndex(current, gutter)
-		if cutIndex > 0 {
-			left = append(left, p.newLine(layout.NewLine(current.Cells[:cutIndex])))
-		}
-		if cutIndex < len(current.Cells) {
-			right = append(right, p.newLine(layout.NewLine(current.Cells[cutIndex:])))
-		}
+		cutIndex := strip.findCutIndex(current)
+		leftCells, rightCells = append(leftCells, current.Cells[:cutIndex]...), append(rightCells, current.Cells[cutIndex:]...)
 	}
-	return left, right
+	return p.segmentLines(layout.ArrangeLines(leftCells)), p.segmentLines(layout.ArrangeLines(rightCells))
 }

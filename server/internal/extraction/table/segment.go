@@ -116,7 +116,7 @@ func (p *page) matchLongestName(tokens []*layout.Token) (name []*layout.Token, b
 	for _, end := range slices.Backward(listNameEnds(cellTokens)) {
 		// A colon is part of "A : G ratio", but it ends the heading in "Lipids: Total cholesterol".
 		hasColon := slices.ContainsFunc(tokens[:end], func(token *layout.Token) bool { return token.Text == ":" })
-		if match := p.matchTokens(tokens[:end]); match.Quality > best.Quality && (!hasColon || match.Quality > analyte.QualityPartial) {
+		if match := p.matchTokens(tokens[:end]); match.Quality > best.Quality && (match.Quality > analyte.QualityPartial || (!hasColon && tokens[0].Kind == notation.KindWord)) {
 			name, best = tokens[:end], match
 		}
 		if best.Quality == analyte.QualityExact {

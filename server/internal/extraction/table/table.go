@@ -7,6 +7,7 @@
 package table
 
 import (
+	"slices"
 	"time"
 
 	"terang/server/internal/biomarker"
@@ -96,17 +97,15 @@ func FindResults(pages []layout.Page, matcher *analyte.Matcher, options Options)
 	format := detectNumberFormat(analysedPages)
 	var results []Result
 	for _, current := range analysedPages {
-		results = append(results, current.readResults(format)...)
+		for _, selected := range current.entries {
+			results = append(results, current.buildResults(selected, format)...)
+		}
 	}
 	return results
 }
 
 func (p *page) findEntries(previousPageLine *line) {
-	var lines []*line
-	for _, source := range joinParagraphs(p.Lines) {
-		lines = append(lines, p.newLine(source))
-	}
-	p.lines = p.splitPanes(lines, nil)
+	p.lines = p.splitPanes(p.segmentLines(joinParagraphs(p.Lines)), nil)
 	p.linesByCell = map[*layout.Cell]*line{}
 	for _, current := range p.lines {
 		if current.predecessor = current.above; current.above == nil {
@@ -125,21 +124,22 @@ func (p *page) findEntries(previousPageLine *line) {
 	p.attachDetails()
 	p.assignSections()
 	p.linkNeighbours()
+	p.selectResults()
 }
 
-func (p *page) newLine(source layout.Line) *line {
-	created := &line{Line: source}
-	created.entries = p.segmentLine(created)
-	return created
+func (p *page) segmentLines(sources []layout.Line) []*line {
+	lines := make([]*line, len(sources))
+	for index, source := range sources {
+		lines[index] = &line{Line: source}
+		lines[index].entries = p.segmentLine(lines[index])
+	}
+	return lines
 }
 
 func detectNumberFormat(pages []*page) notation.NumberFormat {
 	var numbers []string
 	for _, current := range pages {
 		for _, candidate := range current.entries {
-			if !candidate.isMatched() {
-				continue
-			}
 			for _, token := range layout.FilterByKind(candidate.fields, notation.KindNumber, notation.KindBound, notation.KindInterval) {
 				numbers = append(numbers, token.Text)
 			}
@@ -148,15 +148,10 @@ func detectNumberFormat(pages []*page) notation.NumberFormat {
 	return notation.DetectNumberFormat(numbers)
 }
 
-func (p *page) readResults(format notation.NumberFormat) []Result {
+// selectResults keeps the entries that are results, with their values.
+func (p *page) selectResults() {
 	for _, current := range p.entries {
 		current.values = p.selectValues(current)
 	}
-	var results []Result
-	for _, current := range p.entries {
-		if len(current.values) > 0 && p.isResult(current) {
-			results = append(results, p.buildResults(current, format)...)
-		}
-	}
-	return results
+	p.entries = slices.DeleteFunc(p.entries, func(current *entry) bool { return len(current.values) == 0 || !p.isResult(current) })
 }

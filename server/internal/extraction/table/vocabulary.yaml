@@ -72,6 +72,7 @@ guidance_words: [target, targets, goal, goals, aim, should, may, might, can, if,
   considered, consider, diagnostic, diagnosis, patients, people, individuals, adults, keep, maintain, every, each,
   example, previous, previously, last, prior, usually, typically, corresponds, equivalent, associated, exceeding,
   exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means]
+method_labels: [method, methodology, technique, calculated, derived, by, sample, specimen, serum method]
 note_labels: [interpretation, interpretive, note, notes, comment, comments, classification, reference, desirable, optimal]
 dose_words: [tablet, tablets, tab, tabs, capsule, capsules, cap, caps, injection, syrup, sachet, daily, nightly, weekly,
   twice, od, bd, tds, om, prn, take, oral, orally, dose]

@@ -1,0 +1,143 @@
+package table
+
+import (
+	"math"
+	"slices"
+
+	"terang/server/internal/document"
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+)
+
+const (
+	// maxWrapDistance, in text heights, is the distance between the centres of two lines of one name.
+	maxWrapDistance = 1.8
+	// distanceTolerance is the ratio within which two line distances count as equal.
+	distanceTolerance = 1.15
+	// maxFragmentCount is the most lines that a name extends over on one side of its value.
+	maxFragmentCount = 3
+	// maxCentringOffset, in text heights, is the distance between a value and a name that are centred on each other.
+	maxCentringOffset = 0.95
+	// maxAnnotationHeight, as a fraction of the height of the name above, marks the small print of a method.
+	maxAnnotationHeight = 0.9
+)
+
+func getAbove(source *line) *line { return source.above }
+
+func getBelow(source *line) *line { return source.below }
+
+func measureDistance(first, second document.Box) float64 {
+	return math.Abs(first.Center().Y - second.Center().Y)
+}
+
+// getFragment returns the entry of a line that has a name and no value.
+func getFragment(source *line) *entry {
+	if source == nil || len(source.entries) != 1 || !source.entries[0].lacksValue() || len(source.entries[0].name) > maxNameTokenCount {
+		return nil
+	}
+	return source.entries[0]
+}
+
+// listFragments returns the names that continue the name of owner in one direction, nearest first.
+// A name that is closer to the next result belongs to that one.
+func listFragments(owner *entry, step func(*line) *line) []*entry {
+	var fragments []*entry
+	lastBox, lastDistance := owner.getNameBox(), 0.0
+	for source := step(owner.line); source != nil && len(fragments) < maxFragmentCount; source = step(source) {
+		if len(source.entries) == 0 {
+			if source.isHeader || measureDistance(lastBox, source.Box) > maxWrapDistance*lastBox.Height {
+				break
+			}
+			continue
+		}
+		box := source.entries[0].getNameBox()
+		distance := measureDistance(lastBox, box)
+		if distance > maxWrapDistance*lastBox.Height || !areLeftAligned(lastBox, box) {
+			break
+		}
+		if getFragment(source) == nil {
+			if distanceTolerance*distance < lastDistance {
+				return fragments[:len(fragments)-1]
+			}
+			break
+		}
+		fragments, lastBox, lastDistance = append(fragments, source.entries[0]), box, distance
+	}
+	return fragments
+}
+
+// isAnnotation reports whether candidate is a method or a remark under a name.
+func isAnnotation(candidate *entry) bool {
+	if candidate.isMatched() && !candidate.match.IsGeneric {
+		return false
+	}
+	above, box := candidate.line.above, candidate.getNameBox()
+	isSmallPrint := above != nil && len(above.entries) > 0 && above.entries[0].isMatched() &&
+		box.Height <= maxAnnotationHeight*above.entries[0].getNameBox().Height && measureDistance(box, above.Box) <= maxWrapDistance*box.Height
+	return isSmallPrint || candidate.name[0].Text == "(" || lexicon.MethodLabels.MeasurePrefix(splitTokenWords(candidate.name)) > 0
+}
+
+// findNameOfValueLine moves a name onto the line of its value, when the two are centred on each
+// other or the value is level with the method under the name.
+func (p *page) findNameOfValueLine(source *line) {
+	tokens := source.Tokens
+	if len(source.entries) == 1 && isAnnotation(source.entries[0]) {
+		tokens = slices.Concat(source.entries[0].leading, source.entries[0].fields)
+	} else if len(source.entries) > 0 || source.isHeader || source.absorbed != nil {
+		return
+	}
+	owner := findClosestName(source)
+	if owner == nil {
+		return
+	}
+	nameRight := owner.name[0].Cell.Box.Right()
+	valueIndex := slices.IndexFunc(tokens, func(token *layout.Token) bool { return token.Box.X > nameRight })
+	if valueIndex < 0 || (&entry{match: owner.match, fields: tokens[valueIndex:]}).lacksValue() {
+		return
+	}
+	fieldIndex := slices.IndexFunc(tokens, func(token *layout.Token) bool { return token.Box.Right() > owner.getNameBox().X })
+	p.claimCells(owner.line.Cells)
+	owner.line.entries, owner.line.absorbed = nil, owner
+	owner.details, owner.leading = owner.fields, slices.Concat(owner.leading, tokens[:fieldIndex])
+	owner.line, owner.fields, source.entries = source, slices.Clone(tokens[fieldIndex:]), []*entry{owner}
+}
+
+// findClosestName returns the name without a value that overlaps source, or that source annotates.
+func findClosestName(source *line) *entry {
+	for _, step := range []func(*line) *line{getAbove, getBelow} {
+		for other := step(source); other != nil && measureDistance(source.Box, other.Box) < maxCentringOffset*source.Box.Height; other = step(other) {
+			if len(other.entries) != 1 || isAnnotation(other.entries[0]) {
+				continue
+			}
+			// The range under a value may be level with the name.
+			hasOnlyRange := layout.ContainsKind(source.Tokens, plainValueKinds...) && !other.entries[0].hasPlainValue() &&
+				!layout.ContainsKind(other.entries[0].fields, notation.KindQualitative)
+			if getFragment(other) != nil || hasOnlyRange {
+				return other.entries[0]
+			}
+		}
+	}
+	lower := source
+	for range maxFragmentCount {
+		upper := lower.above
+		if upper == nil || measureDistance(upper.Box, lower.Box) > maxWrapDistance*upper.Box.Height {
+			return nil
+		}
+		if name := getFragment(upper); name != nil && !isAnnotation(name) {
+			if slices.ContainsFunc(source.Cells, func(cell *layout.Cell) bool { return annotates(cell, name) }) {
+				return name
+			}
+			return nil
+		}
+		if lower = upper; containsOwnValue(upper.Tokens) {
+			return nil
+		}
+	}
+	return nil
+}
+
+// annotates reports whether cell is in the column of name and holds neither a value nor a value's label.
+func annotates(cell *layout.Cell, name *entry) bool {
+	return areLeftAligned(name.getNameBox(), cell.Box) && !containsOwnValue(cell.Tokens) && !layout.ContainsKind(cell.Tokens, notation.KindDate) &&
+		(allLabels.MeasurePrefix(cell.Terms) == 0 || lexicon.MethodLabels.MeasurePrefix(cell.Terms) > 0 || layout.ContainsKind(cell.Tokens, dataKinds...))
+}
