@@ -124,7 +124,7 @@ func (r *Recognizer) readCrops(ctx context.Context, requests []cropRequest) ([]r
 			batch, err := r.runTesseract(ctx, lines)
 			for batchIndex, tokens := range batch {
 				index := firstIndex + batchIndex*processCount
-				readings[index] = mapToLayout(tokens, crops[index])
+				readings[index] = cleanReading(mapToLayout(tokens, crops[index]), requests[index].page.Runs[requests[index].runIndex])
 			}
 			return err
 		})

@@ -37,17 +37,6 @@ const (
 	textColumn       = 11
 )
 
-// token is one word of Tesseract's output, with its horizontal extent.
-type token struct {
-	text        string
-	left, right float64
-	// confidence is from 0 to 100.
-	confidence float64
-}
-
-// reading is the tokens of one run, from left to right.
-type reading []token
-
 // runTesseract reads each of lines as one line of text, in one process.
 func (r *Recognizer) runTesseract(ctx context.Context, lines []*image.Gray) ([]reading, error) {
 	ctx, cancel := context.WithTimeoutCause(ctx, r.options.Timeout, fmt.Errorf("%w of %s", ErrTimeout, r.options.Timeout))

@@ -104,6 +104,13 @@ func (p *Page) MapToImage(box geometry.Box) geometry.Box {
 	).Rotate(p.RotationDegrees, size).Normalize(size.Rotate(p.RotationDegrees))
 }
 
+// MeasureSourceHeight returns the text height of run in pixels of the source image.
+func (p *Page) MeasureSourceHeight(run Run) float64 {
+	foot := p.mapToSource(geometry.Point{X: run.Box.X, Y: run.Baseline})
+	head := p.mapToSource(geometry.Point{X: run.Box.X, Y: run.Baseline - run.TextHeight})
+	return math.Hypot(head.X-foot.X, head.Y-foot.Y)
+}
+
 func (p *Page) warpInk() inkImage {
 	straight := p.ink
 	straight.pixels = raster.Warp(p.ink.pixels, image.Pt(int(p.Size.Width), int(p.Size.Height)), p.mapToSource, raster.SampleBilinear)

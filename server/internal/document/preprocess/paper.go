@@ -7,9 +7,10 @@ import (
 )
 
 const (
-	// minTextureLevel is the lower quartile of ink above which a tile has no bare paper. Print
+	// A tile has no bare paper if its lower quartile and its median exceed these levels. Print
 	// covers under half of a tile, whereas stone, cloth or carpet covers all of it.
-	minTextureLevel = 34
+	minTextureQuartile = 16
+	minTextureMedian   = 42
 	// A pixel is noise unless it exceeds the paper's level by minInkContrast levels and by
 	// noiseMultiple deviations.
 	minInkContrast = 12
@@ -21,7 +22,7 @@ const (
 // measureInk erases a textured desk from pixels and measures the levels of what remains.
 func measureInk(pixels *image.Gray, tileSize int) inkImage {
 	quartiles, medians := measureTiles(pixels, tileSize)
-	texture := maskTexture(quartiles)
+	texture := maskTexture(quartiles, medians)
 	var paperLevels, spreads raster.Histogram
 	for index, median := range medians.Pix {
 		if texture.Pix[index] == 0 {
@@ -36,7 +37,7 @@ func measureInk(pixels *image.Gray, tileSize int) inkImage {
 	}
 	ink := inkImage{pixels: pixels, paperLevel: paperLevels.FindQuantile(0.5)}
 	// The quartiles of a normal distribution are two thirds of a deviation from its median.
-	noiseDeviation := 3 * spreads.FindQuantile(0.6) / 2
+	noiseDeviation := 3 * spreads.FindQuantile(0.45) / 2
 	ink.noiseLevel = min(254, ink.paperLevel+max(minInkContrast, noiseMultiple*noiseDeviation))
 	histogram := raster.BuildHistogram(pixels, pixels.Rect)
 	clear(histogram[:ink.noiseLevel])
@@ -58,8 +59,15 @@ func measureTiles(pixels *image.Gray, tileSize int) (lowerQuartiles, medians *im
 }
 
 // maskTexture marks the areas without bare paper that reach the edge of the image.
-func maskTexture(lowerQuartiles *image.Gray) *image.Gray {
-	texture := raster.Threshold(lowerQuartiles, minTextureLevel)
+func maskTexture(lowerQuartiles, medians *image.Gray) *image.Gray {
+	texture := raster.Threshold(medians, minTextureMedian)
+	for index, quartile := range lowerQuartiles.Pix {
+		if quartile <= minTextureQuartile {
+			texture.Pix[index] = 0
+		}
+	}
+	// The opening spares a line of blurred print that the edge of the image cuts off.
+	texture = raster.ApplyClosing(raster.ApplyOpening(texture, 1), 2)
 	for _, area := range raster.FindComponents(texture) {
 		if area.Bounds.In(texture.Rect.Inset(1)) {
 			area.Fill(texture, 0)

@@ -33,6 +33,8 @@ type Run struct {
 	Glyphs, Marks []geometry.Box
 	Baseline      float64
 	TextHeight    float64
+	// HasAdjacentInk is set when ink too faint or too broken to be a glyph touches an end of the run.
+	HasAdjacentInk bool
 }
 
 // groupRuns chains the boxes of components into runs.

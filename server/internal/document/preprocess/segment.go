@@ -40,6 +40,7 @@ func (p *Page) segmentRuns() {
 	p.Runs = runs[:min(len(runs), maxRunCount)]
 	for index := range p.Runs {
 		p.Runs[index].setMetrics(layoutTextHeight)
+		p.Runs[index].HasAdjacentInk = hasAdjacentInk(p.Runs[index], straight)
 	}
 	slices.SortStableFunc(p.Runs, func(a, b Run) int { return cmp.Compare(a.Baseline, b.Baseline) })
 }
@@ -62,13 +63,28 @@ func (p *Page) isRuleFragment(component raster.Component) bool {
 	return 5*adjacentCount > 4*component.Area
 }
 
+func measureLevels(run Run, straight inkImage) (strokeLevel, paperLevel int) {
+	bounds := convertToRectangle(run.Box)
+	return raster.BuildHistogram(straight.pixels, bounds).FindQuantile(0.97),
+		raster.BuildHistogram(straight.pixels, bounds.Inset(-layoutTextHeight/2)).FindQuantile(0.4)
+}
+
 // isPrint requires dark strokes with bare paper around them, which the grain of a desk lacks.
 func isPrint(run Run, straight inkImage) bool {
-	bounds := convertToRectangle(run.Box)
-	strokeLevel := raster.BuildHistogram(straight.pixels, bounds).FindQuantile(0.97)
-	paperLevel := raster.BuildHistogram(straight.pixels, bounds.Inset(-layoutTextHeight/2)).FindQuantile(0.4)
+	strokeLevel, paperLevel := measureLevels(run, straight)
 	return float64(strokeLevel-paperLevel) >= minRunContrast*float64(straight.printLevel-straight.paperLevel) &&
 		strokeLevel >= minStrokeToPaperRatio*paperLevel
+}
+
+// hasAdjacentInk reports whether an eighth of the space for one more digit, at either end of run,
+// is half as dark as its strokes.
+func hasAdjacentInk(run Run, straight inkImage) bool {
+	strokeLevel, paperLevel := measureLevels(run, straight)
+	margin, width := inkMargin*run.TextHeight, run.TextHeight/2
+	return slices.ContainsFunc([]float64{run.Box.X - margin - width, run.Box.Right() + margin}, func(x float64) bool {
+		side := geometry.Box{X: x, Y: run.Baseline - run.TextHeight, Width: width, Height: run.TextHeight}
+		return 2*raster.BuildHistogram(straight.pixels, convertToRectangle(side)).FindQuantile(0.875) > strokeLevel+paperLevel
+	})
 }
 
 func convertToBox(bounds image.Rectangle) geometry.Box {
