@@ -31,7 +31,6 @@ function createProject(platform) {
 }
 
 // Read when modules load, so they are set before Jest starts its workers.
-process.env.EXPO_PUBLIC_API_URL = 'https://api.terang.example';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Asia/Singapore';
 
