@@ -6,6 +6,8 @@ import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import type { UserUpdate } from '@/api/schema';
 import { useDevice } from '@/device/device';
+import { strings } from '@/i18n';
+import { showToast } from '@/ui/toast';
 
 import { endSession, updateSessionUser } from './session';
 
@@ -56,5 +58,6 @@ export function useDeleteAccountMutation(): UseMutationResult<void, Error, void>
       await api.DELETE('/account');
       await endSession(device);
     },
+    onSuccess: () => showToast({ message: strings.profile.deleteAccount.deleted }),
   });
 }

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { openSettings } from 'expo-linking';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState, type ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/connectivity';
+import { getErrorMessage } from '@/api/error-message';
+import { useUpdateAccountMutation } from '@/auth/account-hooks';
+import { useUser } from '@/auth/session-store';
+import { useDevice } from '@/device/device';
+import { strings } from '@/i18n';
+import { Dialog } from '@/ui/dialog';
+import { SwitchRow } from '@/ui/settings-row';
+import { showToast } from '@/ui/toast';
+
+const text = strings.profile.appLock;
+
+export function AppLockRow(): ReactElement {
+  const { biometrics } = useDevice();
+  const isOnline = useIsOnline();
+  const isEnabled = useUser()?.appLock ?? false;
+  const updateAccount = useUpdateAccountMutation();
+  const [isEnrolmentDialogOpen, setIsEnrolmentDialogOpen] = useState(false);
+
+  const changeAppLock = useMutation({
+    async mutationFn(appLock: boolean) {
+      const isEnrolled = await biometrics.isEnrolled();
+      if (appLock && !isEnrolled) return setIsEnrolmentDialogOpen(true);
+      // A phone without a screen lock cannot authenticate, but must be able to turn the lock off.
+      const promptMessage = appLock ? text.enablePrompt : text.disablePrompt;
+      if (isEnrolled && !(await biometrics.authenticate(promptMessage))) return undefined;
+      return updateAccount.mutateAsync({ appLock });
+    },
+    onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
+  });
+
+  return (
+    <>
+      <SwitchRow
+        icon={LockKeyhole}
+        title={text.title}
+        subtitle={text.subtitle}
+        value={changeAppLock.isPending ? changeAppLock.variables : isEnabled}
+        isDisabled={!isOnline || changeAppLock.isPending}
+        onChange={(appLock) => changeAppLock.mutate(appLock)}
+      />
+      <Dialog
+        title={text.notEnrolledTitle}
+        message={text.notEnrolledMessage}
+        isOpen={isEnrolmentDialogOpen}
+        onClose={() => setIsEnrolmentDialogOpen(false)}
+        confirmAction={{
+          label: strings.common.openSettings,
+          onPress() {
+            setIsEnrolmentDialogOpen(false);
+            void openSettings();
+          },
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/connectivity';
+import { getErrorMessage } from '@/api/error-message';
+import { useDeleteAccountMutation } from '@/auth/account-hooks';
+import { strings } from '@/i18n';
+import { Button } from '@/ui/button';
+import { RowGroup } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { StackScreen } from '@/ui/screen';
+import { SettingsRow } from '@/ui/settings-row';
+import { TextField } from '@/ui/text-field';
+
+const text = strings.profile.deleteAccount;
+
+export function DeleteAccountScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const deleteAccount = useDeleteAccountMutation();
+  const [confirmation, setConfirmation] = useState('');
+  const isConfirmed = confirmation.trim() === text.confirmationWord;
+
+  const footer = (
+    <>
+      {deleteAccount.error && (
+        <Notice tone="danger" message={getErrorMessage(deleteAccount.error)} />
+      )}
+      <Button
+        label={text.action}
+        variant="destructive"
+        isDisabled={!isConfirmed || !isOnline}
+        isLoading={deleteAccount.isPending}
+        onPress={deleteAccount.mutate}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen
+      overline={strings.profile.title}
+      title={text.title}
+      subtitle={text.introduction}
+      footer={footer}
+    >
+      <RowGroup>
+        <ListRow icon={Link2Off} tone="danger" {...text.consequences.access} />
+        <ListRow icon={Trash} tone="danger" {...text.consequences.data} />
+      </RowGroup>
+      <RowGroup>
+        <SettingsRow
+          icon={Download}
+          title={text.exportFirst}
+          onPress={() => router.navigate('/export')}
+        />
+      </RowGroup>
+      <TextField
+        label={text.confirmationLabel}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </StackScreen>
+  );
+}
