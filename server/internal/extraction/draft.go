@@ -26,7 +26,10 @@ func (d *draft) isUrineTest() bool {
 	return d.marker != nil && d.marker.Specimen == biomarker.SpecimenUrine
 }
 
-func (d *draft) isQualitative() bool { return biomarker.IsQualitativeValue(d.ValueText) }
+// isQualitative reports whether the value is words, known or not, rather than a number or a comparator.
+func (d *draft) isQualitative() bool {
+	return d.Value == nil && !biomarker.IsIntervalValue(d.ValueText)
+}
 
 func (d *draft) isPlausible() bool { return d.Value == nil || d.marker.IsPlausible(*d.Value, d.Unit) }
 

@@ -35,7 +35,7 @@ var (
 	modifierTerms = buildTermSet(lexicon.ModifierWords)
 
 	symbolReplacer = strings.NewReplacer(
-		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " absolute ", "é", "e",
+		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " (absolute) ", "é", "e",
 		" to ", "/", ":", "/", "[", "(", "]", ")")
 	spellingReplacer = strings.NewReplacer("ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
 	termPattern      = regexp.MustCompile(`[a-z]+|\d+|[()/]`)

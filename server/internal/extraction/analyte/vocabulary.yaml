@@ -54,7 +54,7 @@ neutral_words: [
   hplc, clia, cmia, eclia, eia, elisa, ia, ise, ifcc, ngsp, dcct, idms, enzymatic, jaffe, hexokinase, kinetic,
   photometry, colorimetric, immunoassay, immunoturbidimetry, turbidimetry, impedance, microscopy, dipstick,
   friedewald, martin, hopkins, sampson, westergren, ckd, epi, mdrd, formula, equation, standardised, si, percent,
-  observation, using, sitting, seated, resting, new, marker, tumour, virus]
+  observation, using, oral, sitting, seated, resting, new, marker, tumour, virus]
 
 # Words that make a name mean a different test, unless one of the biomarker's own aliases has them.
 modifier_words: [

@@ -7,14 +7,17 @@ import (
 	"terang/server/internal/document"
 )
 
-// rulePattern matches dot leaders and rules that are drawn with characters.
-var rulePattern = regexp.MustCompile(`[.·]{4,}|^\.{3}|\.{3}$|…{2,}|^[…|¦.]$|[-=]{3,}|_+|\*{4,}|[\x{2500}-\x{259F}]+`)
+// rulePattern matches footnote daggers, and dot leaders and rules that are drawn with characters.
+var rulePattern = regexp.MustCompile(`[.·]{4,}|^\.{3}|\.{3}$|…{2,}|^[…|¦.]$|[-=]{3,}|_+|\*{4,}|[\x{2500}-\x{259F}†‡§]+`)
+
+// footnotePattern matches superscript digits after a word, which are not the exponent of a unit.
+var footnotePattern = regexp.MustCompile(`^(\pL{3,})[¹²³⁰-⁹]+$`)
 
 // cleanWords removes leaders, rules and words without text or area.
 func cleanWords(words []document.Word, isRecognized bool) []document.Word {
 	cleaned := make([]document.Word, 0, len(words))
 	for _, word := range words {
-		word.Text = strings.Join(strings.Fields(word.Text), "")
+		word.Text = footnotePattern.ReplaceAllString(strings.Join(strings.Fields(word.Text), ""), "$1")
 		if word.LayoutBox.Height <= 0 {
 			continue
 		}
@@ -43,6 +46,8 @@ func splitAtRules(word document.Word) []document.Word {
 var (
 	// misreadDecimalPattern matches a decimal or a range in which OCR may have read digits as letters.
 	misreadDecimalPattern = regexp.MustCompile(`^[(<>]*[\dOolIS]+\.[\dOolIS]+(?:-[\dOolIS.]+)?\)?$`)
+	misreadDashPattern    = regexp.MustCompile(`(^|\d)(?:[-–—~]{2}|[-–—]=|=[-–—])($|\d)|(\d)=(\d)`)
+	splitDecimalPattern   = regexp.MustCompile(`^(?:.*[^\d.])?\d+(?:\. | \.)\d+(?:[^\d.\pL-].*|-\d.*)?$`)
 	digitReplacer         = strings.NewReplacer("O", "0", "o", "0", "l", "1", "I", "1", "S", "5")
 	symbolReplacer        = strings.NewReplacer("«", "<", "‹", "<", "»", ">", "›", ">", "{", "(", "}", ")")
 )
@@ -50,10 +55,26 @@ var (
 // repairWord removes the specks that OCR reads as quotation marks, and restores digits in a decimal.
 func repairWord(word document.Word) document.Word {
 	word.Text = symbolReplacer.Replace(strings.Trim(word.Text, "‘’“”'\"`|"))
+	word.Text = misreadDashPattern.ReplaceAllString(word.Text, "$1$3-$2$4")
 	if misreadDecimalPattern.MatchString(word.Text) && strings.ContainsAny(word.Text, "0123456789") {
 		repaired := digitReplacer.Replace(word.Text)
 		word.IsUncertain = word.IsUncertain || repaired != word.Text
 		word.Text = repaired
 	}
 	return word
+}
+
+// joinSplitDecimals undoes the space that OCR may insert at a decimal point: "4. 1".
+func joinSplitDecimals(words []document.Word) []document.Word {
+	joined := []document.Word{words[0]}
+	for _, word := range words[1:] {
+		last := &joined[len(joined)-1]
+		if !splitDecimalPattern.MatchString(last.Text + " " + word.Text) {
+			joined = append(joined, word)
+			continue
+		}
+		last.Text, last.IsUncertain = last.Text+word.Text, last.IsUncertain || word.IsUncertain
+		last.LayoutBox, last.ImageBox = last.LayoutBox.Union(word.LayoutBox), last.ImageBox.Union(word.ImageBox)
+	}
+	return joined
 }

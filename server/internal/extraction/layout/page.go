@@ -53,6 +53,9 @@ func ArrangePage(source document.Page) Page {
 	words := cleanWords(source.Words, source.IsRecognized)
 	var cells []*Cell
 	for _, cellWords := range chainItems(words, func(word document.Word) document.Box { return word.LayoutBox }, areWordsAdjacent) {
+		if source.IsRecognized {
+			cellWords = joinSplitDecimals(cellWords)
+		}
 		cells = append(cells, newCell(cellWords))
 	}
 	return Page{Number: source.Number, Lines: ArrangeLines(cells), IsRecognized: source.IsRecognized}

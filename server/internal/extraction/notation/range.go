@@ -13,8 +13,8 @@ const (
 	dashExpression            = `(?:--?|[‐‑‒–—−~～]|to|\.{2,3}|…)`
 	signedNumberExpression    = `[-−+]?` + numberExpression
 
-	intervalExpression = `(?:>=? ?|≥ ?)?(` + signedNumberExpression + `)(?: ?%)? ?` + dashExpression +
-		` ?(?:<=? ?|≤ ?)?(` + signedNumberExpression + `)`
+	intervalExpression = `(?:>=? ?|≥ ?)?(` + signedNumberExpression + `)(?: ?%| ?\pL{1,4}/\pL{1,3})? ?(?:` +
+		dashExpression + ` ?(?:<=? ?|≤ ?)?|(?:and|&) ?(?:<=?|≤) ?)(` + signedNumberExpression + `)`
 	upperBoundExpression = upperComparatorExpression + ` ?(` + signedNumberExpression + `)|(` + numberExpression +
 		`) (?:or|and|&) (?:less|below|lower|under)`
 	lowerBoundExpression = lowerComparatorExpression + ` ?(` + signedNumberExpression + `)|(` + numberExpression +

@@ -46,6 +46,9 @@ const (
 // gluedFlagPattern matches a flag with no space before its value: "*5.6", "H5.6".
 var gluedFlagPattern = regexp.MustCompile(`^(?:([*!]{1,3}|[↑↓▲▼])[\d<>]|([HL])\d+\.\d)`)
 
+// gradePattern matches the grade in "Positive (2+)".
+var gradePattern = regexp.MustCompile(`^ ?\([1-4]?\++\)`)
+
 // numericNotations is in order of precedence.
 var numericNotations = []struct {
 	kind    Kind
@@ -90,6 +93,9 @@ func scanToken(text string) (Kind, int) {
 		return KindPunctuation, length
 	}
 	if kind, length := scanPhrase(text); length > 0 {
+		if kind == KindQualitative {
+			length += len(gradePattern.FindString(text[length:]))
+		}
 		return kind, length
 	}
 	return KindWord, wordLength

@@ -38,7 +38,7 @@ func (p *page) listBands(owner *entry) []band {
 	for _, token := range slices.Concat(owner.name, tokens) {
 		isValue := slices.ContainsFunc(owner.values, func(selected value) bool { return selected.Token == token })
 		isNamePart := slices.Contains(owner.name, token) && (!isBracketed(token) || layout.ContainsKind(tokens, rangeKinds...))
-		if token.HasKind(rangeKinds...) && !isValue && !isNamePart && !isAgeRange(token) && !p.isPreviousResult(token) {
+		if token.HasKind(rangeKinds...) && !isValue && !isNamePart && !isAgeOrDuration(token) && !p.isPreviousResult(token) {
 			rangeTokens = append(rangeTokens, token)
 		}
 	}
@@ -61,7 +61,7 @@ func (p *page) listBands(owner *entry) []band {
 	return bands
 }
 
-func isAgeRange(token *layout.Token) bool {
+func isAgeOrDuration(token *layout.Token) bool {
 	tokens := token.Cell.Tokens
 	return (token.Index+1 < len(tokens) && lexicon.NonValueSuffixes.Matches(vocabulary.SplitWords(tokens[token.Index+1].Text))) ||
 		(token.Index > 0 && lexicon.NonValuePrefixes.Matches(vocabulary.SplitWords(tokens[token.Index-1].Text)))
@@ -135,7 +135,7 @@ func findAdjacentLabel(token *layout.Token, tokens []*layout.Token) vocabulary.W
 		return nil
 	}
 	isText := func(other *layout.Token) bool {
-		return other.HasKind(textKinds...) || other.Text == "M" || (other.HasKind(rangeKinds...) && isAgeRange(other))
+		return other.HasKind(textKinds...) || other.Text == "M" || (other.HasKind(rangeKinds...) && isAgeOrDuration(other))
 	}
 	readBefore := func(end int) vocabulary.Words {
 		start := end

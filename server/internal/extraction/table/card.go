@@ -89,7 +89,7 @@ func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*l
 		return nil
 	}
 	cells := p.listFreeCells(title, above)
-	if len(cells) == 0 || !layout.ContainsKind(cells[0].Tokens, plainValueKinds...) || countProseWords(cells[0].Tokens) > 0 {
+	if len(cells) == 0 || !containsOwnValue(cells[0].Tokens) || cells[0].Tokens[0].Kind == notation.KindInterval || countProseWords(cells[0].Tokens) > 0 {
 		return nil
 	}
 	isUnderValue := func(token *layout.Token) bool { return layout.MeasureHorizontalOverlap(cells[0].Box, token.Box) > 0 }
@@ -111,10 +111,11 @@ func (p *page) isCardResult(card *entry) bool {
 		return false
 	}
 	if !first.HasKind(rangeKinds...) {
-		return true
+		// Several numbers without a unit are the axis of a chart.
+		return !first.hasRival || first.unit != ""
 	}
 	isEmphasised := isLargePrint(card, first.Token) || lexicon.ValueLabels.OccursIn(findLabel(card.fields, first.fieldIndex))
-	return isEmphasised || (first.unit != "" && card.acceptsUnit(first.unit) && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1 &&
+	return isEmphasised || (layout.ContainsKind(card.fields, notation.KindUnit) && card.acceptsUnit(first.unit) && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1 &&
 		card.line.entries[0].isMatched() && len(card.line.entries[0].leading) == 0)
 }
 
@@ -136,4 +137,15 @@ func (p *page) dropEarlierValues(candidates []value) []value {
 		date, isDated := datesByToken[candidate.Token]
 		return isDated && (hasUndatedValue || date.Before(latest))
 	})
+}
+
+// isCloserToNextName reports whether the value of card may belong to the name under it instead.
+func (p *page) isCloserToNextName(card *entry, selected value) bool {
+	below := p.linesByCell[selected.Cell].below
+	if below == nil || len(below.entries) == 0 || !below.entries[0].isMatched() || selected.Box.X < card.name[0].Cell.Box.Right() {
+		return false
+	}
+	next := below.entries[0]
+	return (next.isCard || next.lacksValue()) &&
+		distanceTolerance*measureDistance(selected.Box, next.getNameBox()) < measureDistance(selected.Box, card.getNameBox())
 }

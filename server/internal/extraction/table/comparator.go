@@ -32,7 +32,7 @@ func (p *page) isComparatorResult(candidate *entry) bool {
 	switch {
 	case first.Kind == notation.KindInterval:
 		return true
-	case first.Box.X < candidate.getNameBox().X || len(rangeCells) > 1:
+	case slices.Contains(candidate.leading, first.Token) || len(rangeCells) > 1:
 		return isInTable && first.unit != ""
 	case len(rangeCells) == 1:
 		return first.unit != "" || (candidate.isMatched() && !followsNote(candidate))

@@ -54,7 +54,7 @@ func startsOtherResult(owner *entry, source *line) bool {
 		if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return owner.spansCell(token.Cell) }) {
 			return false
 		}
-		isRemark := other.name[0].Text == "(" || isAnnotation(other) || other.match.IsGeneric || other.name[0].Index > 0
+		isRemark := other.name[0].Text == "(" || isAnnotation(other) || other.match.IsGeneric || (other.name[0].Index > 0 && (other.isInline() || !other.hasPlainValue()))
 		return (other.match.Quality >= analyte.QualityLikely && (!isRemark || other.hasOwnValue())) ||
 			(other.hasOwnValue() && !isRemark && !isAdministrative(other) && len(other.name) <= maxUnknownNameWordCount &&
 				other.getNameBox().X <= owner.getNameBox().X+maxIndent*owner.getNameBox().Height)

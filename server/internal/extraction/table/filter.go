@@ -3,6 +3,7 @@ package table
 import (
 	"math"
 	"slices"
+	"strings"
 	"unicode"
 
 	"terang/server/internal/extraction/analyte"
@@ -102,7 +103,8 @@ func areClose(first, second *entry) bool {
 }
 
 func isAdministrative(candidate *entry) bool {
-	return !candidate.isMatched() && lexicon.AdministrativeWords.OccursIn(splitTokenWords(candidate.name))
+	isMeasurement := layout.ContainsKind(candidate.fields, rangeKinds...) && layout.ContainsKind(candidate.fields, notation.KindUnit) && candidate.hasPlainValue()
+	return !candidate.isMatched() && !isMeasurement && lexicon.AdministrativeWords.OccursIn(splitTokenWords(candidate.name))
 }
 
 // isTestName reports whether a name outside the catalogue could be the name of a test.
@@ -120,7 +122,8 @@ func (p *page) resemblesResult(candidate *entry, hasReference bool) bool {
 	case first.Kind == notation.KindInterval:
 		return hasLaboratoryUnit && p.isInTable(candidate)
 	case p.isInTable(candidate):
-		return true
+		// A bare whole number may be an age or a record number.
+		return first.Kind != notation.KindNumber || hasReference || first.unit != "" || strings.ContainsAny(first.Text, ".,")
 	case first.Kind == notation.KindNumber:
 		return (hasLaboratoryUnit && first.unit != "%") || (hasReference && (hasLaboratoryUnit || !candidate.isInline()))
 	default:

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"terang/server/internal/document"
+	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -39,8 +40,8 @@ func getFragment(source *line) *entry {
 }
 
 // listFragments returns the names that continue the name of owner in one direction, nearest first.
-// A name that is closer to the next result belongs to that one.
-func listFragments(owner *entry, step func(*line) *line) []*entry {
+// A name that is closer to the next result, and completes its name, belongs to that one.
+func (p *page) listFragments(owner *entry, step func(*line) *line) []*entry {
 	var fragments []*entry
 	lastBox, lastDistance := owner.getNameBox(), 0.0
 	for source := step(owner.line); source != nil && len(fragments) < maxFragmentCount; source = step(source) {
@@ -56,7 +57,7 @@ func listFragments(owner *entry, step func(*line) *line) []*entry {
 			break
 		}
 		if getFragment(source) == nil {
-			if distanceTolerance*distance < lastDistance {
+			if distanceTolerance*distance < lastDistance && p.completesName(fragments[len(fragments)-1], source.entries[0]) {
 				return fragments[:len(fragments)-1]
 			}
 			break
@@ -64,6 +65,10 @@ func listFragments(owner *entry, step func(*line) *line) []*entry {
 		fragments, lastBox, lastDistance = append(fragments, source.entries[0]), box, distance
 	}
 	return fragments
+}
+
+func (p *page) completesName(fragment, other *entry) bool {
+	return p.matchTokens(joinNames(fragment, other)).Quality >= analyte.QualityLikely
 }
 
 // isAnnotation reports whether candidate is a method or a remark under a name.

@@ -30,6 +30,8 @@ var lexicon = vocabulary.MustDecode[struct {
 	} `yaml:"sections"`
 	StatusLabels        vocabulary.PhraseSet `yaml:"status_labels"`
 	MethodLabels        vocabulary.PhraseSet `yaml:"method_labels"`
+	NameEndings         vocabulary.PhraseSet `yaml:"name_endings"`
+	Placeholders        vocabulary.PhraseSet `yaml:"placeholders"`
 	NoteLabels          vocabulary.PhraseSet `yaml:"note_labels"`
 	StatusWords         vocabulary.PhraseSet `yaml:"status_words"`
 	GuidanceWords       vocabulary.PhraseSet `yaml:"guidance_words"`

@@ -88,7 +88,7 @@ func (p *page) selectBands(bands []band, valueLine *line) []band {
 
 func hasAgeLabel(candidate band) bool {
 	for _, token := range candidate.Cell.Tokens {
-		if token.HasKind(rangeKinds...) && isAgeRange(token) {
+		if token.HasKind(rangeKinds...) && isAgeOrDuration(token) {
 			return true
 		}
 	}

@@ -48,11 +48,15 @@ func (p *page) segmentLine(source *line) []*entry {
 
 // startEntry returns the entry whose name starts tokens, or nil when tokens[0] is a field of current.
 func (p *page) startEntry(tokens []*layout.Token, current *entry) *entry {
-	if !mayStartName(tokens[0]) {
+	if !mayStartName(tokens[0]) || isPlaceholder(tokens[0]) {
 		return nil
 	}
 	if name, match := p.matchLongestName(tokens); match.Quality > analyte.QualityNone {
 		if current != nil && !current.hasValue() && p.isSecondName(name, match, current) {
+			return nil
+		}
+		if next := findNextField(tokens, len(name)-1); current != nil && len(name[0].Text) <= len("NA") && len(name) == 1 &&
+			(next == nil || !next.HasKind(plainValueKinds...)) {
 			return nil
 		}
 		return &entry{name: name, match: match}
@@ -113,7 +117,12 @@ func startsSecondResult(name, following []*layout.Token, current *entry) bool {
 // matchLongestName returns the longest of the best-matching prefixes of tokens.
 func (p *page) matchLongestName(tokens []*layout.Token) (name []*layout.Token, best analyte.Match) {
 	cellTokens := tokens[0].Cell.Tokens[tokens[0].Index:]
+	hasValueInLaterCell := len(tokens) > len(cellTokens) && tokens[len(cellTokens)].HasKind(notation.KindNumber, notation.KindBound, notation.KindFlag)
 	for _, end := range slices.Backward(listNameEnds(cellTokens)) {
+		// Before a value, a word such as "Small" in "LDL Small" is part of the name.
+		if end < len(cellTokens) && hasValueInLaterCell && tokens[end].Kind == notation.KindQualitative && analyte.HasModifier(tokens[end].Text) {
+			continue
+		}
 		// A colon is part of "A : G ratio", but it ends the heading in "Lipids: Total cholesterol".
 		hasColon := slices.ContainsFunc(tokens[:end], func(token *layout.Token) bool { return token.Text == ":" })
 		if match := p.matchTokens(tokens[:end]); match.Quality > best.Quality && (match.Quality > analyte.QualityPartial || (!hasColon && tokens[0].Kind == notation.KindWord)) {
@@ -215,12 +224,15 @@ func takeUnknownName(tokens []*layout.Token) []*layout.Token {
 	for ; end < len(tokens) && tokens[end].Cell == tokens[0].Cell; end++ {
 		token := tokens[end]
 		isValue := isMeasuredValue(token) || token.HasKind(rangeKinds...) || token.HasKind(notation.KindDate, notation.KindPair) ||
-			(token.Kind == notation.KindNumber && (end == 0 || strings.ContainsAny(token.Text, ".,")))
+			(token.Kind == notation.KindNumber && ((end == 0 && !isAgeOrDuration(token)) || strings.ContainsAny(token.Text, ".,")))
 		if token.Text == ":" || isLeadIn(token) || (isValue && (end <= 1 || !isBracketed(token))) {
 			break
 		}
 	}
 	name := tokens[:end]
+	if len(name) == len(tokens[0].Cell.Tokens) && lexicon.NameEndings.Matches(tokens[0].Cell.Terms) {
+		return name
+	}
 	if countProseWords(name) == 0 || vocabulary.CountLetters(layout.JoinTokens(name)) < 2 || (name[0].Kind == notation.KindFlag && len(name[0].Text) <= 2) {
 		return nil
 	}

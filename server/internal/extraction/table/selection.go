@@ -16,6 +16,10 @@ const minDecisiveMargin = 1.9
 
 // selectValues returns the current result of owner, once for each unit that it is printed in.
 func (p *page) selectValues(owner *entry) []value {
+	if p.hasPlaceholderValue(owner) {
+		return nil
+	}
+	p.markTextValue(owner)
 	p.adoptLeadingFields(owner)
 	if p.IsRecognized {
 		p.markMisreadUnits(owner)
@@ -35,6 +39,8 @@ func (p *page) selectValues(owner *entry) []value {
 		best.unit = findSharedUnit(owner)
 	}
 
+	best.hasRival = owner.isCard && p.isCloserToNextName(owner, best)
+
 	var values []value
 	for _, other := range candidates {
 		if other.Token == best.Token || best.Kind == notation.KindQualitative {
@@ -48,7 +54,7 @@ func (p *page) selectValues(owner *entry) []value {
 	}
 	if best.Kind == notation.KindQualitative && len(candidates) > 1 {
 		// The unit belongs to the assay index beside the word.
-		best.unit = ""
+		best.unit, best.hasRival = "", contradictsIndex(owner, best, candidates[0])
 	}
 	values = append(values, best)
 	slices.SortFunc(values, func(first, second value) int { return cmp.Compare(first.fieldIndex, second.fieldIndex) })

@@ -90,6 +90,7 @@ func (p *page) isExcluded(owner *entry, index int) bool {
 	switch {
 	case token.Kind == notation.KindInterval && !mayHaveIntervalValue(owner),
 		token.Kind == notation.KindQualitative && isLabelPart(token) && index > 0,
+		token.Kind == notation.KindQualitative && isInReferenceColumn(owner, token),
 		owner.isMatched() && owner.match.IsPair != (token.Kind == notation.KindPair),
 		p.isOutsideResultColumns(owner, token):
 		return true

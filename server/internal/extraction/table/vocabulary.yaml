@@ -72,7 +72,15 @@ guidance_words: [target, targets, goal, goals, aim, should, may, might, can, if,
   considered, consider, diagnostic, diagnosis, patients, people, individuals, adults, keep, maintain, every, each,
   example, previous, previously, last, prior, usually, typically, corresponds, equivalent, associated, exceeding,
   exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means]
-method_labels: [method, methodology, technique, calculated, derived, by, sample, specimen, serum method]
+# Words that may be all that a wrapped name leaves on its last line.
+name_endings: [ratio, index, b, c, d, i, t]
+method_labels: [method, methodology, technique, calculated, derived, by, sample, specimen, photometry, photometric,
+  spectrophotometry, colorimetric, enzymatic, immunoassay, immunoturbidimetry, electrical impedance, flow cytometry,
+  hplc, clia, cmia, eclia, elisa, ise]
+# Text that stands in for a result that the report does not have.
+placeholders: [n a, dnr, tnp, qns, pending, to follow, awaited, in progress, cancelled, canceled, rejected, not done,
+  not tested, not performed, not applicable, not available, not calculated, not reported, unable, invalid,
+  insufficient sample, insufficient specimen, haemolysed, hemolyzed, clotted, declined]
 note_labels: [interpretation, interpretive, note, notes, comment, comments, classification, reference, desirable, optimal]
 dose_words: [tablet, tablets, tab, tabs, capsule, capsules, cap, caps, injection, syrup, sachet, daily, nightly, weekly,
   twice, od, bd, tds, om, prn, take, oral, orally, dose]

@@ -21,7 +21,7 @@ func (p *page) joinWrappedNames() {
 		if len(current.entries) == 0 || !current.entries[0].hasOwnValue() {
 			continue
 		}
-		if owner := current.entries[0]; !p.extendName(owner, listFragments(owner, getAbove)) && !owner.isMatched() {
+		if owner := current.entries[0]; !p.extendName(owner, p.listFragments(owner, getAbove)) && !owner.isMatched() {
 			p.inheritParentName(owner)
 		}
 	}
@@ -35,7 +35,7 @@ func (p *page) joinWrappedNames() {
 
 // extendName joins the most adjacent lines with which the name still matches as well as before.
 func (p *page) extendName(owner *entry, upper []*entry) bool {
-	lower := listFragments(owner, getBelow)
+	lower := p.listFragments(owner, getBelow)
 	if len(lower) > 0 && startsSection(lower[0].name[0].Cell) && lower[0].name[0].Text != "(" && owner.isMatched() && !endsOpen(owner.name) {
 		lower = nil
 	}

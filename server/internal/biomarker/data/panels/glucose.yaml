@@ -5,7 +5,8 @@
   loinc: 14771-0
   aliases: [Fasting glucose, "Glucose, Fasting", Fasting Blood Glucose, Fasting Plasma Glucose, Fasting Blood Sugar,
     Fasting Sugar, "Blood Sugar, Fasting", "Blood Glucose, Fasting", Fasting Venous Glucose, Glucose (F),
-    Blood Sugar (F), Glucose (Fast), FBG, FBS, FPG, Fasting Glucose Level, Glucose Fasting (F)]
+    Blood Sugar (F), Glucose (Fast), FBG, FBS, FPG, Fasting Glucose Level, Glucose Fasting (F),
+    "Glucose Tolerance, Fasting", OGTT Fasting, GTT Fasting, Glucose 0 min]
   canonical_unit: mmol/L
   other_units: [{unit: mg/dL, factor: 0.05551}]
   direction: lower_better
