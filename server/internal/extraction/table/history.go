@@ -66,12 +66,39 @@ func (p *page) resolveHistoryColumns() {
 		}
 	}
 	for active, rows := range rowsByHeader {
+		active.removeUnrelatedDates(rows)
 		if active.isResolved = true; active.hasHistory() {
 			active.removeSpanningColumns(rows)
 			active.fitColumnsToValues(rows)
 			active.markPreviousColumns(p.IsRecognized)
 		}
 	}
+}
+
+// removeUnrelatedDates discards a line of dates that heads no results, such as the dates of birth,
+// collection and report under their labels.
+func (h *header) removeUnrelatedDates(rows [][]*layout.Token) {
+	dated := slices.DeleteFunc(slices.Clone(h.columns), func(current *column) bool { return !current.isDated })
+	if len(dated) == 0 {
+		return
+	}
+	isLabelled := slices.ContainsFunc(h.columns, func(other *column) bool {
+		return !other.isDated && other.role != roleUnknown && layout.MeasureVerticalOverlap(other.box, dated[0].box) > 0
+	})
+	hasSeries := slices.ContainsFunc(rows, func(values []*layout.Token) bool {
+		return len(values) > 1 && findClosestColumn(dated, values[0]) != findClosestColumn(dated, values[1]) && haveSimilarMagnitude(values[0], values[1])
+	})
+	if !isLabelled && !hasSeries {
+		h.columns = slices.DeleteFunc(h.columns, func(current *column) bool { return current.isDated })
+	}
+}
+
+// haveSimilarMagnitude tells two results of one test from one result in two units.
+func haveSimilarMagnitude(first, second *layout.Token) bool {
+	const maxRatio = 2.0
+	firstNumber, isFirstValid := notation.ParseNumber(first.Text, notation.DecimalPoint)
+	secondNumber, isSecondValid := notation.ParseNumber(second.Text, notation.DecimalPoint)
+	return isFirstValid && isSecondValid && max(firstNumber.Value, secondNumber.Value) <= maxRatio*min(firstNumber.Value, secondNumber.Value)
 }
 
 // removeSpanningColumns keeps one column where two header lines label the same values, as "Result"

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode"
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/extraction/layout"
@@ -39,7 +40,7 @@ func (p *page) buildResults(owner *entry, format notation.NumberFormat) []Result
 // formatName returns the printed name without a translation or separator at its end.
 func formatName(name []*layout.Token) string {
 	for index, token := range name {
-		if index > 0 && token.Kind == notation.KindWord && len(token.Text) > len("–") && len(vocabulary.SplitWords(token.Text)) == 0 &&
+		if index > 0 && unicode.Is(unicode.Han, []rune(token.Text)[0]) &&
 			vocabulary.CountLetters(layout.JoinTokens(name[:index])) > 0 {
 			name = name[:index]
 			break

@@ -20,7 +20,7 @@ headers:
   flag: [flag, flags, indicator, status, warn, h l, l h, abn, interpretation, remark, remarks, comment, comments, note, notes,
     assessment, abnormal flag, result flag, result status, category, classification, rating]
   ignored: [lab, site, loc, location, code, test code, loinc, method, methodology, technology, specimen, sample, "no", s no, s n,
-    sr no, sl no, change, delta, difference, diff, trend, date, time, result date, test date, qty, quantity, price,
+    sr no, sl no, change, delta, difference, diff, trend, date, collection date, collected, sample date, time, result date, test date, qty, quantity, price,
     unit price, amount, charge, charges, fee, cost, dose, dosage]
 
 # Labels that stand before a value or a range on the same line or card.

@@ -1,0 +1,125 @@
+package extraction
+
+import "testing"
+
+func TestReadsUnitAndRangeBeforeTheValue(t *testing.T) {
+	assertRows(t, `
+		Test         Unit      Reference    Result
+		Potassium    mmol/L    3.5 - 5.1    4.4
+		CRP          mg/L      < 5.0        <0.6`,
+		"potassium 4.4 mmol/L [3.5,5.1]",
+		"crp <0.6 mg/L [,5]")
+}
+
+func TestInfersColumnsWithoutAHeader(t *testing.T) {
+	assertRows(t, `
+		Potassium    3.5 - 5.1    4.4     mmol/L
+		CRP          < 5.0        <0.6    mg/L`,
+		"potassium 4.4 mmol/L [3.5,5.1]",
+		"crp <0.6 mg/L [,5]")
+}
+
+func TestReadsColumnsLeftOfTheName(t *testing.T) {
+	assertRows(t, `
+		Reference    Test      Result    Units
+		135-145      Sodium    140       mmol/L`,
+		"sodium 140 mmol/L [135,145]")
+}
+
+func TestReadsInRangeAndOutOfRangeColumns(t *testing.T) {
+	assertRows(t, `
+		Test Name    In Range    Out Of Range    Reference Range
+		GLUCOSE                  105 H           65-99 mg/dL
+		SODIUM       140                         135-146 mmol/L`,
+		"glucose 105 mg/dL [65,99] high",
+		"sodium 140 mmol/L [135,146]")
+}
+
+func TestReadsLowAndHighColumnsAsTheRange(t *testing.T) {
+	assertRows(t, `
+		Code    Test      Value    Low    High    Unit
+		1001    Sodium    140      135    145     mmol/L
+		1002    ALT       30              41      U/L`,
+		"sodium 140 mmol/L [135,145]",
+		"alt 30 U/L [,41]")
+}
+
+func TestSkipsSiteCodes(t *testing.T) {
+	assertRows(t, `
+		Sodium         02    140    mmol/L    134-144
+		Eosinophils          02     %         0-6       01`,
+		"sodium 140 mmol/L [134,144]",
+		"eosinophils_percent 2 % [0,6]")
+}
+
+func TestTakesTheLatestColumnWhenItIsLast(t *testing.T) {
+	assertRows(t, `
+		Date      17/02/23    30/04/24    18/12/24    Reference    Units
+		Sodium    133 L       136         144         (135-145)    mmol/L`,
+		"sodium 144 mmol/L [135,145]")
+}
+
+func TestTakesTheLatestYearWhenItIsFirst(t *testing.T) {
+	assertRows(t, `
+		Test                 Unit      2026    2025    2024    Range
+		Total Cholesterol    mmol/L    5.1     4.8     4.9     <5.2
+		eGFR                 mL/min    88      >90     >90     >60`,
+		"total_cholesterol 5.1 mmol/L [,5.2]",
+		"egfr 88 mL/min [60,]")
+}
+
+func TestSkipsARowWithOnlyAnEarlierResult(t *testing.T) {
+	assertRows(t, `
+		Test         Previous    Current    Units     Range
+		Sodium       138         141        mmol/L    135-145
+		Potassium    4.0                    mmol/L    3.5-5.1`,
+		"sodium 141 mmol/L [135,145]")
+}
+
+func TestCombinesHeaderLines(t *testing.T) {
+	assertRows(t, `
+		                              Latest results
+		Collection date    18-May-24    19-Nov-25
+		Request ID         1877727      1978881
+		Specimen           Serum        Serum        Reference    Units
+		Sodium             140          138          (135-145)    mmol/L`,
+		"sodium 138 mmol/L [135,145]")
+}
+
+func TestKeepsTheHeaderOnLaterPages(t *testing.T) {
+	assertRows(t, `
+		Test         Current    Previous    Units     Range
+		Sodium       141        138         mmol/L    135-145
+		<page>
+		Potassium    4.4        4.0         mmol/L    3.5-5.1`,
+		"sodium 141 mmol/L [135,145]",
+		"potassium 4.4 mmol/L [3.5,5.1]")
+}
+
+func TestKeepsTheLatestOfDatedRows(t *testing.T) {
+	assertRows(t, `
+		Date          Test     Result    Unit    Range
+		12/03/2024    HbA1c    6.4       %       4.5-6.4
+		15/09/2025    HbA1c    6.0       %       4.5-6.4`,
+		"hba1c 6 % [4.5,6.4]")
+}
+
+func TestReadsATableWithOneColumnPerTest(t *testing.T) {
+	assertRows(t, `
+		Date          Weight (kg)    HbA1c (%)
+		12/03/2024    70.1           6.1
+		15/03/2025    68.0           5.8`,
+		"weight 68 kg",
+		"hba1c 5.8 %")
+}
+
+func TestReadsTablesSideBySideWithTheirOwnSections(t *testing.T) {
+	assertRows(t, `
+		BIOCHEMISTRY                               URINALYSIS
+		Glucose       5.5    mmol/L    3.9-6.0     Glucose       Negative
+		Creatinine    80     umol/L    60-110      Creatinine    12.1    mmol/L`,
+		"glucose 5.5 mmol/L [3.9,6]",
+		"creatinine 80 umol/L [60,110]",
+		"urine_glucose Negative",
+		"urine_creatinine 12.1 mmol/L")
+}

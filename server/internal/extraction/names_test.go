@@ -1,0 +1,102 @@
+package extraction
+
+import "testing"
+
+func TestJoinsANameThatContinuesBelowTheValue(t *testing.T) {
+	assertRows(t, `
+		Mean Corpuscular    33    g/dL    32-36
+		Haemoglobin
+		Concentration`,
+		"mchc 33 g/dL [32,36]")
+}
+
+func TestJoinsANameThatStartsAboveTheValue(t *testing.T) {
+	assertRows(t, `
+		HDL
+		Cholesterol    1.2    mmol/L    >1.0`,
+		"hdl_cholesterol 1.2 mmol/L [1,]")
+}
+
+func TestJoinsANameAroundACentredValue(t *testing.T) {
+	assertRows(t, `
+		Total Cholesterol / HDL<half>
+		                           4.1    <4.5<half>
+		Ratio`,
+		"cholesterol_hdl_ratio 4.1 [,4.5]")
+}
+
+func TestReadsAValueLevelWithTheMethod(t *testing.T) {
+	assertRows(t, `
+		Creatinine
+		(Enzymatic)    80    umol/L    60-110
+		Urea
+		(Urease)       4.2   mmol/L    2.8-7.7`,
+		"creatinine 80 umol/L [60,110]",
+		"urea 4.2 mmol/L [2.8,7.7]")
+}
+
+func TestDoesNotJoinAHeadingToTheFirstName(t *testing.T) {
+	assertRows(t, `
+		ALBUMIN AND CREATININE RATIO
+		Urine Albumin    13.1    mg/L    <20`,
+		"urine_albumin 13.1 mg/L [,20]")
+}
+
+func TestCompletesNamesFromTheirParent(t *testing.T) {
+	assertRows(t, `
+		Bilirubin
+		  Total     14    umol/L    3-21
+		  Direct    3     umol/L    0-5`,
+		"bilirubin_total 14 umol/L [3,21]",
+		"bilirubin_direct 3 umol/L [0,5]")
+}
+
+func TestTellsDigitsOfANameFromItsValue(t *testing.T) {
+	assertRows(t, `
+		CA 19-9 12 U/mL (<37)
+		CA 125 15.2 U/mL (<35)
+		Vitamin D 25 ng/mL (30-100)`,
+		"ca_19_9 12 U/mL [,37]",
+		"ca_125 15.2 U/mL [,35]",
+		"vitamin_d_25_oh 25 ng/mL [30,100]")
+}
+
+func TestLeavesSalivaResultsUninterpreted(t *testing.T) {
+	assertRows(t, `
+		Salivary Hormones
+		Cortisol        14     nmol/L    10-26
+		Serum Hormones
+		Testosterone    15     nmol/L    8-29`,
+		"?Cortisol 14 nmol/L [10,26]",
+		"testosterone_total 15 nmol/L [8,29]")
+}
+
+func TestLeavesUrineElectrolytesUninterpreted(t *testing.T) {
+	assertRows(t, `
+		24 Hour Urine
+		Sodium    140    mmol/L    40-220`,
+		"?Sodium 140 mmol/L [40,220]")
+}
+
+func TestLeavesAGenericNameOutsideUrinalysisUninterpreted(t *testing.T) {
+	assertRows(t, `
+		pH             7.40              7.35-7.45
+		Bicarbonate    24      mmol/L    22-29`,
+		"?pH 7.4 [7.35,7.45]",
+		"bicarbonate 24 mmol/L [22,29]")
+}
+
+func TestLeavesAFractionOfABiomarkerUninterpreted(t *testing.T) {
+	assertRows(t, `
+		HDL % of total    25     %         >20
+		LDL Small         150    nmol/L    <162`,
+		"?HDL % of total 25 % [20,]",
+		"?LDL Small 150 nmol/L [,162]")
+}
+
+func TestAppliesAStatedFastingStatusToGlucose(t *testing.T) {
+	assertRows(t, `
+		Glucose          5.5    mmol/L    3.9-6.0
+		Specimen type    Fasting`,
+		"glucose_fasting 5.5 mmol/L [3.9,6]")
+}

@@ -1,0 +1,63 @@
+package extraction
+
+import "testing"
+
+func TestRepairsMisreadNamesAndUnits(t *testing.T) {
+	assertRecognizedRows(t, `
+		Creatlnine    80     pmol/L    60-110
+		Platelets     250    x10%L     150-400
+		HbAlc         5.4    Yo        4.5-6.4`,
+		"creatinine 80 umol/L [60,110]",
+		"platelet_count 250 10^9/L [150,400]",
+		"hba1c 5.4 % [4.5,6.4]")
+}
+
+func TestProposesAMissingUnitForReview(t *testing.T) {
+	assertRecognizedRows(t, `
+		Glucose    90    70-108`,
+		"glucose 90 mg/dL [70,108] !uncertain_unit")
+}
+
+func TestReviewsAnUncertainValueOrRange(t *testing.T) {
+	assertRecognizedRows(t, `
+		Sodium       140¿    mmol/L    135-145
+		Potassium    4.4     mmol/L    3.5-5.1¿`,
+		"sodium 140 mmol/L [135,145] !uncertain_reading",
+		"potassium 4.4 mmol/L [3.5,5.1] !uncertain_reading")
+}
+
+func TestIgnoresChineseThatIsReadAsLatin(t *testing.T) {
+	assertRecognizedRows(t, `
+		Sodium ABE¿          140    mmol/L    135-145
+		Chloride      Ca     101    mmol/L    96-108
+		Urea          4¿     4.2    mmol/L    2.8-7.7`,
+		"sodium 140 mmol/L [135,145]",
+		"chloride 101 mmol/L [96,108]",
+		"urea 4.2 mmol/L [2.8,7.7]")
+}
+
+func TestProposesTheDecimalPointOfAnImpossibleValue(t *testing.T) {
+	assertRecognizedRows(t, `
+		Potassium    41    mmol/L    3.5-5.1`,
+		"potassium 4.1 mmol/L [3.5,5.1] !uncertain_reading")
+}
+
+func TestKeepsAPossibleValueThatMayLackADecimalPoint(t *testing.T) {
+	assertRecognizedRows(t, `
+		Glucose    44    mmol/L    3.9-6.0`,
+		"glucose 44 mmol/L [3.9,6] !uncertain_reading")
+}
+
+func TestProposesTheDecimalPointsOfARange(t *testing.T) {
+	assertRecognizedRows(t, `
+		Potassium    4.1    mmol/L    35-51`,
+		"potassium 4.1 mmol/L [3.5,5.1] !uncertain_reading")
+}
+
+func TestReviewsAnOutOfRangeValueThatTheLaboratoryDidNotFlag(t *testing.T) {
+	assertRecognizedRows(t, `
+		ALT       45 H    U/L       <41
+		Sodium    148     mmol/L    135-145`,
+		"alt 45 U/L [,41] high",
+		"sodium 148 mmol/L [135,145] !flag_conflict")
+}

@@ -1,0 +1,78 @@
+package extraction
+
+import "testing"
+
+func TestReviewsAnImplausibleValue(t *testing.T) {
+	assertRows(t, `
+		Potassium    44    mmol/L`,
+		"potassium 44 mmol/L !implausible_value")
+}
+
+func TestReviewsAFlagThatContradictsTheRange(t *testing.T) {
+	assertRows(t, `
+		Potassium    4.4 H    mmol/L    3.5-5.1`,
+		"potassium 4.4 mmol/L [3.5,5.1] high !flag_conflict")
+}
+
+func TestAcceptsAFlagOnAStrictBound(t *testing.T) {
+	assertRows(t, `
+		Total Cholesterol    5.2 H    mmol/L    <5.2`,
+		"total_cholesterol 5.2 mmol/L [,5.2] high")
+}
+
+func TestReviewsARangeFarFromTheCatalogues(t *testing.T) {
+	assertRows(t, `
+		Urea    25    mmol/L    17-46`,
+		"urea 25 mmol/L [17,46] !unusual_range")
+}
+
+func TestReviewsTwoValuesWithoutAHeader(t *testing.T) {
+	assertRows(t, `
+		Sodium    138    141    mmol/L    135-145`,
+		"sodium 141 mmol/L [135,145] !multiple_values")
+}
+
+func TestReviewsTwoUnitsThatDisagree(t *testing.T) {
+	assertRows(t, `
+		Glucose    5.0 mmol/L    120 mg/dL`,
+		"glucose 5 mmol/L !multiple_values")
+}
+
+func TestReviewsOneBiomarkerWithTwoValues(t *testing.T) {
+	assertRows(t, `
+		Sodium    138    mmol/L
+		Sodium    141    mmol/L`,
+		"sodium 138 mmol/L !conflicting_duplicate",
+		"sodium 141 mmol/L !conflicting_duplicate")
+}
+
+func TestReviewsAUnitThatTheBiomarkerLacks(t *testing.T) {
+	assertRows(t, `
+		Sodium    140    mg/L`,
+		"sodium 140 mg/L !uncertain_unit")
+}
+
+func TestReviewsANameWithAnUnknownWord(t *testing.T) {
+	assertRows(t, `
+		Ferritin Zeta    70    ug/L    30-400`,
+		"ferritin 70 ug/L [30,400] !uncertain_name")
+}
+
+func TestReviewsAValueInASentence(t *testing.T) {
+	assertRows(t, `
+		We found that your HbA1c was 6.1 % at your clinic visit today.`,
+		"hba1c 6.1 % !uncertain_reading")
+}
+
+func TestReviewsFreeTextInTheResultColumn(t *testing.T) {
+	assertRows(t, `
+		Test              Result             Reference
+		Urine Crystals    Calcium oxalate    Nil`,
+		"urine_crystals Calcium oxalate !implausible_value")
+}
+
+func TestReviewsANegativeWordBesideAReactiveIndex(t *testing.T) {
+	assertRows(t, `
+		HBsAg    250.3    S/CO    Non-reactive`,
+		"hbsag Non-reactive !multiple_values")
+}
