@@ -98,7 +98,7 @@ func listTypographicVariants(spelling string) []string {
 
 // isImplicitUnit reports whether reports omit this canonical unit without ambiguity, as in "BMI 23.4".
 func isImplicitUnit(key string) bool {
-	return isDimensionless(key) || key == "kg/m2" || key == "mmHg" || key == "/min"
+	return isDimensionless(key) || key == "kg/m2" || key == "mmHg" || key == "/min" || key == "mL/min/1.73m2"
 }
 
 func isDimensionless(key string) bool {

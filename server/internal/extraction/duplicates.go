@@ -9,8 +9,12 @@ import (
 	"terang/server/internal/biomarker"
 )
 
-// conversionTolerance is the relative error of the rounded factors that laboratories convert with.
-const conversionTolerance = 0.02
+const (
+	// conversionTolerance is the relative error of the rounded factors that laboratories convert with.
+	conversionTolerance = 0.02
+	// maxComparedValueCount bounds the work per draft. It exceeds the different values of one test in any report.
+	maxComparedValueCount = 16
+)
 
 // mergeDuplicates keeps one draft of a result that is printed twice, as on a summary page, and only
 // the latest of a biomarker's dated results. Different undated values all stay, for review.
@@ -19,11 +23,12 @@ func mergeDuplicates(drafts []draft) []draft {
 	indexesByKey := map[string][]int{}
 	for _, current := range dropEarlierResults(drafts) {
 		key := identifyTest(current)
-		position := slices.IndexFunc(indexesByKey[key], func(index int) bool { return isRepetition(merged[index], current) })
+		compared := indexesByKey[key][:min(len(indexesByKey[key]), maxComparedValueCount)]
+		position := slices.IndexFunc(compared, func(index int) bool { return isRepetition(merged[index], current) })
 		if position < 0 {
 			indexesByKey[key] = append(indexesByKey[key], len(merged))
 			merged = append(merged, current)
-		} else if kept := &merged[indexesByKey[key][position]]; isBetterPrinting(current, *kept) {
+		} else if kept := &merged[compared[position]]; isBetterPrinting(current, *kept) {
 			*kept = current
 		}
 	}

@@ -2,6 +2,7 @@
 package analyte
 
 import (
+	"maps"
 	"slices"
 
 	"terang/server/internal/biomarker"
@@ -37,14 +38,23 @@ type Match struct {
 // Matcher matches names whole, in any word order. It is safe for concurrent use.
 type Matcher struct {
 	profiles             []*profile
-	profileIndexesByTerm map[string][]int
+	aliasesByLongestTerm map[string][]indexedAlias
+	catalogueTerms       termSet
 	termsByJoinedAlias   map[string][]string
 	speller              *speller
 }
 
+type indexedAlias struct {
+	profileIndex int
+	terms        []string
+}
+
 // NewMatcher indexes the aliases of catalogue.
 func NewMatcher(catalogue *biomarker.Catalogue) *Matcher {
-	matcher := &Matcher{profileIndexesByTerm: map[string][]int{}, termsByJoinedAlias: map[string][]string{}, speller: newSpeller()}
+	matcher := &Matcher{
+		aliasesByLongestTerm: map[string][]indexedAlias{}, catalogueTerms: termSet{},
+		termsByJoinedAlias: map[string][]string{}, speller: newSpeller(),
+	}
 	for _, marker := range catalogue.ListBiomarkers() {
 		matcher.addProfile([]*biomarker.Biomarker{marker}, marker.Aliases)
 	}
@@ -63,10 +73,10 @@ func NewMatcher(catalogue *biomarker.Catalogue) *Matcher {
 
 func (m *Matcher) addProfile(markers []*biomarker.Biomarker, aliases []string) {
 	added := newProfile(markers, aliases)
-	for term := range added.terms {
-		m.profileIndexesByTerm[term] = append(m.profileIndexesByTerm[term], len(m.profiles))
-	}
+	maps.Copy(m.catalogueTerms, added.terms)
 	for _, alias := range added.aliases {
+		longest := slices.MaxFunc(alias.terms, func(first, second string) int { return len(first) - len(second) })
+		m.aliasesByLongestTerm[longest] = append(m.aliasesByLongestTerm[longest], indexedAlias{len(m.profiles), alias.terms})
 		m.termsByJoinedAlias[alias.joinTerms()] = alias.terms
 	}
 	m.profiles = append(m.profiles, added)
@@ -109,15 +119,10 @@ func (m *Matcher) findBestFits(printed name) []fit {
 }
 
 func (m *Matcher) compareProfiles(printed name) []fit {
-	var indexes []int
-	for _, term := range printed.terms {
-		indexes = append(indexes, m.profileIndexesByTerm[term]...)
-	}
-	slices.Sort(indexes)
-
+	coveredByProfile := m.findCoveredTerms(printed)
 	var best []fit
-	for _, index := range slices.Compact(indexes) {
-		current := m.profiles[index].measureFit(printed, m.isCatalogueTerm)
+	for _, index := range slices.Sorted(maps.Keys(coveredByProfile)) {
+		current := m.profiles[index].measureFit(printed, coveredByProfile[index], m.catalogueTerms)
 		switch {
 		case current.quality == QualityNone:
 		case len(best) == 0 || compareFits(current, best[0]) > 0:
@@ -129,8 +134,23 @@ func (m *Matcher) compareProfiles(printed name) []fit {
 	return best
 }
 
-func (m *Matcher) isCatalogueTerm(term string) bool {
-	return len(m.profileIndexesByTerm[term]) > 0
+// findCoveredTerms returns, by profile index, the terms of the aliases that printed contains whole.
+func (m *Matcher) findCoveredTerms(printed name) map[int]termSet {
+	coveredByProfile := map[int]termSet{}
+	for _, printedTerm := range printed.terms {
+		for _, alias := range m.aliasesByLongestTerm[printedTerm] {
+			if slices.ContainsFunc(alias.terms, func(term string) bool { return !slices.Contains(printed.terms, term) }) {
+				continue
+			}
+			if coveredByProfile[alias.profileIndex] == nil {
+				coveredByProfile[alias.profileIndex] = termSet{}
+			}
+			for _, term := range alias.terms {
+				coveredByProfile[alias.profileIndex][term] = true
+			}
+		}
+	}
+	return coveredByProfile
 }
 
 func buildMatch(printed name, fits []fit) Match {

@@ -2,9 +2,9 @@ package analyte
 
 import (
 	_ "embed"
-	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -38,7 +38,6 @@ var (
 		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " (absolute) ", "é", "e",
 		" to ", "/", ":", "/", "[", "(", "]", ")")
 	spellingReplacer = strings.NewReplacer("ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
-	termPattern      = regexp.MustCompile(`[a-z]+|\d+|[()/]`)
 )
 
 type termSet map[string]bool
@@ -60,7 +59,7 @@ func normalizeText(text string) string {
 func parseName(text string) name {
 	parsed := name{mainTerms: termSet{}}
 	depth := 0
-	for _, part := range termPattern.FindAllString(normalizeText(text), -1) {
+	for _, part := range splitTerms(normalizeText(text)) {
 		switch term := normalizeTerm(part); {
 		case term == "(":
 			depth++
@@ -82,6 +81,20 @@ func parseName(text string) name {
 		parsed.numerator = nil
 	}
 	return parsed
+}
+
+// splitTerms returns the runs of letters, the runs of digits, the parentheses and the slashes of text.
+func splitTerms(text string) []string {
+	var parts []string
+	for text != "" {
+		letterCount := len(text) - len(strings.TrimLeftFunc(text, func(character rune) bool { return character >= 'a' && character <= 'z' }))
+		length := max(letterCount, len(text)-len(strings.TrimLeftFunc(text, unicode.IsDigit)))
+		if length > 0 || strings.Contains("()/", text[:1]) {
+			parts = append(parts, text[:max(length, 1)])
+		}
+		text = text[max(length, 1):]
+	}
+	return parts
 }
 
 func normalizeTerm(word string) string {

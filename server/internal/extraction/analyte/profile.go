@@ -32,6 +32,9 @@ func newProfile(markers []*biomarker.Biomarker, aliasTexts []string) *profile {
 	created := &profile{markers: markers, terms: termSet{}, numeratorTerms: termSet{}}
 	for _, text := range aliasTexts {
 		alias := parseName(text)
+		if len(alias.terms) == 0 {
+			continue
+		}
 		created.aliases = append(created.aliases, alias)
 		for _, term := range alias.terms {
 			created.terms[term] = true
@@ -48,12 +51,11 @@ func newProfile(markers []*biomarker.Biomarker, aliasTexts []string) *profile {
 	return created
 }
 
-// measureFit requires printed to contain a whole alias. Its other terms must come from the
-// profile's other aliases, be neutral, or be a remark in parentheses.
-func (p *profile) measureFit(printed name, isCatalogueTerm func(string) bool) fit {
+// measureFit rates a name in which whole aliases cover the terms of covered. Its other terms must
+// come from the profile's other aliases, be neutral, or be a remark in parentheses.
+func (p *profile) measureFit(printed name, covered termSet, catalogueTerms termSet) fit {
 	isUrine := p.markers[0].Specimen == biomarker.SpecimenUrine
-	covered := p.listCoveredTerms(printed)
-	if len(covered) == 0 || (printed.isUrine && !isUrine) || (printed.isSerum && isUrine) {
+	if (printed.isUrine && !isUrine) || (printed.isSerum && isUrine) {
 		return fit{}
 	}
 	result := fit{profile: p, quality: QualityExact}
@@ -77,7 +79,7 @@ func (p *profile) measureFit(printed name, isCatalogueTerm func(string) bool) fi
 		case !printed.mainTerms[term]:
 		case isAbbreviation:
 			result.quality = QualityLikely
-		case isCatalogueTerm(term) || term[0] <= '9' || unknownCount == maxUnknownTermCount:
+		case catalogueTerms[term] || term[0] <= '9' || unknownCount == maxUnknownTermCount:
 			return fit{}
 		default:
 			unknownCount++
@@ -85,18 +87,6 @@ func (p *profile) measureFit(printed name, isCatalogueTerm func(string) bool) fi
 		}
 	}
 	return result
-}
-
-func (p *profile) listCoveredTerms(printed name) termSet {
-	covered := termSet{}
-	for _, alias := range p.aliases {
-		if !slices.ContainsFunc(alias.terms, func(term string) bool { return !slices.Contains(printed.terms, term) }) {
-			for _, term := range alias.terms {
-				covered[term] = true
-			}
-		}
-	}
-	return covered
 }
 
 // requiresTerm reports whether an otherwise neutral term leads the biomarker's own name, as

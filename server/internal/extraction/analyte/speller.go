@@ -1,6 +1,7 @@
 package analyte
 
 import (
+	"math/bits"
 	"regexp"
 	"strings"
 
@@ -21,7 +22,29 @@ var (
 type speller struct {
 	knownWords   map[string]bool
 	wordsByShape map[string]string
-	shapes       []string
+	shapes       []wordShape
+}
+
+// wordShape is a word after glyphReplacer, with one bit set for each different character.
+type wordShape struct {
+	text         string
+	characterSet uint64
+}
+
+func computeShape(word string) wordShape {
+	shape := wordShape{text: glyphReplacer.Replace(word)}
+	for _, character := range shape.text {
+		shape.characterSet |= 1 << (character % 64)
+	}
+	return shape
+}
+
+// isWithinEdits skips the edit distance for most pairs: an edit changes the length by at most one and
+// the character set by at most two.
+func (w wordShape) isWithinEdits(other wordShape, maxEditCount int) bool {
+	return bits.OnesCount64(w.characterSet^other.characterSet) <= 2*maxEditCount &&
+		max(len(w.text)-len(other.text), len(other.text)-len(w.text)) <= maxEditCount &&
+		edlib.LevenshteinDistance(w.text, other.text) <= maxEditCount
 }
 
 func newSpeller() *speller {
@@ -30,9 +53,12 @@ func newSpeller() *speller {
 
 func (s *speller) addWords(texts []string) {
 	for _, word := range wordPattern.FindAllString(normalizeText(strings.Join(texts, " ")), -1) {
+		if s.knownWords[word] {
+			continue
+		}
 		s.knownWords[word] = true
-		if shape := glyphReplacer.Replace(word); s.wordsByShape[shape] == "" {
-			s.wordsByShape[shape] = word
+		if shape := computeShape(word); s.wordsByShape[shape.text] == "" {
+			s.wordsByShape[shape.text] = word
 			s.shapes = append(s.shapes, shape)
 		}
 	}
@@ -56,16 +82,15 @@ func (s *speller) findClosestWord(word string) (closest string, editCount int) {
 	if s.knownWords[word] {
 		return word, 0
 	}
-	shape := glyphReplacer.Replace(word)
-	if known, isFound := s.wordsByShape[shape]; isFound {
+	shape := computeShape(word)
+	if known, isFound := s.wordsByShape[shape.text]; isFound {
 		return known, 0
 	}
 	for index, minLength := range []int{minLengthForOneEdit, minLengthForTwoEdits} {
 		maxEditCount := index + 1
 		for _, known := range s.shapes {
-			longer, shorter := max(len(known), len(shape)), min(len(known), len(shape))
-			if len(known) >= minLength && longer-shorter <= maxEditCount && edlib.LevenshteinDistance(shape, known) <= maxEditCount {
-				return s.wordsByShape[known], maxEditCount
+			if len(known.text) >= minLength && shape.isWithinEdits(known, maxEditCount) {
+				return s.wordsByShape[known.text], maxEditCount
 			}
 		}
 	}

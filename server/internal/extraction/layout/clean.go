@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"terang/server/internal/document"
+	"terang/server/internal/extraction/vocabulary"
 )
 
 // rulePattern matches footnote daggers, and dot leaders and rules that are drawn with characters.
@@ -17,10 +18,14 @@ var footnotePattern = regexp.MustCompile(`^(\pL{3,})[¹²³⁰-⁹]+$`)
 func cleanWords(words []document.Word, isRecognized bool) []document.Word {
 	cleaned := make([]document.Word, 0, len(words))
 	for _, word := range words {
-		word.Text = footnotePattern.ReplaceAllString(strings.Join(strings.Fields(word.Text), ""), "$1")
-		if word.LayoutBox.Height <= 0 {
+		if word.LayoutBox.Height <= 0 || word.Text == "" {
 			continue
 		}
+		if vocabulary.CountLetters(word.Text) == len(word.Text) {
+			cleaned = append(cleaned, word)
+			continue
+		}
+		word.Text = footnotePattern.ReplaceAllString(strings.Join(strings.Fields(word.Text), ""), "$1")
 		for _, part := range splitAtRules(word) {
 			if isRecognized {
 				part = repairWord(part)

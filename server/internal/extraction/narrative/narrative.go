@@ -48,15 +48,19 @@ func ReadNarrative(pages []layout.Page, resultCells map[*layout.Cell]bool) Narra
 	for _, current := range readParagraphs(pages, resultCells) {
 		switch current.kind {
 		case sectionImpression:
-			narrative.Impressions = appendUnique(narrative.Impressions, current.Passage)
+			narrative.Impressions = append(narrative.Impressions, current.Passage)
 		case sectionFindings:
-			narrative.Findings = appendUnique(narrative.Findings, current.Passage)
+			narrative.Findings = append(narrative.Findings, current.Passage)
 		}
 		for _, text := range listAdvice(current) {
-			narrative.FollowUps = appendUnique(narrative.FollowUps, Passage{Text: text, PageNumber: current.PageNumber})
+			narrative.FollowUps = append(narrative.FollowUps, Passage{Text: text, PageNumber: current.PageNumber})
 		}
 	}
-	return narrative
+	return Narrative{
+		Impressions: removeRepetitions(narrative.Impressions),
+		Findings:    removeRepetitions(narrative.Findings),
+		FollowUps:   removeRepetitions(narrative.FollowUps),
+	}
 }
 
 func mentionsAny(pages []layout.Page, phrases vocabulary.PhraseSet) bool {
@@ -68,11 +72,15 @@ func mentionsAny(pages []layout.Page, phrases vocabulary.PhraseSet) bool {
 	return false
 }
 
-func appendUnique(passages []Passage, added Passage) []Passage {
-	if slices.ContainsFunc(passages, func(other Passage) bool { return other.Text == added.Text }) {
-		return passages
+func removeRepetitions(passages []Passage) []Passage {
+	var unique []Passage
+	seenTexts := map[string]bool{}
+	for _, passage := range passages {
+		if !seenTexts[passage.Text] {
+			unique, seenTexts[passage.Text] = append(unique, passage), true
+		}
 	}
-	return append(passages, added)
+	return unique
 }
 
 func listAdvice(source paragraph) []string {

@@ -48,9 +48,9 @@ func (e *entry) spansCell(cell *layout.Cell) bool {
 	return center >= e.left && center < e.right
 }
 
-// startsOtherResult reports whether source has another result within the horizontal bounds of owner.
+// startsOtherResult reports whether source is a paragraph or has another result within the horizontal bounds of owner.
 func startsOtherResult(owner *entry, source *line) bool {
-	return slices.ContainsFunc(source.entries, func(other *entry) bool {
+	return len(source.Tokens) > maxFieldCount || slices.ContainsFunc(source.entries, func(other *entry) bool {
 		if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return owner.spansCell(token.Cell) }) {
 			return false
 		}

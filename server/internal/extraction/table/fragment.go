@@ -92,7 +92,7 @@ func (p *page) findNameOfValueLine(source *line) {
 		return
 	}
 	owner := findClosestName(source)
-	if owner == nil {
+	if owner == nil || len(tokens) > maxFieldCount {
 		return
 	}
 	nameRight := owner.name[0].Cell.Box.Right()

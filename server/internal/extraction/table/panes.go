@@ -60,14 +60,19 @@ func findPanes(lines []*line) (strip gutter, start, end int) {
 			leftmost = min(leftmost, names[0].X)
 		}
 	}
+	// rejectedUntil holds, by column, the end of the last span that had no left pane.
+	rejectedUntil := map[int]int{}
 	for index, current := range lines {
 		for _, nameBox := range listNameBoxes(current) {
-			if strip = (gutter{nameBox: nameBox, left: nameBox.X - maxPaneOverhang*nameBox.Height}); strip.left <= leftmost {
+			strip = gutter{nameBox: nameBox, left: nameBox.X - maxPaneOverhang*nameBox.Height}
+			columnIndex := int(nameBox.X / nameBox.Height)
+			if strip.left <= leftmost || index < rejectedUntil[columnIndex] {
 				continue
 			}
 			if start, end = strip.findSpan(lines, index); start < end && strip.fitLeftPane(lines[start:end]) {
 				return strip, start, end
 			}
+			rejectedUntil[columnIndex] = end
 		}
 	}
 	return gutter{}, 0, 0

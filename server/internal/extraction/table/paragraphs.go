@@ -18,8 +18,11 @@ func joinParagraphs(lines []layout.Line) []layout.Line {
 	var joined []layout.Line
 	for start := 0; start < len(lines); {
 		cells := []*layout.Cell{lines[start].Cells[0]}
-		end := start + 1
+		end, tokenCount := start+1, len(lines[start].Tokens)
 		for ; end < len(lines) && continuesParagraph(lines[end-1], lines[end]); end++ {
+			if tokenCount += len(lines[end].Tokens); tokenCount > maxLineTokenCount {
+				break
+			}
 			cells = append(cells, lines[end].Cells[0])
 		}
 		if len(cells) == 1 {

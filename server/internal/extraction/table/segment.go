@@ -12,6 +12,12 @@ import (
 )
 
 const (
+	// maxLineTokenCount and maxFieldCount exceed any printed line and row. They bound the work per
+	// line, so that time stays linear in the word count.
+	maxLineTokenCount = 600
+	maxFieldCount     = 80
+	// maxUnknownNameTokenCount bounds the words of a sentence that are taken as one unknown name.
+	maxUnknownNameTokenCount = 40
 	// maxNameTokenCount covers the longest names, with their brackets and a method.
 	maxNameTokenCount = 18
 	// maxNoiseLetterCount is the length of the words that OCR makes of Chinese characters and specks.
@@ -31,7 +37,7 @@ func (p *page) segmentLine(source *line) []*entry {
 		case next != nil:
 			next.line, next.left, next.right = source, math.Inf(-1), math.Inf(1)
 			if current == nil {
-				next.leading = leading
+				next.leading = leading[max(len(leading)-maxFieldCount, 0):]
 			} else {
 				next.left = next.getNameBox().X - next.getNameBox().Height
 				current.right = next.left
@@ -39,8 +45,10 @@ func (p *page) segmentLine(source *line) []*entry {
 			current, entries, tokens = next, append(entries, next), tokens[len(next.name):]
 		case current == nil:
 			leading, tokens = append(leading, tokens[0]), tokens[1:]
-		default:
+		case len(current.fields) < maxFieldCount:
 			current.fields, tokens = append(current.fields, tokens[0]), tokens[1:]
+		default:
+			tokens = tokens[1:]
 		}
 	}
 	return entries
@@ -221,7 +229,7 @@ func takeUnknownName(tokens []*layout.Token) []*layout.Token {
 		return nil
 	}
 	end := 0
-	for ; end < len(tokens) && tokens[end].Cell == tokens[0].Cell; end++ {
+	for ; end < min(len(tokens), maxUnknownNameTokenCount) && tokens[end].Cell == tokens[0].Cell; end++ {
 		token := tokens[end]
 		isValue := isMeasuredValue(token) || token.HasKind(rangeKinds...) || token.HasKind(notation.KindDate, notation.KindPair) ||
 			(token.Kind == notation.KindNumber && ((end == 0 && !isAgeOrDuration(token)) || strings.ContainsAny(token.Text, ".,")))

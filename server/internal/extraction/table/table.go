@@ -128,10 +128,13 @@ func (p *page) findEntries(previousPageLine *line) {
 }
 
 func (p *page) segmentLines(sources []layout.Line) []*line {
-	lines := make([]*line, len(sources))
-	for index, source := range sources {
-		lines[index] = &line{Line: source}
-		lines[index].entries = p.segmentLine(lines[index])
+	var lines []*line
+	for _, source := range sources {
+		if len(source.Tokens) <= maxLineTokenCount {
+			segmented := &line{Line: source}
+			segmented.entries = p.segmentLine(segmented)
+			lines = append(lines, segmented)
+		}
 	}
 	return lines
 }

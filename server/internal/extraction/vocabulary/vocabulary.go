@@ -23,7 +23,7 @@ func SplitWords(text string) Words {
 
 // IsLatinLetter reports whether character is a letter of the Latin script.
 func IsLatinLetter(character rune) bool {
-	return unicode.Is(unicode.Latin, character)
+	return unicode.IsLetter(character) && (character <= unicode.MaxASCII || unicode.Is(unicode.Latin, character))
 }
 
 // CountLetters returns the number of Latin letters in text.
