@@ -11,7 +11,10 @@ import type { Tone } from '@/ui/tokens';
 
 import { openCitation, parseCitationRef } from './open-citation';
 
-function getChipAppearance({ ref, state }: Citation): { icon?: IconComponent; tone?: Tone } {
+export function getCitationAppearance({ ref, state }: Citation): {
+  icon?: IconComponent;
+  tone?: Tone;
+} {
   const { recordType } = parseCitationRef(ref);
   if (state === 'deleted') return { tone: 'neutral' };
   if (recordType === 'metric') return { icon: Watch, tone: 'pattern' };
@@ -39,7 +42,7 @@ export function CitationChips({
               : citation.label
           }
           onPress={() => onOpen(citation)}
-          {...getChipAppearance(citation)}
+          {...getCitationAppearance(citation)}
         />
       ))}
     </View>

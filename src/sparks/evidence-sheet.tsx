@@ -1,17 +1,19 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Citation, Spark } from '@/api/schema';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { Card } from '@/ui/card';
+import { Card, RowGroup } from '@/ui/card';
 import { Notice } from '@/ui/notice';
+import { SettingsRow } from '@/ui/settings-row';
 import { Sheet } from '@/ui/sheet';
 import { SourceLink } from '@/ui/source-link';
 import { Text } from '@/ui/text';
 import { useDeferredAction } from '@/ui/use-deferred-action';
 
-import { CitationChips } from './citation-chips';
+import { getCitationAppearance } from './citation-chips';
 import { openCitation } from './open-citation';
 import { SparkChart } from './spark-chart';
 
@@ -44,11 +46,20 @@ export function EvidenceSheet({ spark, isOpen, onClose }: EvidenceSheetProps): R
         </Card>
       )}
       {spark.kind === 'pattern' && <Notice tone="pattern" message={text.associationNote} />}
-      <View className="gap-1">
+      <View className="gap-2.5">
         <Text role="heading" variant="overline" color="secondary">
           {text.evidenceTitle}
         </Text>
-        <CitationChips citations={spark.evidence} onOpen={openAfterClosing} />
+        <RowGroup>
+          {spark.evidence.map((citation) => (
+            <SettingsRow
+              key={citation.ref}
+              icon={getCitationAppearance(citation).icon ?? FileText}
+              title={citation.label}
+              onPress={() => openAfterClosing(citation)}
+            />
+          ))}
+        </RowGroup>
       </View>
       {spark.source && <SourceLink source={spark.source} />}
     </Sheet>

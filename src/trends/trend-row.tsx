@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Trend } from '@/api/schema';
+import { formatDate } from '@/i18n/dates';
 import { PressableCard } from '@/ui/card';
 import { RangeBar } from '@/ui/charts/range-bar';
 import { Sparkline } from '@/ui/charts/sparkline';
@@ -12,13 +13,15 @@ import { Text } from '@/ui/text';
 
 import { createChartPoints } from './series-points';
 import { getLineTone, TrendBadges } from './trend-badges';
-import { describeChange, describeTrend, formatLatestDate, listChanges } from './trend-text';
+import { describeChange, describeTrend, listChanges } from './trend-text';
 
 /** A sparkline, or a range bar when there is only one reading. */
-function TrendThumbnail({ trend }: { trend: Trend }): ReactElement {
+function TrendThumbnail({ trend }: { trend: Trend }): ReactElement | null {
   const band = { low: trend.refLow, high: trend.refHigh };
   const [firstPoint, secondPoint] = trend.points;
   if (firstPoint && !secondPoint) {
+    // The latest result can be a comparator, such as ">90", which has no point.
+    if (firstPoint.date !== trend.latestDate) return null;
     return (
       <RangeBar
         accessibilityLabel={trend.name}
@@ -49,7 +52,7 @@ export const TrendRow = memo(function TrendRow({ trend }: { trend: Trend }): Rea
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label">{trend.name}</Text>
         <Text variant="caption" color="tertiary">
-          {formatLatestDate(trend)}
+          {formatDate(trend.latestDate)}
         </Text>
       </View>
       <View className="min-h-touch flex-row items-center gap-3">

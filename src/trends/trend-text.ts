@@ -31,17 +31,12 @@ export function describeChange({ difference, displayDifference, previousDate }: 
   );
 }
 
-export function formatLatestDate({ points }: Trend): string {
-  const latestPoint = points.at(-1);
-  return latestPoint ? formatDate(latestPoint.date) : '';
-}
-
 /** Returns everything that a trend's row shows, as one screen-reader label. */
 export function describeTrend(trend: Trend): string {
   return [
     trend.name,
     formatQuantity(trend.displayValue, trend.displayUnit),
-    formatLatestDate(trend),
+    formatDate(trend.latestDate),
     strings.common.flags[trend.flag],
     describeLabel(trend),
     ...listChanges(trend).map(describeChange),

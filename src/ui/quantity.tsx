@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Text, type TextColor } from './text';
 
+/** One space in Manrope's caption size is too narrow beside a large figure. */
+const UNIT_SEPARATOR = '  ';
+
 interface QuantityProps {
   /** Already formatted, so that it keeps its printed precision. */
   value: string;
@@ -17,7 +20,7 @@ export function Quantity({ value, unit, variant = 'heading', color }: QuantityPr
       {value}
       {unit ? (
         <Text variant={variant === 'display' ? 'body' : 'caption'} color="secondary">
-          {` ${unit}`}
+          {UNIT_SEPARATOR + unit}
         </Text>
       ) : null}
     </Text>

@@ -17,6 +17,7 @@ export function buildTrend(overrides: Partial<Trend> = {}): Trend {
     isEarlySign: false,
     flag: 'normal',
     needsAttention: false,
+    latestDate: '2026-03-12',
     displayValue: '2.4',
     displayUnit: 'mmol/L',
     refLow: null,
