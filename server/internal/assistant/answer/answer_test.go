@@ -178,3 +178,15 @@ func TestMemberWithoutRecordsGetsNoAnswer(t *testing.T) {
 		assert.NotEqual(t, answer.KindAnswer, askQuestions(t, records, labelled.texts...).Kind, labelled.texts)
 	}
 }
+
+func TestDoctorQuestionsCoverAllResultsAfterNarrowQuestion(t *testing.T) {
+	reply := askQuestions(t, buildFullRecords(t), "How is my TSH?", "What should I ask my doctor?")
+
+	assert.Contains(t, reply.Text, "fasting glucose")
+}
+
+func TestPatternQuestionNamesPredictorFirst(t *testing.T) {
+	reply := askQuestions(t, buildFullRecords(t), "Does my step count affect my sleep?")
+
+	assert.Equal(t, "metric:sleep_minutes", reply.Citations[0].Ref)
+}

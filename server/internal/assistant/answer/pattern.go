@@ -29,13 +29,20 @@ func (c *composer) composePatterns() {
 // listAskedComparisons returns the comparisons of recorded metrics that involve the named ones.
 func (c *composer) listAskedComparisons() []pattern.Result {
 	askedKeys := c.question.Metrics
-	return filterItems(c.Patterns, func(result pattern.Result) bool {
+	results := filterItems(c.Patterns, func(result pattern.Result) bool {
 		keys := []metric.Key{result.Comparison.Predictor, result.Comparison.Outcome}
 		_, hasPredictor := c.Series.FindSeries(keys[0])
 		_, hasOutcome := c.Series.FindSeries(keys[1])
 		namedKeys := filterItems(keys, func(key metric.Key) bool { return slices.Contains(askedKeys, key) })
 		return hasPredictor && hasOutcome && len(namedKeys) == min(len(askedKeys), len(keys))
 	})
+	// "Do my steps affect my sleep?" names the predictor first, and the reverse comparison exists too.
+	if index := slices.IndexFunc(results, func(result pattern.Result) bool {
+		return slices.Equal(askedKeys, []metric.Key{result.Comparison.Predictor, result.Comparison.Outcome})
+	}); index >= 0 {
+		return results[index : index+1]
+	}
+	return results
 }
 
 func isPassed(result pattern.Result) bool {

@@ -50,6 +50,7 @@ concepts:
     - ^ my subject
   WHOLE_RECORD:
     - anything|everything|overall|else|summary|summarise|summarize|overview|strength|pattern
+    - doctor|appointment
     - which is|are|one
     - what .. i .. do|=doing well|right
     - what MOVEMENT
