@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { focusManager, notifyManager } from '@tanstack/react-query';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
@@ -40,14 +40,17 @@ interface RenderOptions extends LaunchOptions {
   prepare?: (environment: TestEnvironment) => void;
 }
 
+// Queries notify their components from a timer, which `userEvent` can run outside `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
 /** Advances Jest's fake timers and renders what follows from it. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Discards what the app holds in memory, as when the system ends its process. */
-function terminateApp() {
-  cleanup();
+async function terminateApp() {
+  await cleanupAsync();
   stopQueryPersistence();
   setCredentials(null);
   queryClient.clear();
@@ -62,7 +65,7 @@ export async function launchApp(
   { server, device }: TestEnvironment,
   { component, url = component ? '/test-component' : '/' }: LaunchOptions = {},
 ) {
-  terminateApp();
+  await terminateApp();
   const view = renderRouter(
     { appDir: 'app', overrides: component ? { '(app)/test-component': component } : {} },
     {
@@ -79,7 +82,7 @@ export async function launchApp(
 /** Connects the API client to a new in-memory API, on a phone with nothing stored. */
 export async function createTestEnvironment(state?: Partial<ApiState>): Promise<TestEnvironment> {
   jest.useFakeTimers({ now: state?.now });
-  terminateApp();
+  await terminateApp();
   await AsyncStorage.clear();
   const server = new InMemoryApi(state);
   Object.assign(globalThis, { fetch: server.fetch, WebSocket: FakeWebSocket });
