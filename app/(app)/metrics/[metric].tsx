@@ -1,0 +1,1 @@
+export { MetricScreen as default } from '@/wearables/metrics/metric-screen';

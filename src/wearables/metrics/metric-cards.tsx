@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { MetricSeries } from '@/api/schema';
+import { strings } from '@/i18n';
+import { formatDayMonth } from '@/i18n/dates';
+import { createChartPoints } from '@/trends/series-points';
+import { formatQuantity } from '@/trends/trend-text';
+import { PressableCard } from '@/ui/card';
+import { Sparkline } from '@/ui/charts/sparkline';
+import { Text } from '@/ui/text';
+
+import { openMetric } from '../wearable-navigation';
+import { METRIC_DEFINITIONS } from './metric-definitions';
+import { MetricLabel } from './metric-label';
+import { formatMetricDate } from './metric-text';
+import { MetricValue } from './metric-value';
+
+const TILE_POINT_COUNT = 14;
+const ROW_WINDOW_DAYS = 30;
+
+interface MetricSparklineProps {
+  series: MetricSeries;
+  pointCount: number;
+}
+
+function MetricSparkline({ series, pointCount }: MetricSparklineProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Sparkline
+        accessibilityLabel={series.name}
+        points={createChartPoints({ ...series, points: series.points.slice(-pointCount) })}
+        tone={METRIC_DEFINITIONS[series.metric].tone}
+      />
+    </View>
+  );
+}
+
+/** The latest value, for the strip on Home. */
+export function MetricTile({ series }: { series: MetricSeries }): ReactElement | null {
+  const { metric, name, displayUnit } = series;
+  const point = series.points.at(-1);
+  if (!point) return null;
+  const dateLabel = formatMetricDate(metric, point.date, formatDayMonth);
+  return (
+    <PressableCard
+      accessibilityLabel={`${name}, ${formatQuantity(point.displayValue, displayUnit)}, ${dateLabel}`}
+      onPress={() => openMetric(metric)}
+      hasPadding={false}
+      className="min-w-36 gap-2 p-3.5"
+    >
+      <MetricLabel metric={metric} />
+      <View>
+        <MetricValue value={point.displayValue} unit={displayUnit} variant="title" />
+        <Text variant="caption" color="tertiary">
+          {dateLabel}
+        </Text>
+      </View>
+      <MetricSparkline series={series} pointCount={TILE_POINT_COUNT} />
+    </PressableCard>
+  );
+}
+
+/** The 30-day average or, when those days have no value, the 90-day average. */
+export function MetricRow({ series }: { series: MetricSeries }): ReactElement | null {
+  const { metric, name, displayUnit } = series;
+  const average = series.averages.find(({ windowDays }) => windowDays >= ROW_WINDOW_DAYS);
+  if (!average) return null;
+  const caption = strings.wearables.metric.average(average.windowDays);
+  return (
+    <PressableCard
+      accessibilityLabel={`${name}, ${caption} ${formatQuantity(average.displayAverage, displayUnit)}`}
+      onPress={() => openMetric(metric)}
+      className="flex-row items-center gap-3"
+    >
+      <View className="flex-1 gap-1">
+        <MetricLabel metric={metric} name={name} />
+        <MetricValue value={average.displayAverage} unit={displayUnit} variant="title" />
+        <Text variant="caption" color="tertiary">
+          {caption}
+        </Text>
+      </View>
+      <View className="w-2/5">
+        <MetricSparkline series={series} pointCount={average.dayCount} />
+      </View>
+    </PressableCard>
+  );
+}
