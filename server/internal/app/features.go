@@ -4,11 +4,8 @@ import (
 	"terang/server/internal/account"
 	"terang/server/internal/api"
 	"terang/server/internal/assistant"
-	"terang/server/internal/assistant/answer"
 	"terang/server/internal/auth"
-	"terang/server/internal/biomarker"
 	"terang/server/internal/deletion"
-	"terang/server/internal/explanation"
 	"terang/server/internal/family"
 	"terang/server/internal/report"
 	"terang/server/internal/spark"
@@ -17,9 +14,7 @@ import (
 
 // Services are the embedded reference data and the use cases of each feature.
 type Services struct {
-	Catalogue  *biomarker.Catalogue
-	Glossary   *explanation.Glossary
-	Conditions *family.ConditionTable
+	ReferenceData
 
 	Accounts     *account.Service
 	Auth         *auth.Service
@@ -32,31 +27,18 @@ type Services struct {
 	Assistant    *assistant.Service
 }
 
-func (a *App) createServices() error {
-	if err := a.loadReferenceData(); err != nil {
+func (a *App) createServices() (err error) {
+	if a.ReferenceData, err = loadReferenceData(); err != nil {
 		return err
 	}
 	a.createAccountServices()
 	a.createReportServices()
 	a.createInsightServices()
-	if err := a.createAssistantService(); err != nil {
-		return err
-	}
+	a.createAssistantService()
 
 	a.Auth.RegisterJobs()
 	a.Deletion.RegisterJobs()
 	return a.Reports.RegisterJobs()
-}
-
-func (a *App) loadReferenceData() (err error) {
-	if a.Catalogue, err = biomarker.LoadCatalogue(); err != nil {
-		return err
-	}
-	if a.Glossary, err = explanation.LoadGlossary(a.Catalogue); err != nil {
-		return err
-	}
-	a.Conditions, err = family.LoadConditionTable()
-	return err
 }
 
 func (a *App) createAccountServices() {
@@ -103,18 +85,17 @@ func (a *App) createInsightServices() {
 	}
 }
 
-func (a *App) createAssistantService() (err error) {
-	a.Assistant, err = assistant.NewService(assistant.Dependencies{
-		DB:         a.DB,
-		Keyring:    a.Keyring,
-		Clock:      a.Clock,
-		Logger:     a.Logger,
-		References: answer.References{Catalogue: a.Catalogue, Glossary: a.Glossary, Conditions: a.Conditions},
-		Reports:    a.Reports,
-		Family:     a.Family,
-		Wearables:  a.Wearables,
+func (a *App) createAssistantService() {
+	a.Assistant = assistant.NewService(assistant.Dependencies{
+		DB:        a.DB,
+		Keyring:   a.Keyring,
+		Clock:     a.Clock,
+		Logger:    a.Logger,
+		Responder: a.Responder,
+		Reports:   a.Reports,
+		Family:    a.Family,
+		Wearables: a.Wearables,
 	})
-	return err
 }
 
 func (a *App) createHandlers() api.Handlers {

@@ -3,7 +3,6 @@ package assistant
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 	"strings"
 
@@ -28,31 +27,26 @@ var ErrBlankQuestion = apperror.New(apperror.Invalid, "invalid_request", "text i
 
 // Dependencies are the arguments of NewService.
 type Dependencies struct {
-	DB         *gorm.DB
-	Keyring    *encryption.Keyring
-	Clock      clockwork.Clock
-	Logger     *slog.Logger
-	References answer.References
-	Reports    *report.Service
-	Family     *family.Service
-	Wearables  *wearable.Service
+	DB        *gorm.DB
+	Keyring   *encryption.Keyring
+	Clock     clockwork.Clock
+	Logger    *slog.Logger
+	Responder *answer.Responder
+	Reports   *report.Service
+	Family    *family.Service
+	Wearables *wearable.Service
 }
 
 // Service answers questions and stores the conversation.
 type Service struct {
 	Dependencies
-	codec     encryption.Codec[Content]
-	responder *answer.Responder
+	codec encryption.Codec[Content]
 }
 
 // NewService returns the assistant service.
-func NewService(dependencies Dependencies) (*Service, error) {
-	responder, err := answer.NewResponder(dependencies.References)
-	if err != nil {
-		return nil, fmt.Errorf("create responder: %w", err)
-	}
+func NewService(dependencies Dependencies) *Service {
 	codec := encryption.NewCodec[Content](dependencies.Keyring, messageRecord{}.TableName())
-	return &Service{Dependencies: dependencies, codec: codec, responder: responder}, nil
+	return &Service{Dependencies: dependencies, codec: codec}
 }
 
 // AskQuestion stores text with its answer and returns the answer. A repeated requestID returns the
@@ -62,7 +56,7 @@ func (s *Service) AskQuestion(ctx context.Context, user account.User, requestID 
 		return Message{}, ErrBlankQuestion
 	}
 	now := s.Clock.Now()
-	composed, err := s.responder.AnswerQuestion(answer.Request{
+	composed, err := s.Responder.AnswerQuestion(answer.Request{
 		Text:             text,
 		Today:            calendar.ConvertToDate(now),
 		LoadPreviousTurn: func() (*question.Turn, error) { return s.loadPreviousTurn(ctx, user.ID) },
@@ -93,5 +87,5 @@ func (s *Service) SuggestQuestions(ctx context.Context, user account.User) ([]st
 	if err != nil {
 		return nil, err
 	}
-	return s.responder.SuggestQuestions(records), nil
+	return s.Responder.SuggestQuestions(records), nil
 }
