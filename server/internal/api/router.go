@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 
@@ -18,6 +19,8 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
+var loadSpec = sync.OnceValues(openapi.GetSpec)
+
 // RouterOptions are the arguments of NewRouter.
 type RouterOptions struct {
 	Handlers       Handlers
@@ -29,7 +32,7 @@ type RouterOptions struct {
 
 // NewRouter returns the handler of every route.
 func NewRouter(options RouterOptions) (http.Handler, error) {
-	spec, err := openapi.GetSpec()
+	spec, err := loadSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}
