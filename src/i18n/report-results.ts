@@ -25,6 +25,7 @@ const editor = {
   errors: {
     missingBiomarker: 'Choose the test that this result is for.',
     invertedRange: 'This must be above the start of the range.',
+    implausibleValue: 'That isn’t a possible result for this test. Check the value and its unit.',
     missingValue: 'Enter the result.',
     missingUnit: 'Choose the unit printed on your report.',
     invalidNumber: 'Enter a number, such as 5.4.',

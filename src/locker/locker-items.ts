@@ -1,7 +1,7 @@
 import type { Report, ReportType } from '@/api/schema';
+import { groupItems } from '@/collections/grouping';
 import { strings } from '@/i18n';
 import { parseDate } from '@/i18n/dates';
-import { groupItems } from '@/reports/grouping';
 import { TYPE_OPTIONS } from '@/reports/report-types';
 import { normalizeName } from '@/trends/trend-filter';
 import type { Option } from '@/ui/option';

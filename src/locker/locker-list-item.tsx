@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { strings } from '@/i18n';
-import { ListHeading } from '@/reports/list-heading';
 import { openReport } from '@/reports/report-navigation';
 import { isExtracted } from '@/reports/report-status';
+import { ListHeading } from '@/ui/list-heading';
 
 import type { LockerItem } from './locker-items';
 import { ReportRow } from './report-row';

@@ -7,10 +7,10 @@ import { z } from 'zod';
 import type { Report } from '@/api/schema';
 import { DateField } from '@/device/date-field';
 import { strings } from '@/i18n';
+import { ChipField } from '@/ui/chip-field';
 import { TextButton } from '@/ui/text-button';
 import { TextField } from '@/ui/text-field';
 
-import { ChipField } from './chip-field';
 import { REPORT_TYPES, TYPE_OPTIONS } from './report-types';
 
 const text = strings.reports.fields;

@@ -8,9 +8,9 @@ import { Share, View } from 'react-native';
 import { useIsOnline } from '@/api/connectivity';
 import { runSystemDialog } from '@/device/system-dialog';
 import { strings } from '@/i18n';
-import { ActionTile } from '@/reports/action-tile';
-import { showErrorToast } from '@/reports/request-error';
+import { ActionTile } from '@/ui/action-tile';
 import { openWebPage } from '@/ui/open-web-page';
+import { showErrorToast } from '@/ui/request-error';
 import { showToast } from '@/ui/toast';
 
 const text = strings.shares;

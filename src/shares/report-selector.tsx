@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import type { Report } from '@/api/schema';
+import { toggleItem } from '@/collections/selection';
 import { strings } from '@/i18n';
 import { describeReport } from '@/reports/report-text';
 import { reportTypeIcons } from '@/reports/report-types';
-import { toggleItem } from '@/reports/selection';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { ListRow } from '@/ui/list-row';

@@ -4,7 +4,7 @@ import { api, unwrapResponse } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import type { Share, ShareCreation } from '@/api/schema';
-import { useRequestId } from '@/reports/use-request-id';
+import { useRequestId } from '@/api/use-request-id';
 
 /** Newest first. */
 export const shareListQuery = queryOptions({

@@ -5,18 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
+import { toggleItem } from '@/collections/selection';
 import { useDevice } from '@/device/device';
 import type { PickedFile } from '@/device/pickers';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/request-error';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
 import { useDeferredAction } from '@/ui/use-deferred-action';
 
 import { listPageNumbers } from '../pages/page-geometry';
-import { ErrorNotice } from '../request-error';
-import { toggleItem } from '../selection';
 import { MAX_PAGE_COUNT } from './upload-limits';
 
 const text = strings.reports.add.pageChooser;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '@/api/connectivity';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/request-error';
 
-import { ErrorNotice } from '../request-error';
 import { isPdfPromptError } from './pdf-prompts';
 import type { ReportUploadState } from './use-report-upload';
 

@@ -4,6 +4,7 @@ import { useIsOnline } from '@/api/connectivity';
 import type { Report } from '@/api/schema';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ErrorNotice } from '@/ui/request-error';
 import { Sheet } from '@/ui/sheet';
 
 import {
@@ -12,7 +13,6 @@ import {
   type ReportDetails,
 } from '../report-details-form';
 import { useUpdateReportMutation } from '../report-queries';
-import { ErrorNotice } from '../request-error';
 
 interface EditReportSheetProps {
   report: Report;

@@ -9,12 +9,12 @@ import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
+import { ErrorNotice } from '@/ui/request-error';
 import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { openAddReport, openResultEditor } from '../report-navigation';
 import { useRetryReportMutation } from '../report-queries';
-import { ErrorNotice } from '../request-error';
 
 const text = strings.reports.detail;
 

@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { GlossaryTerm, Narrative, Passage } from '@/api/schema';
+import { groupItems } from '@/collections/grouping';
 import { strings } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Card, RowGroup } from '@/ui/card';
 import { CitationChip } from '@/ui/citation-chip';
+import { ListHeading } from '@/ui/list-heading';
 import { openWebPage } from '@/ui/open-web-page';
 import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
 import type { Tone } from '@/ui/tokens';
 import { fillClasses } from '@/ui/tone-classes';
 
-import { groupItems } from '../grouping';
-import { ListHeading } from '../list-heading';
 import { openPage } from '../report-navigation';
 
 const text = strings.reports.detail.narrative;

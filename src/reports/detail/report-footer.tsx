@@ -7,6 +7,7 @@ import type { ReportDetail } from '@/api/schema';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
+import { ReportMetricsSection } from '@/wearables/metrics/report-metrics-section';
 
 import { openResultEditor } from '../report-navigation';
 import { GlossarySection } from './narrative-sections';
@@ -28,6 +29,7 @@ export function ReportFooter({ report }: { report: ReportDetail }): ReactElement
           onPress={() => openResultEditor({ reportId: report.id })}
         />
       )}
+      <ReportMetricsSection reportId={report.id} />
       <GlossarySection terms={report.narrative?.terms ?? []} />
       <Text variant="caption" color="tertiary" className="px-2 pt-3 text-center">
         {text.disclaimer}

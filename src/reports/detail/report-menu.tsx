@@ -11,11 +11,11 @@ import type { Report } from '@/api/schema';
 import { strings } from '@/i18n';
 import { IconButton } from '@/ui/icon-button';
 import { OptionSheet, type SheetOption } from '@/ui/option-sheet';
+import { showErrorToast } from '@/ui/request-error';
 
 import { openNewShare, openResultEditor } from '../report-navigation';
 import { useRetryReportMutation } from '../report-queries';
 import { isExtracted } from '../report-status';
-import { showErrorToast } from '../request-error';
 import { EditReportSheet } from './edit-report-sheet';
 
 const text = strings.reports.detail.menu;

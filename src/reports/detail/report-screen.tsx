@@ -5,12 +5,12 @@ import { useState, type ReactElement } from 'react';
 import type { ReportDetail } from '@/api/schema';
 import { reportListQuery } from '@/api/shared-queries';
 import { strings } from '@/i18n';
+import { DestructiveDialog } from '@/ui/destructive-dialog';
 import { navigateBack } from '@/ui/navigate-back';
 import { FixedScreen, StackScreen } from '@/ui/screen';
 import { NavigationBar } from '@/ui/screen-header';
 import { useTitleCollapse } from '@/ui/use-title-collapse';
 
-import { DestructiveDialog } from '../destructive-dialog';
 import { ReportFallback } from '../report-fallback';
 import { removeDeletedReport, useDeleteReportMutation, useReportQuery } from '../report-queries';
 import { isExtracted } from '../report-status';

@@ -11,10 +11,10 @@ import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import type { Action } from '@/ui/action';
 import { Notice } from '@/ui/notice';
+import { showErrorToast } from '@/ui/request-error';
 
 import { openReport } from '../report-navigation';
 import { useUpdateReportMutation } from '../report-queries';
-import { showErrorToast } from '../request-error';
 import { DecisionNotice } from './decision-notice';
 
 const text = strings.reports.detail;

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement
 
 import { invalidateHealthData } from '@/api/invalidation';
 import type { ReportDetail } from '@/api/schema';
+import { ListHeading } from '@/ui/list-heading';
 import { ScreenList } from '@/ui/screen-list';
 
-import { ListHeading } from '../list-heading';
 import { ResultListRow } from '../results/result-list-row';
 import { ReviewCard } from '../results/review-card';
 import { buildResultItems, type ResultListItem } from './result-sections';

@@ -1,8 +1,8 @@
 import type { ResultRow } from '@/api/schema';
+import { groupItems } from '@/collections/grouping';
 import { strings } from '@/i18n';
+import type { ListHeadingProps } from '@/ui/list-heading';
 
-import { groupItems } from '../grouping';
-import type { ListHeadingProps } from '../list-heading';
 import { getResultKind } from '../results/result-kind';
 
 const text = strings.reports.detail.sections;

@@ -5,8 +5,8 @@ import { useIsOnline } from '@/api/connectivity';
 import type { ResultRow } from '@/api/schema';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
+import { DestructiveDialog } from '@/ui/destructive-dialog';
 
-import { DestructiveDialog } from '../destructive-dialog';
 import { removeDeletedRow, useDeleteRowMutation } from '../results/row-mutations';
 
 const text = strings.reports.results.editor;

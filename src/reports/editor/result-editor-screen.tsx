@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { hasErrorCode } from '@/api/api-error';
 import { useIsOnline } from '@/api/connectivity';
-import { getErrorMessage } from '@/api/error-message';
 import type { ReportDetail, ResultRow, ResultRowUpdate } from '@/api/schema';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { navigateBack } from '@/ui/navigate-back';
+import { ErrorNotice } from '@/ui/request-error';
 import { StackScreen } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
 import { useUnsavedChangesGuard } from '@/ui/use-unsaved-changes-guard';
@@ -18,7 +18,6 @@ import { LineCrop } from '../pages/line-crop';
 import { ReportFallback } from '../report-fallback';
 import { openPage } from '../report-navigation';
 import { useReportQuery } from '../report-queries';
-import { ErrorNotice } from '../request-error';
 import { useSaveRowMutation } from '../results/row-mutations';
 import { RemoveResultButton } from './remove-result-button';
 import { ResultFields } from './result-fields';
@@ -52,7 +51,7 @@ function ResultEditor({ report, row }: ResultEditorProps): ReactElement {
       },
       onError(saveError) {
         if (!hasErrorCode(saveError, 'invalid_value')) return;
-        form.setError('result', { message: getErrorMessage(saveError) }, { shouldFocus: true });
+        form.setError('result', { message: text.errors.implausibleValue }, { shouldFocus: true });
       },
     });
   }

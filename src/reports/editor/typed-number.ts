@@ -61,7 +61,7 @@ export function parseTypedResult(input: string, unit: string): TypedResult {
   const text = hasUnit ? fullText.slice(0, -unitSuffix.length).trim() : fullText;
 
   const match = NUMERIC_RESULT_PATTERN.exec(text);
-  if (!match) return { status: 'text', text };
+  if (!match) return { status: 'text', text: fullText };
   const [, comparator, operand = ''] = match;
   const number = parseTypedNumber(operand);
   if (!comparator || number.status !== 'number') return number;

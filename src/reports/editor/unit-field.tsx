@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Biomarker, ResultRow } from '@/api/schema';
 import { strings } from '@/i18n';
+import { ChipField } from '@/ui/chip-field';
 import type { Option } from '@/ui/option';
 import { TextField } from '@/ui/text-field';
-
-import { ChipField } from '../chip-field';
 
 const text = strings.reports.results.editor;
 

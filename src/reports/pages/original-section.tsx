@@ -5,12 +5,12 @@ import { useOpenOriginalMutation, usePageImageQuery } from '@/api/report-files';
 import type { ReportDetail } from '@/api/schema';
 import { strings } from '@/i18n';
 import { OptionSheet } from '@/ui/option-sheet';
+import { showErrorToast } from '@/ui/request-error';
 import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
 
 import { openPage } from '../report-navigation';
 import { formatFileSize } from '../report-text';
-import { showErrorToast } from '../request-error';
 import { getPageAspectRatio, listPageNumbers } from './page-geometry';
 import { PageImage, PageImagePlaceholder } from './page-image';
 
@@ -83,7 +83,7 @@ export function OriginalSection({ report }: { report: ReportDetail }): ReactElem
         title={text.chooseFile}
         options={files.map((file, index) => ({
           value: index,
-          label: text.page(index + 1),
+          label: text.photo(index + 1),
           description: formatFileSize(file.byteCount),
         }))}
         isOpen={isChoosingFile}

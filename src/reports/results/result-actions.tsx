@@ -9,10 +9,9 @@ import { useIsOnline } from '@/api/connectivity';
 import type { ResultRow } from '@/api/schema';
 import { strings } from '@/i18n';
 import { formatMonthYear } from '@/i18n/dates';
+import { ActionTile } from '@/ui/action-tile';
 import { openQuestion } from '@/ui/ask-about-button';
 import { Button } from '@/ui/button';
-
-import { ActionTile } from '../action-tile';
 
 const text = strings.reports.results;
 

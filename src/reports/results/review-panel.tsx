@@ -9,10 +9,10 @@ import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Quantity } from '@/ui/quantity';
+import { ErrorNotice } from '@/ui/request-error';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
-import { ErrorNotice } from '../request-error';
 import { describeRowRange } from './result-text';
 import { useConfirmRowMutation } from './row-mutations';
 

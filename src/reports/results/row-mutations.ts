@@ -2,9 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
 import type { ResultRow, ResultRowUpdate } from '@/api/schema';
+import { useRequestId } from '@/api/use-request-id';
 
 import { ignoreNotFound, refreshReport } from '../report-queries';
-import { useRequestId } from '../use-request-id';
 
 function storeRow(savedRow: ResultRow): Promise<void> {
   return refreshReport(savedRow.reportId, (report) => {

@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import type { Action } from '@/ui/action';
-import { Icon, type IconComponent } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import type { Action } from './action';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
 
 /** A button with its icon above its label, so that three fit in a row on a small phone. */
 export function ActionTile({

@@ -1,12 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
-import { Dialog } from '@/ui/dialog';
-import { showToast } from '@/ui/toast';
-import { useDeferredAction } from '@/ui/use-deferred-action';
 
+import { Dialog } from './dialog';
 import { ErrorNotice } from './request-error';
+import { showToast } from './toast';
+import { useDeferredAction } from './use-deferred-action';
 
 interface DestructiveDialogProps {
   text: { title: string; message: string; confirm: string; done: string };
@@ -15,6 +15,7 @@ interface DestructiveDialogProps {
   onClose: () => void;
   /** Runs after `mutation` has succeeded and the dialog has closed, so it may unmount the dialog. */
   onCompleted: () => void;
+  children?: ReactNode;
 }
 
 /** Confirms an irreversible request, and stays open until it succeeds or is cancelled. */
@@ -24,6 +25,7 @@ export function DestructiveDialog({
   isOpen,
   onClose,
   onCompleted,
+  children,
 }: DestructiveDialogProps): ReactElement {
   const isOnline = useIsOnline();
   const { deferAction, runDeferredAction } = useDeferredAction();
@@ -56,6 +58,7 @@ export function DestructiveDialog({
         onPress: () => mutation.mutate(undefined, { onSuccess: handleSuccess }),
       }}
     >
+      {children}
       <ErrorNotice error={mutation.error} />
     </Dialog>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/error-message';
-import { Notice } from '@/ui/notice';
-import { showToast } from '@/ui/toast';
+
+import { Notice } from './notice';
+import { showToast } from './toast';
 
 export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorMessage(error), isError: true });

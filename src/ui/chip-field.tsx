@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/ui/chip';
-import { Field, type FieldProps } from '@/ui/field';
-import type { Option } from '@/ui/option';
+import { Chip } from './chip';
+import { Field, type FieldProps } from './field';
+import type { Option } from './option';
 
 interface ChipFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/ui/text';
+import { Text } from './text';
 
 export interface ListHeadingProps {
   title: string;
