@@ -19,12 +19,12 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'READ_STEPS',
 ].map((name) => `android.permission.health.${name}`);
 
-// Libraries and the project template declare these. The system pickers need no storage access.
+// Libraries and the project template declare these. WRITE_EXTERNAL_STORAGE stays, because
+// expo-image-picker requires it for the camera on Android 8 and 9.
 const UNUSED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'SYSTEM_ALERT_WINDOW',
-  'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
 
 /** The plugin throws without an iOS client id, whose reversed form is the URL scheme. */
@@ -83,7 +83,8 @@ const config: ExpoConfig = {
       {
         NSHealthShareUsageDescription:
           'Terang reads your sleep, activity and heart data to show them beside your reports.',
-        NSHealthUpdateUsageDescription: false,
+        // App Store validation requires this text although the app never asks to write.
+        NSHealthUpdateUsageDescription: 'Terang never writes to Apple Health.',
         background: false,
       },
     ],

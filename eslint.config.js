@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const TYPESCRIPT_FILES = ['**/*.ts', '**/*.tsx'];
+
 const COLOR_PATTERN = String.raw`/(^|\[)(#[0-9a-f]{3,8}($|\])|(rgb|hsl)a?\()/i`;
 const COLOR_MESSAGE = 'Use a colour from src/ui/tokens.ts.';
 
@@ -41,7 +43,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: TYPESCRIPT_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       // The TypeScript compiler makes these checks; ESLint would parse every dependency again.
@@ -52,7 +54,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: TYPESCRIPT_FILES,
     ignores: ['**/*.test.*', 'e2e/**', 'test/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

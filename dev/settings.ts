@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-const DEFAULT_API_PORT = 8080;
+const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '8080';
 
 /** Reads the `localStorage` item `dev.<name>`, through which a browser test steers the stand-ins. */
 export function getDevSetting(name: string): string | null {
@@ -11,5 +11,5 @@ export function getDevSetting(name: string): string | null {
 export function getDevApiUrl(): string {
   const hostname =
     globalThis.location?.hostname ?? Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  return getDevSetting('apiUrl') ?? `http://${hostname}:${DEFAULT_API_PORT}`;
+  return getDevSetting('apiUrl') ?? `http://${hostname}:${API_PORT}`;
 }
