@@ -53,3 +53,8 @@ defineScene('profile-delete-account', async ({ app, page }) => {
   await app.openScreen('/delete-account', await createMember());
   await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
 });
+
+defineScene('profile-personal-details', async ({ app }) => {
+  await app.openScreen('/personal-details', await createMemberWithDetails());
+  await app.findText('17 Apr 1981').waitFor();
+});

@@ -41,6 +41,12 @@ export class AppDriver {
     await this.page.getByRole('button', { name, exact: true }).last().click();
   }
 
+  async completeOnboarding() {
+    await this.pressButton('Continue');
+    await this.page.getByRole('checkbox').click();
+    await this.pressButton('Accept and continue');
+  }
+
   /** Screens stay mounted behind the current one, so hidden matches are left out. */
   findText(text: string | RegExp) {
     return this.page

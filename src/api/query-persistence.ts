@@ -17,9 +17,10 @@ function persistChange(event: QueryCacheNotifyEvent): void {
   const { queryKey, state, meta } = event.query;
   if (meta?.isPersisted === false) return;
 
-  if (event.type === 'removed') {
+  const actionType = event.type === 'updated' ? event.action.type : null;
+  if (event.type === 'removed' || (actionType === 'setState' && state.data === undefined)) {
     void enqueueCacheWrite((cache) => deleteStoredQuery(cache, queryKey));
-  } else if (event.type === 'updated' && event.action.type === 'success') {
+  } else if (actionType === 'success') {
     const query = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
     void enqueueCacheWrite((cache) => writeStoredQuery(cache, query));
   }

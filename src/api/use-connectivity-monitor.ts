@@ -35,7 +35,7 @@ export function useConnectivityMonitor(): void {
     queryFn: ({ signal }) => unwrapResponse(api.GET('/healthz', { signal })),
     enabled: connectivity === 'unreachable',
     refetchInterval: PROBE_INTERVAL_MS,
-    staleTime: 0,
+    staleTime: PROBE_INTERVAL_MS,
     notifyOnChangeProps: [],
     meta: { isPersisted: false },
   });

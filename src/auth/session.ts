@@ -2,6 +2,8 @@ import { setCredentials } from '@/api/credentials';
 import { eraseCachedData, startQueryPersistence } from '@/api/query-persistence';
 import type { Session, User } from '@/api/schema';
 import type { Device } from '@/device/device';
+import { strings } from '@/i18n';
+import { showToast } from '@/ui/toast';
 
 import { useSessionStore } from './session-store';
 
@@ -19,7 +21,13 @@ async function eraseLocalData(device: Device): Promise<void> {
 async function activateSession(device: Device, session: Session, isLocked: boolean): Promise<void> {
   // Without its offline cache, the app still works online.
   await startQueryPersistence(device).catch(() => undefined);
-  setCredentials({ token: session.token, onRejected: () => void endSession(device) });
+  setCredentials({
+    token: session.token,
+    onRejected() {
+      showToast({ message: strings.errors.byCode.unauthorized });
+      void endSession(device);
+    },
+  });
   useSessionStore.setState({ isRestored: true, session, isLocked });
 }
 

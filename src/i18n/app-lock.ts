@@ -1,6 +1,6 @@
 export const appLock = {
   title: 'Terang is locked',
-  message: 'Your reports stay hidden until you confirm it’s you.',
+  message: 'Confirm it’s you to see your reports.',
   notEnrolled:
     'This phone has no screen lock. Set one up in Settings, or sign out and sign in again.',
   prompt: 'Unlock Terang',

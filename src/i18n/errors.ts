@@ -7,7 +7,7 @@ function formatDelay(seconds: number | undefined): string {
   return minutes === 1 ? '1 minute' : `${minutes} minutes`;
 }
 
-const byCode: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
+const byCode = {
   unreachable: 'We can’t reach Terang. Check your connection and try again.',
   timeout: 'This is taking too long. Please try again.',
   cancelled: 'Cancelled.',
@@ -16,14 +16,14 @@ const byCode: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   unauthorized: 'You’ve been signed out. Please sign in again.',
   not_found: 'We couldn’t find that. It may have been deleted.',
   conflict: 'This has changed since you opened it. Refresh and try again.',
-  rate_limited: ({ retryAfterSeconds }) =>
+  rate_limited: ({ retryAfterSeconds }): string =>
     `That’s a lot in a short time. Try again in ${formatDelay(retryAfterSeconds)}.`,
   service_unavailable: 'Terang is unavailable just now. Please try again shortly.',
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_email: 'Enter an email address like name@example.com.',
-  resend_too_soon: ({ retryAfterSeconds }) =>
+  resend_too_soon: ({ retryAfterSeconds }): string =>
     `We’ve just sent a code. You can ask for another in ${formatDelay(retryAfterSeconds)}.`,
-  email_locked: ({ retryAfterSeconds }) =>
+  email_locked: ({ retryAfterSeconds }): string =>
     `Too many wrong codes. Try again in ${formatDelay(retryAfterSeconds)}.`,
   email_unavailable: 'We couldn’t send the email just now. Please try again shortly.',
   code_incorrect: 'That code isn’t right. Check it and try again.',
@@ -35,7 +35,7 @@ const byCode: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   file_too_large: 'That file is larger than 20 MB. Choose a smaller one.',
   unsupported_file_type: 'We can’t open that file. Choose a PDF, JPEG or PNG.',
   image_too_large: 'That image has too many pixels to read. Choose a smaller one.',
-  too_many_pages: ({ pageCount }) =>
+  too_many_pages: ({ pageCount }): string =>
     pageCount
       ? `This report has ${pageCount} pages. Terang reads up to 10.`
       : 'Terang reads up to 10 pages of a report.',
@@ -45,7 +45,7 @@ const byCode: Record<ApiErrorCode, string | ((error: ApiError) => string)> = {
   unknown_biomarker: 'Choose a test from the list.',
   invalid_value: 'That value doesn’t look right. Check it against your report.',
   invalid_range: 'The lower end of the range must be below the upper end.',
-};
+} satisfies Record<ApiErrorCode, string | ((error: ApiError) => string)>;
 
 export const errors = {
   byCode,

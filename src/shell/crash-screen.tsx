@@ -2,6 +2,8 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { useIsOnline } from '@/api/connectivity';
+import { queryClient } from '@/api/query-client';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { MessageScreen } from '@/ui/message-screen';
@@ -10,10 +12,18 @@ import { ThemeProvider } from '@/ui/theme-provider';
 /** Replaces the root layout and its providers. The error stays hidden: it can quote a result. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { title, message, action } = strings.errors.crash;
+  const isOnline = useIsOnline();
+
+  function restartApp(): void {
+    // A cached response that caused the error would cause it again. Offline, it is the only copy.
+    if (isOnline) queryClient.clear();
+    void retry();
+  }
+
   return (
     <ThemeProvider>
       <MessageScreen icon={TriangleAlert} tone="warning" title={title} message={message}>
-        <Button label={action} onPress={retry} />
+        <Button label={action} onPress={restartApp} />
       </MessageScreen>
     </ThemeProvider>
   );

@@ -20,8 +20,8 @@ function GuardedRoutes(): ReactElement | null {
   useConnectivityMonitor();
 
   useEffect(() => {
-    void restoreSession(device);
-  }, [device]);
+    if (status === 'restoring') void restoreSession(device);
+  }, [device, status]);
 
   useEffect(() => {
     if (isReady) void hideSplashScreen();
