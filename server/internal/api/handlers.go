@@ -1,7 +1,5 @@
 package api
 
-import "terang/server/internal/api/openapi"
-
 // Handlers implements openapi.StrictServerInterface by embedding the handler of each feature.
 type Handlers struct {
 	ServiceHandler
@@ -18,9 +16,7 @@ type Handlers struct {
 	ConnectionHandler
 	MetricHandler
 	ChatHandler
-
-	unimplementedHandlers
+	ShareHandler
+	SharePageHandler
+	ExportHandler
 }
-
-// unimplementedHandlers is one level deeper than the feature handlers, so their methods take precedence.
-type unimplementedHandlers struct{ openapi.StrictServerInterface }

@@ -46,6 +46,7 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	engine.Use(limitClientAddresses(options.RateLimits)...)
 	engine.NoRoute(func(c *gin.Context) { writeError(c, errNotFound) })
 	engine.GET("/events", options.Handlers.StreamEvents)
+	options.Handlers.registerSharePageRoutes(engine)
 
 	// The validator buffers the body, so the session check and the size limit come first.
 	operations := engine.Group("", requireSession(spec, options.Auth))

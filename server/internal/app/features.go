@@ -6,8 +6,10 @@ import (
 	"terang/server/internal/assistant"
 	"terang/server/internal/auth"
 	"terang/server/internal/deletion"
+	"terang/server/internal/export"
 	"terang/server/internal/family"
 	"terang/server/internal/report"
+	"terang/server/internal/share"
 	"terang/server/internal/spark"
 	"terang/server/internal/wearable"
 )
@@ -25,6 +27,8 @@ type Services struct {
 	Wearables    *wearable.Service
 	Sparks       *spark.Service
 	Assistant    *assistant.Service
+	Shares       *share.Service
+	Export       *export.Service
 }
 
 func (a *App) createServices() (err error) {
@@ -35,6 +39,7 @@ func (a *App) createServices() (err error) {
 	a.createReportServices()
 	a.createInsightServices()
 	a.createAssistantService()
+	a.createSharingServices()
 
 	a.Auth.RegisterJobs()
 	a.Deletion.RegisterJobs()
@@ -53,7 +58,7 @@ func (a *App) createAccountServices() {
 		SessionKey: a.Config.SessionKey,
 		Providers:  a.IdentityProviders,
 	})
-	a.Deletion = deletion.NewService(a.DB, a.Jobs, a.Store, a.Clock, auth.RevokeUserAccess)
+	a.Deletion = deletion.NewService(a.DB, a.Jobs, a.Store, a.Clock, auth.RevokeUserAccess, share.DeleteUserShares)
 }
 
 func (a *App) createReportServices() {
@@ -98,6 +103,26 @@ func (a *App) createAssistantService() {
 	})
 }
 
+func (a *App) createSharingServices() {
+	a.Shares = share.NewService(share.Dependencies{
+		DB:        a.DB,
+		Keyring:   a.Keyring,
+		Clock:     a.Clock,
+		Accounts:  a.Accounts,
+		Reports:   a.Reports,
+		PublicURL: a.Config.PublicURL,
+	})
+	a.Export = &export.Service{
+		Clock:     a.Clock,
+		Reports:   a.Reports,
+		Family:    a.Family,
+		Wearables: a.Wearables,
+		Sparks:    a.Sparks,
+		Assistant: a.Assistant,
+		Shares:    a.Shares,
+	}
+}
+
 func (a *App) createHandlers() api.Handlers {
 	return api.Handlers{
 		ServiceHandler: api.ServiceHandler{
@@ -119,5 +144,8 @@ func (a *App) createHandlers() api.Handlers {
 		ConnectionHandler: api.ConnectionHandler{Wearables: a.Wearables},
 		ChatHandler:       api.ChatHandler{Assistant: a.Assistant},
 		MetricHandler:     api.MetricHandler{Wearables: a.Wearables, Reports: a.Reports, Catalogue: a.Catalogue},
+		ShareHandler:      api.ShareHandler{Shares: a.Shares},
+		SharePageHandler:  api.SharePageHandler{Shares: a.Shares},
+		ExportHandler:     api.ExportHandler{Export: a.Export},
 	}
 }

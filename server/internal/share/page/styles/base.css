@@ -1,0 +1,4 @@
+body {
+  margin: 22px;
+  font-family: system-ui, sans-serif;
+}
