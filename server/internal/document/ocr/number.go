@@ -10,14 +10,17 @@ import (
 // maxNumberLength in bytes is above the longest range and below most identifiers and barcodes.
 const maxNumberLength = 24
 
-// matchNumbers reads the numbers of the primary readings with templates of the page's own glyphs.
-func matchNumbers(page *preprocess.Page, lines []line) map[*token]*glyphmatch.Match {
+var sampleStyle = preprocess.CropStyle{TextHeightPixels: 24, Stretch: 1, Sharpening: 2, Gamma: 1.1}
+
+// matchNumbers reads the numbers of each line's best reading with templates of the page's own glyphs.
+func matchNumbers(page *preprocess.Page, lines []*line) map[*token]*glyphmatch.Match {
 	var numbers []*token
 	var samples []glyphmatch.Sample
 	for _, current := range lines {
-		for index, word := range current.primary {
-			if isNumberLike(word.text) && len(word.text) <= maxNumberLength && len(word.shapes) > 0 {
-				numbers, samples = append(numbers, &current.primary[index]), append(samples, cropSample(page, current.run, word))
+		for index, word := range current.readings[0] {
+			if isNumberLike(word.text) && len(word.text) <= maxNumberLength && len(word.shapes) > 0 &&
+				word.right-word.left <= maxNumberLength*current.run.TextHeight {
+				numbers, samples = append(numbers, &current.readings[0][index]), append(samples, cropSample(page, current.run, word))
 			}
 		}
 	}
@@ -31,8 +34,12 @@ func matchNumbers(page *preprocess.Page, lines []line) map[*token]*glyphmatch.Ma
 
 func cropSample(page *preprocess.Page, run preprocess.Run, word token) glyphmatch.Sample {
 	run.Box = geometry.EncloseBoxes(word.shapes)
-	crop := page.CropRun(run, cropStyles[2])
-	scale := cropStyles[2].TextHeightPixels / run.TextHeight
+	style := sampleStyle
+	if isLowResolution(page) {
+		style.Sharpening = 0 // It would amplify the pixel grid.
+	}
+	crop := page.CropRun(run, style)
+	scale := sampleStyle.TextHeightPixels / run.TextHeight
 	shapes := make([]geometry.Box, len(word.shapes))
 	for index, shape := range word.shapes {
 		shapes[index] = geometry.Box{X: scale * (shape.X - crop.Box.X), Y: scale * (shape.Y - crop.Box.Y), Width: scale * shape.Width, Height: scale * shape.Height}

@@ -64,9 +64,9 @@ func (r *Recognizer) listOrientations(ctx context.Context, loadImage func() (*im
 // selectProbes returns requests for runs from all parts of page.
 func selectProbes(page *preprocess.Page) []cropRequest {
 	var eligible []cropRequest
-	for index, run := range page.Runs {
+	for _, run := range page.Runs {
 		if ratio := run.Box.Width / run.TextHeight; ratio >= minProbeWidthRatio && ratio <= maxProbeWidthRatio {
-			eligible = append(eligible, cropRequest{page: page, runIndex: index, style: cropStyles[0]})
+			eligible = append(eligible, cropRequest{page: page, run: run, style: firstStyle})
 		}
 	}
 	probes := make([]cropRequest, min(len(eligible), probeRunCount))

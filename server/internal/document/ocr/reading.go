@@ -21,6 +21,7 @@ var (
 		"—", "-", "–", "-", "~", "-", "«", "<", "‹", "<", "»", ">", "›", ">", "{", "(", "}", ")", "‘", "", "’", "'",
 	)
 	repeatedSymbolPattern = regexp.MustCompile(`(-)-+|(<)<+|(>)>+|(\()\(+|(\))\)+|,?(\.),?`)
+	misreadDashPattern    = regexp.MustCompile(`^\(?[\d.,]+ -?[=_]-? [\d.,]+\)?$`)
 	// splitNumberPattern also matches a misread comparator, so that it is checked with its number.
 	splitNumberPattern = regexp.MustCompile(`\d\. \d|\d [.,]\d|^\(?[$£§=sSzZ] \d`)
 )
@@ -60,6 +61,9 @@ func (tokens reading) averageConfidence() float64 {
 func cleanReading(tokens reading, run preprocess.Run) reading {
 	for index, current := range tokens {
 		tokens[index].text = repeatedSymbolPattern.ReplaceAllString(symbolReplacer.Replace(current.text), "$1$2$3$4$5$6")
+		if index > 1 && misreadDashPattern.MatchString(tokens[index-2:index+1].joinText()) {
+			tokens[index-1].text = "-"
+		}
 	}
 	tokens = slices.DeleteFunc(tokens, func(current token) bool { return current.text == "" })
 	var cleaned reading

@@ -94,9 +94,9 @@ func isLowResolution(page *preprocess.Page) bool {
 
 // cropRequest asks for one reading of one run.
 type cropRequest struct {
-	page     *preprocess.Page
-	runIndex int
-	style    preprocess.CropStyle
+	page  *preprocess.Page
+	run   preprocess.Run
+	style preprocess.CropStyle
 }
 
 // readCrops returns one reading for each request, with token positions in layout pixels.
@@ -124,7 +124,7 @@ func (r *Recognizer) readCrops(ctx context.Context, requests []cropRequest) ([]r
 			batch, err := r.runTesseract(ctx, lines)
 			for batchIndex, tokens := range batch {
 				index := firstIndex + batchIndex*processCount
-				readings[index] = cleanReading(mapToLayout(tokens, crops[index]), requests[index].page.Runs[requests[index].runIndex])
+				readings[index] = cleanReading(mapToLayout(tokens, crops[index]), requests[index].run)
 			}
 			return err
 		})
@@ -139,7 +139,7 @@ func (r *Recognizer) drawCrops(ctx context.Context, requests []cropRequest) ([]p
 	defer r.pixelSemaphore.Release(1)
 	crops := make([]preprocess.Crop, len(requests))
 	for index, request := range requests {
-		crops[index] = request.page.CropRun(request.page.Runs[request.runIndex], request.style)
+		crops[index] = request.page.CropRun(request.run, request.style)
 	}
 	return crops, nil
 }

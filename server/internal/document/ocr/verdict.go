@@ -27,11 +27,12 @@ const (
 // evidence is everything known about one word.
 type evidence struct {
 	text string
-	// confidence is the higher of the two readings'.
+	// confidence is the highest among the readings that agree.
 	confidence float64
-	// secondText is the other reading of the same ink, and isConfirmed says that its numbers agree.
-	secondText  string
+	// isConfirmed is set when every reading has the same numbers. Otherwise secondText is the most
+	// credible reading that differs.
 	isConfirmed bool
+	secondText  string
 	// match is nil unless the word is a number or a symbol.
 	match        *glyphmatch.Match
 	isSmallPrint bool
@@ -39,21 +40,28 @@ type evidence struct {
 	mayLackDigit bool
 }
 
-func collectEvidence(current line, word token) evidence {
-	others := current.secondary.selectOverlapping(reading{word})
-	// One reading may join words that the other separates, so the comparison covers all of them.
-	own := current.primary.selectOverlapping(append(reading{word}, others...))
-	return evidence{
+func collectEvidence(current *line, word token) evidence {
+	collected := evidence{
 		text:         word.text,
-		confidence:   max(word.confidence, others.averageConfidence()),
-		secondText:   strings.ReplaceAll(others.joinText(), " ", ""),
-		isConfirmed:  extractNumbers(own.joinText()) == extractNumbers(others.joinText()),
+		confidence:   word.confidence,
+		isConfirmed:  true,
 		mayLackDigit: current.run.HasAdjacentInk || len(word.shapes) == 0 || endsInFalseBracket(current, word),
 	}
+	for _, other := range current.readings[1:] {
+		others := other.selectOverlapping(reading{word})
+		// One reading may join words that the other separates, so the comparison covers all of them.
+		own := current.readings[0].selectOverlapping(append(reading{word}, others...))
+		if extractNumbers(own.joinText()) != extractNumbers(others.joinText()) {
+			collected.isConfirmed, collected.secondText = false, strings.ReplaceAll(others.joinText(), " ", "")
+			break
+		}
+		collected.confidence = max(collected.confidence, others.averageConfidence())
+	}
+	return collected
 }
 
-func endsInFalseBracket(current line, word token) bool {
-	isUnopened := strings.ContainsAny(word.text, ")]") && !strings.ContainsAny(current.primary.joinText(), "([")
+func endsInFalseBracket(current *line, word token) bool {
+	isUnopened := strings.ContainsAny(word.text, ")]") && !strings.ContainsAny(current.readings[0].joinText(), "([")
 	return isUnopened && word.shapes[len(word.shapes)-1].Bottom() < current.run.Baseline+minBracketDescent*current.run.TextHeight
 }
 
@@ -62,7 +70,7 @@ func judgeWord(word evidence) Word {
 	switch {
 	case word.isDisputedByTemplates() && word.prefersTemplates():
 		return Word{Text: word.match.Text, IsUncertain: true, AlternateText: word.text}
-	case !word.isConfirmed && hasDigit(word.text+word.secondText):
+	case !word.isConfirmed && (hasDigit(word.text) || isWellFormed(word.secondText)):
 		return Word{Text: word.text, IsUncertain: true, AlternateText: word.secondText}
 	case word.isDisputedByTemplates():
 		return Word{Text: word.text, IsUncertain: true, AlternateText: word.match.Text}
@@ -95,7 +103,7 @@ func (e evidence) hasPlausibleMatch() bool {
 }
 
 func (e evidence) prefersTemplates() bool {
-	if !isWellFormed(e.match.Text) || e.match.Correlation < goodDigitCorrelation {
+	if !isWellFormed(e.match.Text) || e.isConfirmed && e.match.Correlation < goodDigitCorrelation {
 		return false
 	}
 	isSeconded := extractNumbers(e.match.Text) == extractNumbers(e.secondText)

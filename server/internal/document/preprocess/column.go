@@ -1,6 +1,8 @@
 package preprocess
 
 import (
+	"math"
+
 	"terang/server/internal/document/geometry"
 )
 
@@ -9,6 +11,9 @@ const (
 	maxColumnSlope = 0.3
 	// edgeBinWidth is the tolerance, in text heights, within which run edges count as aligned.
 	edgeBinWidth = 0.5
+	// The first search uses bins that are wider by coarseSearchFactor.
+	coarseSearchFactor = 2
+	minCoarseSlopeStep = 0.015
 	// minAlignmentGain is the factor by which a correction must improve alignment, so that chance
 	// alignments on a page without columns cause none.
 	minAlignmentGain = 1.15
@@ -35,30 +40,41 @@ func fitColumns(runs []Run, baselines *baselineModel) columnModel {
 		leftEdges = append(leftEdges, baselines.straighten(geometry.Point{X: first.X, Y: first.Bottom()}))
 		rightEdges = append(rightEdges, baselines.straighten(geometry.Point{X: last.Right(), Y: last.Bottom()}))
 	}
-	binWidth := edgeBinWidth * baselines.textHeight
-	bins := make([]float64, int(2*identity.bounds.Width/binWidth)+2)
-	computeScore := func(model columnModel) float64 {
-		return model.measureAlignment(leftEdges, bins, binWidth) + model.measureAlignment(rightEdges, bins, binWidth)
+	computeScore := func(model columnModel, binWidth float64) float64 {
+		return model.measureAlignment(leftEdges, binWidth) + model.measureAlignment(rightEdges, binWidth)
 	}
-	best, bestScore := identity, minAlignmentGain*computeScore(identity)
-	step := max(binWidth/identity.bounds.Height, maxColumnSlope/50)
+	binWidth := edgeBinWidth * baselines.textHeight
+	step := max(coarseSearchFactor*binWidth/identity.bounds.Height, minCoarseSlopeStep)
+	best := identity.searchSlopes(maxColumnSlope, step, func(model columnModel) float64 { return computeScore(model, coarseSearchFactor*binWidth) })
+	best = best.searchSlopes(step, step/4, func(model columnModel) float64 { return computeScore(model, binWidth) })
+	if computeScore(best, binWidth) < minAlignmentGain*computeScore(identity, binWidth) {
+		return identity
+	}
+	return best
+}
+
+// searchSlopes returns the model with the highest score whose slopes are within reach of m's.
+func (m columnModel) searchSlopes(reach, step float64, computeScore func(columnModel) float64) columnModel {
 	// Columns that met within the page would make the model singular.
-	maxConvergence := min(maxColumnSlope, 0.6*identity.bounds.Width/identity.bounds.Height)
-	for leftSlope := -maxColumnSlope; leftSlope <= maxColumnSlope; leftSlope += step {
-		model := columnModel{bounds: identity.bounds, leftSlope: leftSlope}
-		model.rightSlope = findMaximum(leftSlope, maxConvergence, step, func(rightSlope float64) float64 {
-			return computeScore(columnModel{bounds: identity.bounds, leftSlope: leftSlope, rightSlope: rightSlope})
-		})
-		if score := computeScore(model); score > bestScore {
-			best, bestScore = model, score
+	maxConvergence := min(maxColumnSlope, 0.6*m.bounds.Width/m.bounds.Height)
+	best, bestScore := m, computeScore(m)
+	for leftOffset := -reach; leftOffset <= reach; leftOffset += step {
+		for rightOffset := -reach; rightOffset <= reach; rightOffset += step {
+			model := columnModel{bounds: m.bounds, leftSlope: m.leftSlope + leftOffset, rightSlope: m.rightSlope + rightOffset}
+			if math.Abs(model.leftSlope-model.rightSlope) > maxConvergence {
+				continue
+			}
+			if score := computeScore(model); score > bestScore {
+				best, bestScore = model, score
+			}
 		}
 	}
 	return best
 }
 
-// measureAlignment counts the pairs of edges that share a bin. It overwrites bins.
-func (m columnModel) measureAlignment(edges []geometry.Point, bins []float64, binWidth float64) float64 {
-	clear(bins)
+// measureAlignment counts the pairs of edges that share a bin.
+func (m columnModel) measureAlignment(edges []geometry.Point, binWidth float64) float64 {
+	bins := make([]float64, int(2*m.bounds.Width/binWidth)+2)
 	pairCount := 0.0
 	for _, edge := range edges {
 		position := (m.straighten(edge).X - m.bounds.X + m.bounds.Width/2) / binWidth

@@ -9,6 +9,8 @@ import (
 )
 
 const (
+	// cropPadding is the blank space around a run, in text heights.
+	cropPadding = 0.4
 	// inkMargin, in text heights, is the blurred edge around a run that its crop keeps.
 	inkMargin = 0.17
 	// blackQuantile of a crop's pixels are lighter than the level that becomes black.
@@ -21,13 +23,10 @@ type CropStyle struct {
 	TextHeightPixels float64
 	// Stretch multiplies the width.
 	Stretch float64
-	// Padding is the space above and below the text, in text heights.
-	Padding float64
-	// Sharpening is the gain of the unsharp mask.
+	// Sharpening is the gain of the unsharp mask. A gain of -1 blurs instead.
 	Sharpening float64
 	// Gamma above 1 thins the strokes, and below 1 thickens them.
-	Gamma       float64
-	SidePadding float64
+	Gamma float64
 }
 
 // Crop is an image of one run, black on white.
@@ -40,7 +39,7 @@ type Crop struct {
 // CropRun draws run alone, interpolating the source image only once.
 func (p *Page) CropRun(run Run, style CropStyle) Crop {
 	line := geometry.Box{X: run.Box.X, Y: run.Baseline - run.TextHeight, Width: run.Box.Width, Height: run.TextHeight}
-	box := line.Expand(style.SidePadding*run.TextHeight, style.Padding*run.TextHeight).Union(run.Box)
+	box := line.Expand(cropPadding*run.TextHeight, cropPadding*run.TextHeight).Union(run.Box)
 	scaleY := style.TextHeightPixels / run.TextHeight
 	scaleX := scaleY * style.Stretch
 	mapToLayout := func(point geometry.Point) geometry.Point {

@@ -19,6 +19,14 @@ const (
 	faintInkFraction = 0.22
 	// strokeRadiusPixels is the distance within which a pixel is compared with the darkest ink.
 	strokeRadiusPixels = 3
+	// Pale print has at least minPrintContrast of the usual contrast. Where the background is under
+	// dimFraction of the paper's brightness it is probably a desk, so more is required.
+	minPrintContrast    = 0.3
+	minDimPrintContrast = 0.6
+	dimFraction         = 0.6
+	// Print is minSurroundRatio times as dark as the paper within surroundPixels of it.
+	minSurroundRatio = 4
+	surroundPixels   = 10
 )
 
 // inkImage is a page under even light: 0 is bare paper and 255 is black ink.
@@ -28,12 +36,17 @@ type inkImage struct {
 	paperLevel, printLevel int
 	// noiseLevel is the highest level that noise alone reaches.
 	noiseLevel int
+	// background is the brightness without ink, at half the resolution. Below dimLevel it is a
+	// shadow or a desk.
+	background *image.Gray
+	dimLevel   int
 }
 
 // flattenIllumination divides gray by its background, which removes shadows and shaded rows.
 func flattenIllumination(gray *image.Gray) inkImage {
 	background := raster.ApplyClosing(raster.Downsample(gray, 2), computeBackgroundRadius(gray)/2)
-	minBackground := max(1, int(minBackgroundFraction*float64(raster.BuildHistogram(background, background.Rect).FindQuantile(0.95))))
+	paperBrightness := float64(raster.BuildHistogram(background, background.Rect).FindQuantile(0.95))
+	minBackground := max(1, int(minBackgroundFraction*paperBrightness))
 	var gains [256]int
 	for level := range gains {
 		gains[level] = 255 << 8 / max(level, minBackground)
@@ -46,7 +59,9 @@ func flattenIllumination(gray *image.Gray) inkImage {
 			row[x] = raster.ClampLevel((int(paper) - int(level)) * gains[paper] >> 8)
 		}
 	}
-	return measureInk(pixels, 2*computeBackgroundRadius(gray))
+	ink := measureInk(pixels, 2*computeBackgroundRadius(gray))
+	ink.background, ink.dimLevel = background, int(dimFraction*paperBrightness)
+	return ink
 }
 
 func computeBackgroundRadius(gray *image.Gray) int {
@@ -56,6 +71,16 @@ func computeBackgroundRadius(gray *image.Gray) int {
 // interpolateLevel returns the level at fraction of the way from bare paper to print.
 func (ink inkImage) interpolateLevel(fraction float64) int {
 	return ink.paperLevel + int(fraction*float64(ink.printLevel-ink.paperLevel))
+}
+
+// isPrint tells strokes of strokeLevel within bounds from show-through and from the grain of a desk.
+func (ink inkImage) isPrint(bounds image.Rectangle, strokeLevel int) bool {
+	minContrast := minPrintContrast
+	if center := bounds.Min.Add(bounds.Max).Div(2); int(ink.background.GrayAt(center.X/2, center.Y/2).Y) < ink.dimLevel {
+		minContrast = minDimPrintContrast
+	}
+	return strokeLevel >= ink.interpolateLevel(minContrast) &&
+		strokeLevel >= minSurroundRatio*raster.BuildHistogram(ink.pixels, bounds.Inset(-surroundPixels)).FindQuantile(0.3)
 }
 
 // binarize returns a mask of the pixels that are at least half as dark as the stroke nearest to

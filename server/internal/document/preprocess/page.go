@@ -96,12 +96,16 @@ func encloseGlyphs(runs []Run, transform func(geometry.Point) geometry.Point) ge
 // MapToImage returns a layout box in fractions of the source image turned by RotationDegrees.
 func (p *Page) MapToImage(box geometry.Box) geometry.Box {
 	size := geometry.Size{Width: float64(p.ink.pixels.Rect.Dx()), Height: float64(p.ink.pixels.Rect.Dy())}
+	return p.mapBoxToSource(box).Rotate(p.RotationDegrees, size).Normalize(size.Rotate(p.RotationDegrees))
+}
+
+func (p *Page) mapBoxToSource(box geometry.Box) geometry.Box {
 	return geometry.EnclosePoints(
 		p.mapToSource(geometry.Point{X: box.X, Y: box.Y}),
 		p.mapToSource(geometry.Point{X: box.Right(), Y: box.Y}),
 		p.mapToSource(geometry.Point{X: box.X, Y: box.Bottom()}),
 		p.mapToSource(geometry.Point{X: box.Right(), Y: box.Bottom()}),
-	).Rotate(p.RotationDegrees, size).Normalize(size.Rotate(p.RotationDegrees))
+	)
 }
 
 // MeasureSourceHeight returns the text height of run in pixels of the source image.

@@ -15,8 +15,8 @@ const (
 	// noiseMultiple deviations.
 	minInkContrast = 12
 	noiseMultiple  = 4
-	// printQuantile of the pixels above the noise are lighter than the centre of a typical stroke.
-	printQuantile = 0.92
+	// printQuantile of the ink is lighter than the centre of a typical stroke.
+	printQuantile = 0.7
 )
 
 // measureInk erases a textured desk from pixels and measures the levels of what remains.
@@ -40,7 +40,11 @@ func measureInk(pixels *image.Gray, tileSize int) inkImage {
 	noiseDeviation := 3 * spreads.FindQuantile(0.45) / 2
 	ink.noiseLevel = min(254, ink.paperLevel+max(minInkContrast, noiseMultiple*noiseDeviation))
 	histogram := raster.BuildHistogram(pixels, pixels.Rect)
-	clear(histogram[:ink.noiseLevel])
+	// Weighting by squared contrast keeps a large area of faint grain from outvoting the print.
+	for level := range histogram {
+		contrast := max(0, level-ink.noiseLevel)
+		histogram[level] *= contrast * contrast
+	}
 	ink.printLevel = max(ink.noiseLevel+1, histogram.FindQuantile(printQuantile))
 	return ink
 }
@@ -67,7 +71,7 @@ func maskTexture(lowerQuartiles, medians *image.Gray) *image.Gray {
 		}
 	}
 	// The opening spares a line of blurred print that the edge of the image cuts off.
-	texture = raster.ApplyClosing(raster.ApplyOpening(texture, 1), 2)
+	texture = raster.ApplyOpening(raster.ApplyClosing(texture, 1), 1)
 	for _, area := range raster.FindComponents(texture) {
 		if area.Bounds.In(texture.Rect.Inset(1)) {
 			area.Fill(texture, 0)

@@ -14,7 +14,9 @@ const (
 	paperReduction = 8
 	// maxPanelBrightnessPercent of the paper's is darker than the shading behind ordinary print.
 	maxPanelBrightnessPercent = 72
-	minPanelThickness         = 1.2
+	// Much of a panel is within panelTolerancePercent of its median, unlike a blurred bold word.
+	panelTolerancePercent = 4
+	minPanelThickness     = 1.2
 	// A panel is elongated or very thick, unlike a large bold digit with its counters filled.
 	minPanelAspectRatio     = 1.8
 	minSquarePanelThickness = 5.0
@@ -87,7 +89,8 @@ func hasLightPrint(panel raster.Component, brightness *image.Gray) bool {
 	contrast := (100 - panelPercent) / 3
 	lightCount, darkCount := histogram.CountBetween(panelPercent+contrast, 255), histogram.CountBetween(0, panelPercent-contrast)
 	coverage := float64(lightCount) / float64(panel.Area)
-	return coverage >= minReversedCoverage && coverage <= maxReversedCoverage && lightCount > 4*darkCount
+	isUniform := 5*histogram.CountBetween(panelPercent-panelTolerancePercent, panelPercent+panelTolerancePercent) >= 2*panel.Area
+	return isUniform && coverage >= minReversedCoverage && coverage <= maxReversedCoverage && lightCount > 4*darkCount
 }
 
 func redrawPanels(ink inkImage, gray, interiors, background, paper *image.Gray) {

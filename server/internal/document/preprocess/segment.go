@@ -12,11 +12,10 @@ import (
 const (
 	// minMarkArea in layout pixels is below that of a decimal point in a light font.
 	minMarkArea = 3
-	// maxDashLength in layout pixels tells a dash from the remains of a rule.
+	// maxDashLength in layout pixels tells a dash or a bracket from the remains of a rule.
 	maxDashLength = 3 * layoutTextHeight / 2
 	// minRunContrast, as a fraction of the print's, keeps pale print and excludes show-through.
-	minRunContrast        = 0.3
-	minStrokeToPaperRatio = 3
+	minRunContrast = 0.3
 	// maxRunCount bounds the OCR time of a page. A dense cumulative report has about 600 runs.
 	maxRunCount = 1000
 )
@@ -35,7 +34,9 @@ func (p *Page) segmentRuns() {
 			boxes = append(boxes, convertToBox(component.Bounds))
 		}
 	}
-	runs := slices.DeleteFunc(groupRuns(boxes, layoutTextHeight), func(run Run) bool { return !isPrint(run, straight) })
+	runs := slices.DeleteFunc(groupRuns(boxes, layoutTextHeight), func(run Run) bool {
+		return !p.ink.isPrint(convertToRectangle(p.mapBoxToSource(run.Box)), measureStrokeLevel(run, straight))
+	})
 	slices.SortStableFunc(runs, func(a, b Run) int { return cmp.Compare(len(b.Glyphs), len(a.Glyphs)) })
 	p.Runs = runs[:min(len(runs), maxRunCount)]
 	for index := range p.Runs {
@@ -48,7 +49,8 @@ func (p *Page) segmentRuns() {
 // isRuleFragment detects a piece of a broken rule, and a sliver left along a removed one.
 func (p *Page) isRuleFragment(component raster.Component) bool {
 	const reach = 2
-	if component.Bounds.Dx() > maxDashLength && component.Area < component.Bounds.Dx()*layoutTextHeight/5 {
+	width, height := component.Bounds.Dx(), component.Bounds.Dy()
+	if max(width, height) > maxDashLength && component.Area < max(width, height)*layoutTextHeight/6 {
 		return true
 	}
 	adjacentCount := 0
@@ -63,27 +65,18 @@ func (p *Page) isRuleFragment(component raster.Component) bool {
 	return 5*adjacentCount > 4*component.Area
 }
 
-func measureLevels(run Run, straight inkImage) (strokeLevel, paperLevel int) {
-	bounds := convertToRectangle(run.Box)
-	return raster.BuildHistogram(straight.pixels, bounds).FindQuantile(0.97),
-		raster.BuildHistogram(straight.pixels, bounds.Inset(-layoutTextHeight/2)).FindQuantile(0.4)
-}
-
-// isPrint requires dark strokes with bare paper around them, which the grain of a desk lacks.
-func isPrint(run Run, straight inkImage) bool {
-	strokeLevel, paperLevel := measureLevels(run, straight)
-	return float64(strokeLevel-paperLevel) >= minRunContrast*float64(straight.printLevel-straight.paperLevel) &&
-		strokeLevel >= minStrokeToPaperRatio*paperLevel
+func measureStrokeLevel(run Run, straight inkImage) int {
+	return raster.BuildHistogram(straight.pixels, convertToRectangle(run.Box)).FindQuantile(0.98)
 }
 
 // hasAdjacentInk reports whether an eighth of the space for one more digit, at either end of run,
 // is half as dark as its strokes.
 func hasAdjacentInk(run Run, straight inkImage) bool {
-	strokeLevel, paperLevel := measureLevels(run, straight)
+	strokeLevel := measureStrokeLevel(run, straight)
 	margin, width := inkMargin*run.TextHeight, run.TextHeight/2
 	return slices.ContainsFunc([]float64{run.Box.X - margin - width, run.Box.Right() + margin}, func(x float64) bool {
 		side := geometry.Box{X: x, Y: run.Baseline - run.TextHeight, Width: width, Height: run.TextHeight}
-		return 2*raster.BuildHistogram(straight.pixels, convertToRectangle(side)).FindQuantile(0.875) > strokeLevel+paperLevel
+		return 2*raster.BuildHistogram(straight.pixels, convertToRectangle(side)).FindQuantile(0.875) > strokeLevel+straight.paperLevel
 	})
 }
 

@@ -7,6 +7,7 @@ import (
 	"math"
 	"slices"
 
+	"terang/server/internal/document/geometry"
 	"terang/server/internal/document/raster"
 )
 
@@ -16,8 +17,6 @@ const (
 	// sufficientTextHeightPixels is the height beyond which more resolution adds only noise.
 	sufficientTextHeightPixels = 22
 	minGlyphExtentPixels       = 4
-	// minGlyphContrast, as a fraction of the print's, excludes wood grain and show-through.
-	minGlyphContrast = 0.45
 	// maxGlyphAspectRatio admits a word whose letters touch, and excludes rule lines.
 	maxGlyphAspectRatio = 25
 	minGlyphCount       = 8
@@ -56,12 +55,14 @@ func AnalyzeImage(gray *image.Gray) (*Sheet, bool) {
 }
 
 func findGlyphs(ink inkImage) *Sheet {
-	minPeak := ink.interpolateLevel(minGlyphContrast)
 	components := slices.DeleteFunc(raster.FindComponents(ink.binarize()), func(component raster.Component) bool {
 		length := max(component.Bounds.Dx(), component.Bounds.Dy())
 		return length < minGlyphExtentPixels || length*length > maxGlyphAspectRatio*component.Area ||
-			component.FindPeak(ink.pixels) < minPeak
+			!ink.isPrint(component.Bounds, component.FindPeak(ink.pixels))
 	})
+	// Counting each glyph once makes this the level of the body text rather than of a bold heading.
+	medianPeak := geometry.ComputeMedian(components, func(component raster.Component) float64 { return float64(component.FindPeak(ink.pixels)) })
+	ink.printLevel = max(ink.noiseLevel+1, int(medianPeak))
 	textHeight := estimateTextHeight(components)
 	components = slices.DeleteFunc(components, func(component raster.Component) bool {
 		return float64(measureShortEdge(component)) > maxGlyphHeight*textHeight
