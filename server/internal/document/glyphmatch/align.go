@@ -6,7 +6,7 @@ import (
 )
 
 // characterCost is the squared error that a character must explain to be worth decoding.
-var characterCost = 0.5
+const characterCost = 0.5
 
 // transition is an edge of the finite-state grammar that a decoding must follow.
 type transition struct {

@@ -90,11 +90,11 @@ func (w *word) buildGrammar(templates map[rune]*template) []transition {
 	if w.text[0] == '(' && len(shapes) > 1 {
 		shapes = shapes[1:]
 	}
-	for _, symbol := range w.drawSymbols("<>≤≥↑↓", shapes[0]) {
+	for _, symbol := range w.drawSymbols("<>≤≥", shapes[0]) {
 		grammar = append(grammar, transition{from: []int{stateStart}, to: stateAfterOther, shape: symbol})
 	}
 	for _, arrow := range w.drawSymbols("↑↓", shapes[len(shapes)-1]) {
-		grammar = append(grammar, transition{from: []int{stateAfterDigit}, to: stateAfterArrow, shape: arrow})
+		grammar = append(grammar, transition{from: []int{stateStart, stateAfterDigit}, to: stateAfterArrow, shape: arrow})
 	}
 	return grammar
 }

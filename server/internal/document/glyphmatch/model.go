@@ -14,7 +14,7 @@ import (
 	"terang/server/internal/document/geometry"
 )
 
-var (
+const (
 	trainingRoundCount = 3
 	// A digit's template is between these widths in columns, from a condensed to a wide typeface.
 	minDigitColumnCount = 8.0

@@ -7,7 +7,7 @@ import (
 	"gonum.org/v1/gonum/floats"
 )
 
-var (
+const (
 	// A template may be scaled in darkness between these factors.
 	minAmplitude = 0.75
 	maxAmplitude = 1.25

@@ -15,6 +15,8 @@ const (
 	minTrustedConfidence = 85
 	// A page is hard to read if two readings disagree on more than this fraction of its numeric runs.
 	maxDisputedFraction = 0.2
+	// minCharacterDensity, in characters per text height, is below that of any typeface.
+	minCharacterDensity = 0.8
 	// maxRereadWidth bounds the OCR time of a round after the first, as the total width of its
 	// crops in text heights. It is about the text of one page. Numbers are always read twice.
 	maxRereadWidth = 1500
@@ -25,9 +27,15 @@ const (
 var (
 	firstStyle  = preprocess.CropStyle{TextHeightPixels: 40, Stretch: 1, Sharpening: 2, Gamma: 0.8}
 	secondStyle = preprocess.CropStyle{TextHeightPixels: 30, Stretch: 1.08, Sharpening: 0.5, Gamma: 0.85}
-	thirdStyles = []preprocess.CropStyle{
+	// Tiny print reads better with its pixel grid smoothed away, and blurred print with more contrast.
+	tinyPrintStyles = []preprocess.CropStyle{
 		{TextHeightPixels: 26, Stretch: 0.96, Sharpening: -1, Gamma: 0.9},
+		{TextHeightPixels: 23, Stretch: 1.05, Sharpening: -1, Gamma: 1.4},
+		{TextHeightPixels: 38, Stretch: 0.9, Sharpening: -1, Gamma: 1.2},
+	}
+	blurredPrintStyles = []preprocess.CropStyle{
 		{TextHeightPixels: 36, Stretch: 0.85, Sharpening: 0.5, Gamma: 0.7},
+		{TextHeightPixels: 20, Stretch: 0.9, Sharpening: 2, Gamma: 0.8},
 	}
 )
 
@@ -54,7 +62,11 @@ func (r *Recognizer) readLines(ctx context.Context, page *preprocess.Page) ([]*l
 		return lines, nil
 	}
 	doubtful = selectLines(lines, func(l *line) bool { return l.isDisputed() || l.hasLowConfidence() })
-	return lines, r.addReadings(ctx, page, limitWidth(doubtful, maxRereadWidth/float64(len(thirdStyles))), thirdStyles...)
+	styles := blurredPrintStyles
+	if isLowResolution(page) {
+		styles = tinyPrintStyles
+	}
+	return lines, r.addReadings(ctx, page, limitWidth(doubtful, maxRereadWidth/float64(len(styles))), styles...)
 }
 
 func (r *Recognizer) addReadings(ctx context.Context, page *preprocess.Page, lines []*line, styles ...preprocess.CropStyle) error {
@@ -114,7 +126,9 @@ func (l *line) rankReadings() {
 			distance := edlib.LevenshteinDistance(candidate.joinText(), vote.joinText())
 			support += vote.averageConfidence() * vote.averageConfidence() / float64(1+distance)
 		}
-		return support + candidate.averageConfidence()
+		// Tesseract is as confident in a reading that skips most of the run as in a complete one.
+		completeness := float64(len(candidate.joinText())) / (minCharacterDensity * l.run.Box.Width / l.run.TextHeight)
+		return (support + candidate.averageConfidence()) * min(1, completeness)
 	}
 	slices.SortStableFunc(l.readings, func(a, b reading) int { return cmp.Compare(measureSupport(b), measureSupport(a)) })
 }

@@ -22,8 +22,10 @@ var (
 var (
 	// niceness lets the API's threads take the CPU from Tesseract.
 	niceness           = 10
-	tesseractArguments = []string{"-", "-", "-l", "eng", "--psm", "7", "--dpi", "300", "-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"}
+	tesseractArguments = []string{"-", "-", "-l", "eng", "--psm", singleLineMode, "--dpi", "300", "-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"}
 )
+
+const singleLineMode = "7"
 
 // pipeCloseTimeout bounds the wait for the pipes of a killed process.
 const pipeCloseTimeout = time.Second

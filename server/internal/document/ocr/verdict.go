@@ -2,6 +2,7 @@ package ocr
 
 import (
 	"strings"
+	"unicode/utf8"
 
 	"terang/server/internal/document/glyphmatch"
 )
@@ -103,7 +104,9 @@ func (e evidence) hasPlausibleMatch() bool {
 }
 
 func (e evidence) prefersTemplates() bool {
-	if !isWellFormed(e.match.Text) || e.isConfirmed && e.match.Correlation < goodDigitCorrelation {
+	// A weak match may still settle which digits a disputed number has, though not how many.
+	isSubstitution := !e.isConfirmed && utf8.RuneCountInString(e.match.Text) == utf8.RuneCountInString(e.text)
+	if !isWellFormed(e.match.Text) || e.match.Correlation < goodDigitCorrelation && !isSubstitution {
 		return false
 	}
 	isSeconded := extractNumbers(e.match.Text) == extractNumbers(e.secondText)
