@@ -17,6 +17,7 @@ import { browserFiles } from './browser/files';
 import { browserNetworkMonitor } from './browser/network-monitor';
 import { browserPickers } from './browser/pickers';
 import { browserBiometrics, browserScreenPrivacy, browserSecureStore } from './browser/security';
+import { simulatedHealthStore } from './simulated-health-store';
 import { createTestIdentity } from './test-identity';
 
 // `nativeDevice` cannot be imported here: its Nitro modules throw when a browser loads them.
@@ -45,5 +46,6 @@ const browserAdapters = {
 export const devDevice: Device = {
   ...(Platform.OS === 'web' ? browserAdapters : phoneAdapters),
   cipher: nativeCipher,
+  healthStore: simulatedHealthStore,
   identityProviders: { apple: createTestIdentity('apple'), google: createTestIdentity('google') },
 };

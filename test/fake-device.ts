@@ -5,6 +5,7 @@ import type { InMemoryApi } from './api/in-memory-api';
 import { fakeCipher } from './fake-cipher';
 import { FakeDatePicker } from './fake-date-picker';
 import { buildPickedFile, createFakeFileTransfer, FakeFiles } from './fake-files';
+import { createFakeHealthStore } from './fake-health-store';
 
 const PHOTO = { name: 'photo.jpg', mimeType: 'image/jpeg' };
 
@@ -58,6 +59,7 @@ export function createFakeDevice(server: InMemoryApi) {
     DatePicker: FakeDatePicker,
     files,
     fileTransfer: createFakeFileTransfer(server, files),
+    healthStore: createFakeHealthStore(),
     identityProviders: {
       apple: createFakeIdentity('apple-id-token'),
       google: createFakeIdentity('google-id-token'),

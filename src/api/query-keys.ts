@@ -5,6 +5,7 @@ export const queryKeys = {
   liveness: ['liveness'],
   publicConfig: ['publicConfig'],
   identityProviders: ['identityProviders'],
+  healthStoreAvailability: ['healthStoreAvailability'],
   account: ['account'],
   biomarkers: ['biomarkers'],
   familyConditions: ['familyConditions'],

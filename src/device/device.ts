@@ -7,6 +7,7 @@ import type { Cipher } from './cipher';
 import type { DatePickerProps } from './date-picker';
 import type { FileTransfer } from './file-transfer';
 import type { Files } from './files';
+import type { HealthStore } from './health-store/health-store';
 import type { IdentityAdapter } from './identity';
 import type { NetworkMonitor } from './network-monitor';
 import type { Pickers } from './pickers';
@@ -20,6 +21,7 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   files: Files;
   fileTransfer: FileTransfer;
+  healthStore: HealthStore;
   identityProviders: Record<IdentityProvider, IdentityAdapter>;
   networkMonitor: NetworkMonitor;
   pickers: Pickers;

@@ -6,6 +6,7 @@ import type { Device } from './device';
 import { nativeFileTransfer } from './file-transfer';
 import { nativeFiles } from './files';
 import { googleIdentity } from './google-identity';
+import { nativeHealthStore } from './health-store/native-health-store';
 import { nativeNetworkMonitor } from './network-monitor';
 import { nativePickers } from './pickers';
 import { nativeScreenPrivacy } from './screen-privacy';
@@ -17,6 +18,7 @@ export const nativeDevice: Device = {
   DatePicker: NativeDatePicker,
   files: nativeFiles,
   fileTransfer: nativeFileTransfer,
+  healthStore: nativeHealthStore,
   identityProviders: { apple: appleIdentity, google: googleIdentity },
   networkMonitor: nativeNetworkMonitor,
   pickers: nativePickers,

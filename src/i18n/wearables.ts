@@ -121,21 +121,23 @@ export const wearables = {
       outdatedStore: (store: string) => `Install or update ${store} to connect`,
     },
     problems: {
-      denied: (store: string) =>
-        `Terang isn’t allowed to read from ${store}. Allow it in Settings, then connect again.`,
-      expired: (store: string) =>
-        `Terang can no longer read this from ${store}. Check its access in Settings, then reconnect.`,
-      empty: (store: string) =>
-        `No data came through from ${store}. Check in Settings that Terang is allowed to read it.`,
+      denied: (store: string) => `Terang isn’t allowed to read from ${store}.`,
+      expired: (store: string) => `Terang can no longer read this from ${store}.`,
+      empty: (store: string) => `No data came through from ${store}.`,
       error: (store: string) =>
         `${store} couldn’t be read. What you synced before is safe; try syncing again.`,
     },
-    disconnectDialog: {
-      title: (provider: string) => `Disconnect ${provider}?`,
-      message: 'Terang will stop syncing. The days already synced stay unless you delete them.',
-      deleteData: 'Also delete the synced data and any patterns found in it',
-      done: (provider: string) => `${provider} disconnected`,
+    permissionSteps: {
+      apple_health: 'Check Terang’s access in Settings, under Privacy & Security, then Health.',
+      google_health: 'Check Terang’s access in Settings, under App permissions.',
     },
+    disconnectDialog: (provider: string) => ({
+      title: `Disconnect ${provider}?`,
+      message: 'Terang will stop syncing. The days already synced stay unless you delete them.',
+      confirm: 'Disconnect',
+      done: `${provider} disconnected`,
+    }),
+    alsoDeleteData: 'Also delete the synced data and any patterns found in it',
     deleteDialog: (provider: string) => ({
       title: `Delete your ${provider} data?`,
       message:

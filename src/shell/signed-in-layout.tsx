@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReportEvents } from '@/api/use-report-events';
 import { useReportSync } from '@/api/use-report-sync';
 import { useAccountSync } from '@/auth/account-hooks';
+import { useForegroundSync } from '@/wearables/sync/use-foreground-sync';
 
 import { ThemedStack } from './themed-stack';
 
@@ -11,6 +12,7 @@ function BackgroundSync(): null {
   useAccountSync();
   useReportSync();
   useReportEvents();
+  useForegroundSync();
   return null;
 }
 

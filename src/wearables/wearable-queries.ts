@@ -1,6 +1,7 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
+import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import type { MetricAverage } from '@/api/schema';
 
@@ -21,5 +22,14 @@ export function useReportMetricsQuery(reportId: string): UseQueryResult<MetricAv
     queryKey: queryKeys.reportMetrics(reportId),
     queryFn: async ({ signal }) =>
       (await unwrapResponse(api.GET('/reports/{id}/metrics', { params, signal }))).items,
+  });
+}
+
+/** Keeps deleted data out of the offline cache, where a report's averages would otherwise stay. */
+export function eraseCachedMetrics(): void {
+  queryClient.removeQueries({
+    queryKey: queryKeys.reportDetails,
+    type: 'inactive',
+    predicate: ({ queryKey }) => queryKey.at(-1) === 'metrics',
   });
 }

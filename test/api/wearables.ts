@@ -17,6 +17,14 @@ export function buildConnection(overrides: Partial<Connection> = {}): Connection
   };
 }
 
+export function buildSyncedConnection(overrides: Partial<Connection> = {}): Connection {
+  return buildConnection({
+    lastSyncAt: '2026-03-14T02:00:00Z',
+    availableMetrics: ['steps'],
+    ...overrides,
+  });
+}
+
 export function buildMetricAverage(overrides: Partial<MetricAverage> = {}): MetricAverage {
   return {
     metric: 'resting_hr',

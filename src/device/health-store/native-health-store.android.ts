@@ -1,0 +1,1 @@
+export { healthConnectStore as nativeHealthStore } from './health-connect';
