@@ -1,1 +1,45 @@
-export const assistant = {} as const;
+export const assistant = {
+  title: 'Ask',
+  disclaimer: 'For education, not diagnosis. In an emergency, call 995.',
+  composer: {
+    label: 'Your question',
+    placeholder: 'Ask about your results',
+    offlinePlaceholder: 'Reconnect to ask',
+    send: 'Send',
+  },
+  introduction: {
+    title: 'Answers from your own records',
+    message: 'Ask in your own words. Every answer shows the results and sources behind it.',
+    suggestionsTitle: 'Try asking',
+  },
+  noRecords: {
+    title: 'Upload a report first',
+    message: 'Terang answers only from your own records, so it needs a report to work from.',
+    suggestionsTitle: 'Then you can ask',
+  },
+  pendingAnswer: 'Looking through your records…',
+  loadingEarlier: 'Loading earlier messages',
+  earlierFailed: 'Earlier messages didn’t load.',
+  loadEarlier: 'Load them again',
+  kinds: {
+    answer: 'Terang',
+    unanswered: 'Not in your records',
+    urgent_care: 'Get help now',
+    clinician_referral: 'One for your doctor',
+  },
+  call: (number: string) => `Call ${number}`,
+  callFailed: (number: string) => `This device can’t make calls. Dial ${number} from a phone.`,
+  evidence: {
+    title: 'Evidence',
+    showAll: (citationCount: number) => `See all ${citationCount}`,
+    subtitle: 'Everything this answer is based on.',
+    kinds: { data: 'Your data', science: 'Sources' },
+  },
+  clear: 'Clear conversation',
+  clearDialog: {
+    title: 'Clear this conversation?',
+    message: 'Your questions and their answers will be deleted. Your reports aren’t affected.',
+    confirm: 'Clear',
+    done: 'Conversation cleared',
+  },
+} as const;

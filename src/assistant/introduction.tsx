@@ -1,0 +1,98 @@
+import { useQuery } from '@tanstack/react-query';
+import { clsx } from 'clsx';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AddReportButton } from '@/home/add-report-button';
+import { strings } from '@/i18n';
+import { Card, RowGroup } from '@/ui/card';
+import { Entrance } from '@/ui/entrance';
+import { FeatureRow } from '@/ui/feature-row';
+import { Icon } from '@/ui/icon';
+import { QueryView } from '@/ui/query-view';
+import { SectionLabel } from '@/ui/section-label';
+import { Text } from '@/ui/text';
+
+import { suggestionListQuery } from './chat-queries';
+import type { Conversation } from './use-conversation';
+
+const text = strings.assistant;
+
+const rowClasses = 'flex-row items-center gap-3 px-card py-4';
+
+function SuggestedQuestions({
+  questions,
+  conversation,
+}: {
+  questions: string[];
+  conversation: Conversation;
+}): ReactElement {
+  const { title, message, suggestionsTitle } = text.introduction;
+  return (
+    <>
+      <Card>
+        <FeatureRow icon={Sunrise} title={title} body={message} />
+      </Card>
+      <SectionLabel title={suggestionsTitle} />
+      <RowGroup>
+        {questions.map((question) => (
+          <Pressable
+            key={question}
+            role="button"
+            disabled={!conversation.canAsk}
+            onPress={() => conversation.askQuestion(question)}
+            className={clsx(rowClasses, 'active:opacity-60', !conversation.canAsk && 'opacity-40')}
+          >
+            <Text className="flex-1">{question}</Text>
+            <Icon icon={ArrowUpRight} color="accent" size={18} />
+          </Pressable>
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function ExampleQuestions({ questions }: { questions: string[] }): ReactElement {
+  const { title, message, suggestionsTitle } = text.noRecords;
+  return (
+    <>
+      <Card className="gap-4">
+        <FeatureRow icon={FileText} title={title} body={message} />
+        <AddReportButton />
+      </Card>
+      <SectionLabel title={suggestionsTitle} />
+      <RowGroup>
+        {questions.map((question) => (
+          <View key={question} className={rowClasses}>
+            <Icon icon={MessageCircle} color="tertiary" size={18} />
+            <Text color="secondary" className="flex-1">
+              {question}
+            </Text>
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+/** What an empty conversation shows. */
+export function Introduction({ conversation }: { conversation: Conversation }): ReactElement {
+  const query = useQuery(suggestionListQuery);
+  return (
+    <QueryView query={query}>
+      {({ items, hasRecords }) => (
+        <Entrance className="gap-card-gap">
+          {hasRecords ? (
+            <SuggestedQuestions questions={items} conversation={conversation} />
+          ) : (
+            <ExampleQuestions questions={items} />
+          )}
+        </Entrance>
+      )}
+    </QueryView>
+  );
+}
