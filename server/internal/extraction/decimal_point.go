@@ -25,7 +25,8 @@ func restoreDecimalPoints(current *draft, printsFlags bool) {
 	}
 	// The value as read stays unless it is impossible, or the laboratory would have flagged it.
 	restored := *current.Value / math.Pow10(current.RangeDecimals)
-	isUnflagged := printsFlags && current.PrintedFlag == biomarker.PrintedFlagNone && current.Range.ClassifyValue(restored) == biomarker.FlagNormal
+	isUnflagged := printsFlags && current.PrintedFlag == biomarker.PrintedFlagNone &&
+		current.Range.ClassifyValue(restored) == biomarker.FlagNormal
 	if (isUnflagged || !current.isPlausible()) && current.marker.IsPlausible(restored, current.Unit) {
 		current.Value, current.Decimals = &restored, current.RangeDecimals
 	}

@@ -90,8 +90,7 @@ func isBetterPrinting(candidate, kept draft) bool {
 func areValuesEquivalent(first, second draft) bool {
 	isSameUnit := biomarker.NormalizeUnit(first.Unit) == biomarker.NormalizeUnit(second.Unit) || first.Unit == "" || second.Unit == ""
 	if first.Value == nil || second.Value == nil {
-		haveSameComparator := first.ValueText != "" && second.ValueText != "" && strings.ContainsAny(first.ValueText[:1], "<>") && first.ValueText[0] == second.ValueText[0]
-		return (haveSameComparator && !isSameUnit) || strings.EqualFold(strings.ReplaceAll(first.ValueText, " ", ""), strings.ReplaceAll(second.ValueText, " ", ""))
+		return areValueTextsEquivalent(first.ValueText, second.ValueText, isSameUnit)
 	}
 	if isSameUnit || first.marker == nil {
 		return isSameUnit && *first.Value == *second.Value
@@ -101,4 +100,12 @@ func areValuesEquivalent(first, second draft) bool {
 	high, _ := first.marker.ConvertValue(*second.Value+computeRoundingError(second.Decimals), second.Unit, first.Unit)
 	margin := computeRoundingError(first.Decimals) + conversionTolerance**first.Value
 	return isConvertible && *first.Value >= low-margin && *first.Value <= high+margin
+}
+
+// areValueTextsEquivalent takes "<0.6" and "<0.06" in different units for the same detection limit.
+func areValueTextsEquivalent(first, second string, isSameUnit bool) bool {
+	haveSameComparator := slices.ContainsFunc([]string{"<", ">"}, func(comparator string) bool {
+		return strings.HasPrefix(first, comparator) && strings.HasPrefix(second, comparator)
+	})
+	return (haveSameComparator && !isSameUnit) || strings.EqualFold(strings.ReplaceAll(first, " ", ""), strings.ReplaceAll(second, " ", ""))
 }

@@ -81,7 +81,7 @@ func (e *Extractor) buildRows(results []table.Result, subject patient.Details) [
 func collectNameCells(results []table.Result) map[*layout.Cell]bool {
 	cells := map[*layout.Cell]bool{}
 	for _, result := range results {
-		if result.Match.Quality >= analyte.QualityLikely && result.NameCell != nil {
+		if result.Match.IsConfident() && result.NameCell != nil {
 			cells[result.NameCell] = true
 		}
 	}

@@ -120,11 +120,13 @@ func fitsValue(option draft) bool {
 func scoreOption(option draft) int {
 	score := 0
 	isUnitCertain := !slices.Contains(option.reviewReasons, ReviewUncertainUnit)
+	// A qualitative test accepts any bare number, which is therefore no evidence for it.
+	isBareIndex := !option.isQualitative() && option.Unit == "" && option.marker.CanonicalUnit == ""
 	for _, evidence := range []struct {
 		isPresent bool
 		weight    int
 	}{
-		{fitsValue(option) && isUnitCertain && (option.isQualitative() || option.Unit != "" || option.marker.CanonicalUnit != ""), weightValueKind},
+		{fitsValue(option) && isUnitCertain && !isBareIndex, weightValueKind},
 		{hasUsualRange(option), weightUsualRange},
 		{option.isPlausible(), weightPlausible},
 		{option.result.Specimen.Admits(option.marker), weightSpecimen},
@@ -159,7 +161,8 @@ func (e *Extractor) applyFastingStatus(drafts []draft) {
 			continue
 		}
 		for index, current := range drafts {
-			if current.marker != nil && current.marker.Code == code && !lexicon.NonFastingWords.OccursIn(vocabulary.SplitWords(current.result.Name)) {
+			isNonFasting := lexicon.NonFastingWords.OccursIn(vocabulary.SplitWords(current.result.Name))
+			if current.marker != nil && current.marker.Code == code && !isNonFasting {
 				drafts[index].marker = fastingMarker
 			}
 		}

@@ -34,7 +34,9 @@ func restoreSpelling(unit string) string {
 // resembling unit, it proposes the one that suits the numbers, for review.
 func repairUnit(option *draft) {
 	readings := analyte.ListUnitReadings(option.marker, option.Unit)
-	suitable := slices.DeleteFunc(slices.Clone(readings), func(reading analyte.UnitReading) bool { return !suitsNumbers(*option, reading.Unit) })
+	suitable := slices.DeleteFunc(slices.Clone(readings), func(reading analyte.UnitReading) bool {
+		return !suitsNumbers(*option, reading.Unit)
+	})
 	if len(suitable) > 0 {
 		readings = suitable
 	}

@@ -35,6 +35,14 @@ type Match struct {
 	IsGeneric bool
 }
 
+// IsConfident reports whether the match explains the whole name.
+func (m Match) IsConfident() bool { return m.Quality >= QualityLikely }
+
+// HasSameCandidates reports whether both matches mean the same biomarkers.
+func (m Match) HasSameCandidates(other Match) bool {
+	return slices.Equal(m.Candidates, other.Candidates)
+}
+
 // Matcher matches names whole, in any word order. It is safe for concurrent use.
 type Matcher struct {
 	profiles             []*profile
@@ -102,7 +110,8 @@ func (m *Matcher) MatchName(text string, isRecognized bool) Match {
 func (m *Matcher) matchParsedName(printed name) Match {
 	if printed.numerator != nil {
 		if fits := m.findBestFits(printed.convertToRatio()); len(fits) > 0 && fits[0].profile.terms[ratioTerm] {
-			return buildMatch(printed, slices.DeleteFunc(fits, func(candidate fit) bool { return !candidate.profile.hasNumerator(printed) }))
+			isInverse := func(candidate fit) bool { return !candidate.profile.hasNumerator(printed) }
+			return buildMatch(printed, slices.DeleteFunc(fits, isInverse))
 		}
 	}
 	return buildMatch(printed, m.findBestFits(printed))

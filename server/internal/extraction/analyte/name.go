@@ -37,7 +37,8 @@ var (
 	symbolReplacer = strings.NewReplacer(
 		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " (absolute) ", "é", "e",
 		" to ", "/", ":", "/", "[", "(", "]", ")")
-	spellingReplacer = strings.NewReplacer("ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
+	spellingReplacer = strings.NewReplacer(
+		"ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
 )
 
 type termSet map[string]bool
@@ -87,9 +88,9 @@ func parseName(text string) name {
 func splitTerms(text string) []string {
 	var parts []string
 	for text != "" {
-		letterCount := len(text) - len(strings.TrimLeftFunc(text, func(character rune) bool { return character >= 'a' && character <= 'z' }))
+		letterCount := len(text) - len(strings.TrimLeftFunc(text, vocabulary.IsLatinLetter))
 		length := max(letterCount, len(text)-len(strings.TrimLeftFunc(text, unicode.IsDigit)))
-		if length > 0 || strings.Contains("()/", text[:1]) {
+		if length > 0 || strings.ContainsAny(text[:1], "()/") {
 			parts = append(parts, text[:max(length, 1)])
 		}
 		text = text[max(length, 1):]

@@ -1,7 +1,6 @@
 package layout
 
 import (
-	"slices"
 	"strings"
 
 	"terang/server/internal/document"
@@ -13,19 +12,9 @@ import (
 type Cell struct {
 	Text   string
 	Terms  vocabulary.Words
-	Tokens []*Token
+	Tokens Tokens
 	Box    document.Box
 	words  []document.Word
-}
-
-// Token is a notation.Token with its position on the page.
-type Token struct {
-	notation.Token
-	Cell *Cell
-	// Index is the position in Cell.Tokens.
-	Index         int
-	Box, ImageBox document.Box
-	IsUncertain   bool
 }
 
 func newCell(words []document.Word) *Cell {
@@ -85,37 +74,4 @@ func JoinCells(cells ...*Cell) *Cell {
 		words = append(words, cell.words...)
 	}
 	return newCell(words)
-}
-
-// JoinTokens returns the printed text of tokens, with a space wherever they are not contiguous.
-func JoinTokens(tokens []*Token) string {
-	var text strings.Builder
-	for index, token := range tokens {
-		if index > 0 && (token.Cell != tokens[index-1].Cell || token.Start != tokens[index-1].End) {
-			text.WriteByte(' ')
-		}
-		text.WriteString(token.Text)
-	}
-	return text.String()
-}
-
-// HasKind reports whether the token is of one of kinds.
-func (t *Token) HasKind(kinds ...notation.Kind) bool {
-	return slices.Contains(kinds, t.Kind)
-}
-
-// ContainsKind reports whether any of tokens is of one of kinds.
-func ContainsKind(tokens []*Token, kinds ...notation.Kind) bool {
-	return slices.ContainsFunc(tokens, func(token *Token) bool { return token.HasKind(kinds...) })
-}
-
-// FilterByKind returns the tokens that are of one of kinds.
-func FilterByKind(tokens []*Token, kinds ...notation.Kind) []*Token {
-	var matching []*Token
-	for _, token := range tokens {
-		if token.HasKind(kinds...) {
-			matching = append(matching, token)
-		}
-	}
-	return matching
 }

@@ -11,3 +11,8 @@ func MeasureHorizontalOverlap(first, second document.Box) float64 {
 func MeasureVerticalOverlap(first, second document.Box) float64 {
 	return min(first.Bottom(), second.Bottom()) - max(first.Y, second.Y)
 }
+
+// OverlapsHorizontally reports whether two boxes share any x coordinate.
+func OverlapsHorizontally(first, second document.Box) bool {
+	return MeasureHorizontalOverlap(first, second) > 0
+}

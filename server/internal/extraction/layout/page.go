@@ -6,6 +6,7 @@ import (
 	"iter"
 	"regexp"
 	"slices"
+	"strings"
 	"unicode/utf8"
 
 	"terang/server/internal/document"
@@ -31,7 +32,7 @@ type Page struct {
 // Line holds the cells that share a baseline, from left to right.
 type Line struct {
 	Cells  []*Cell
-	Tokens []*Token
+	Tokens Tokens
 	Box    document.Box
 }
 
@@ -46,7 +47,7 @@ func NewLine(cells []*Cell) Line {
 }
 
 // String returns the text of the line, with one space between cells.
-func (l Line) String() string { return JoinTokens(l.Tokens) }
+func (l Line) String() string { return l.Tokens.String() }
 
 // ArrangePage groups the words of source into lines.
 func ArrangePage(source document.Page) Page {
@@ -96,13 +97,13 @@ func joinPaddedRanges(cells []*Cell) []*Cell {
 
 func countPaddedRangeCells(cells []*Cell) int {
 	const maxCellCount = 3
-	text := cells[0].Text
+	texts := []string{cells[0].Text}
 	for index := 1; index < min(len(cells), maxCellCount); index++ {
 		if cells[index].Box.X-cells[index-1].Box.Right() > maxRangeGap*cells[0].Box.Height {
 			break
 		}
-		text += "\t" + cells[index].Text
-		if paddedRangePattern.MatchString(text) {
+		texts = append(texts, cells[index].Text)
+		if paddedRangePattern.MatchString(strings.Join(texts, "\t")) {
 			return index + 1
 		}
 	}

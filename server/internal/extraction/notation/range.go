@@ -9,7 +9,7 @@ import (
 
 const (
 	upperComparatorExpression = `(?:< ?or ?=|</?=|< =|=<|[<≤≦⩽＜]|less than or equal to|less than|up ?to|below|under|max\.?)`
-	lowerComparatorExpression = `(?:> ?or ?=|>/?=|> =|=>|[>≥≧⩾＞]|(?:greater|more) than or equal to|(?:greater|more) than|above|over|at least)`
+	lowerComparatorExpression = `(?:> ?or ?=|>/?=|> =|=>|[>≥≧⩾＞]|(?:greater|more) than(?: or equal to)?|above|over|at least)`
 	dashExpression            = `(?:--?|[‐‑‒–—−~～]|to|\.{2,3}|…)`
 	signedNumberExpression    = `[-−+]?` + numberExpression
 

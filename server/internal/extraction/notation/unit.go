@@ -14,7 +14,14 @@ var (
 	// compoundUnitPattern recognises units outside the catalogue, such as "mOsm/kg" or "mg/24h".
 	compoundUnitPattern = compileWhole(`(?:` + unitAtomExpression + `)?(?:/(?:` + unitAtomExpression + `))+`)
 	// powerUnitPattern recognises a count unit even when its exponent is flattened or garbled: "109/L", "x10°/L".
-	powerUnitPattern = compilePrefix(`(?:[x×*] ?1[0O] ?[^\s/]{0,4} ?|[x×] ?E\d\d?|10\(\d\d?\)|10 ?[\^*E] ?\d\d? ?|10[^\s\d\pL/.,\-–()]{1,2}\d{0,2} ?|10\d?(?:[369]|12))/ ?[\pL\d|]{1,4}`)
+	powerUnitPattern = compilePrefix(`(?:` + strings.Join([]string{
+		`[x×*] ?1[0O] ?[^\s/]{0,4} ?`,        // "x 10^9", "x10°"
+		`[x×] ?E\d\d?`,                       // "x E9"
+		`10\(\d\d?\)`,                        // "10(9)"
+		`10 ?[\^*E] ?\d\d? ?`,                // "10*9", "10E3"
+		`10[^\s\d\pL/.,\-–()]{1,2}\d{0,2} ?`, // "10⁹", "10°3"
+		`10\d?(?:[369]|12)`,                  // "109", or "1049" with the caret read as a digit
+	}, "|") + `)/ ?[\pL\d|]{1,4}`)
 )
 
 // IsUnit reports whether text is a catalogue unit or is composed of common unit symbols.
@@ -28,8 +35,7 @@ func isUnitPhrase(phrase string) bool {
 	if strings.HasPrefix(phrase, "*") || strings.HasSuffix(phrase, "*") || isDigit(phrase[0]) {
 		return false
 	}
-	lastSpaceIndex := strings.LastIndexByte(phrase, ' ')
-	if lastSpaceIndex < 0 {
+	if !strings.Contains(phrase, " ") {
 		return IsUnit(phrase)
 	}
 	lowerCase := strings.ToLower(phrase)

@@ -77,7 +77,7 @@ func readSex(line layout.Line, words vocabulary.Words) biomarker.Sex {
 	} else if groups := ageAndSexPattern.FindStringSubmatch(line.String()); groups != nil {
 		candidates = vocabulary.SplitWords(groups[1])
 	}
-	if layout.ContainsKind(line.Tokens, notation.KindBound) || slices.Contains(candidates, "hormone") {
+	if line.Tokens.Contains(notation.KindBound) || slices.Contains(candidates, "hormone") {
 		return ""
 	}
 	return ClassifySex(candidates)
@@ -128,7 +128,7 @@ func (d *Details) readNames(line layout.Line) {
 }
 
 // takeNameWords returns the words of the cell that follows a label of labelLength words.
-func takeNameWords(tokens []*layout.Token, labelLength int) vocabulary.Words {
+func takeNameWords(tokens layout.Tokens, labelLength int) vocabulary.Words {
 	isSalutation := labelLength == 0 || strings.EqualFold(tokens[0].Text, "dear")
 	for ; labelLength > 0 && len(tokens) > 0; tokens = tokens[1:] {
 		labelLength -= len(vocabulary.SplitWords(tokens[0].Text))
@@ -141,12 +141,13 @@ func takeNameWords(tokens []*layout.Token, labelLength int) vocabulary.Words {
 	if len(tokens) == 0 || (!hasColon && !isSalutation && tokens[0].Index > 0) {
 		return nil
 	}
-	end := 0
-	for end < min(len(tokens), maxNameTokenCount) && tokens[end].Cell == tokens[0].Cell && !strings.ContainsAny(tokens[end].Text, ":0123456789") {
-		end++
+	name := tokens[:min(len(tokens), maxNameTokenCount)].FilterByCell(tokens[0].Cell)
+	if end := slices.IndexFunc(name, startsNextField); end >= 0 {
+		name = name[:end]
 	}
-	if end > 0 && end < len(tokens) && tokens[end].Text == ":" {
-		end--
-	}
-	return vocabulary.SplitWords(layout.JoinTokens(tokens[:end]))
+	return name.SplitWords()
+}
+
+func startsNextField(token *layout.Token) bool {
+	return token.GetNext().HasText(":") || strings.ContainsAny(token.Text, "0123456789")
 }

@@ -67,7 +67,7 @@ func listMentions(pages []layout.Page) []mention {
 // continuesColumn reports whether lower is the next date in a column of results' dates.
 func continuesColumn(upper, lower mention) bool {
 	gap := lower.box.Y - upper.box.Bottom()
-	return upper.label != labelBirth && layout.MeasureHorizontalOverlap(upper.box, lower.box) > 0 && gap > 0 && gap <= maxRowGap*lower.box.Height
+	return upper.label != labelBirth && layout.OverlapsHorizontally(upper.box, lower.box) && gap > 0 && gap <= maxRowGap*lower.box.Height
 }
 
 func listLineMentions(lines []layout.Line, lineIndex int) []mention {
@@ -97,22 +97,21 @@ func listLineMentions(lines []layout.Line, lineIndex int) []mention {
 }
 
 // readLabelBefore returns the words of the last cell of tokens that has any.
-func readLabelBefore(tokens []*layout.Token) vocabulary.Words {
-	wordTokens := slices.DeleteFunc(layout.FilterByKind(tokens, notation.KindWord), func(token *layout.Token) bool {
+func readLabelBefore(tokens layout.Tokens) vocabulary.Words {
+	wordTokens := slices.DeleteFunc(tokens.Filter(notation.KindWord), func(token *layout.Token) bool {
 		return vocabulary.CountLetters(token.Text) == 0
 	})
 	if len(wordTokens) == 0 {
 		return nil
 	}
-	lastCell := wordTokens[len(wordTokens)-1].Cell
-	words := vocabulary.SplitWords(layout.JoinTokens(slices.DeleteFunc(wordTokens, func(token *layout.Token) bool { return token.Cell != lastCell })))
+	words := wordTokens.FilterByCell(wordTokens.GetLast().Cell).SplitWords()
 	return words[max(len(words)-maxLabelWordCount, 0):]
 }
 
 func readLabelAbove(above layout.Line, date *layout.Token) vocabulary.Words {
 	for _, cell := range above.Cells {
-		if layout.MeasureHorizontalOverlap(cell.Box, date.Box) > 0 && date.Box.Y-cell.Box.Bottom() <= maxLabelGap*date.Box.Height &&
-			len(cell.Terms) <= maxLabelWordCount && !layout.ContainsKind(cell.Tokens, notation.KindDate) {
+		if layout.OverlapsHorizontally(cell.Box, date.Box) && date.Box.Y-cell.Box.Bottom() <= maxLabelGap*date.Box.Height &&
+			len(cell.Terms) <= maxLabelWordCount && !cell.Tokens.Contains(notation.KindDate) {
 			return cell.Terms
 		}
 	}

@@ -34,10 +34,10 @@ type band struct {
 // listBands returns the ranges that are printed for owner.
 func (p *page) listBands(owner *entry) []band {
 	tokens := slices.Concat(owner.fields, owner.details)
-	var rangeTokens []*layout.Token
+	var rangeTokens layout.Tokens
 	for _, token := range slices.Concat(owner.name, tokens) {
 		isValue := slices.ContainsFunc(owner.values, func(selected value) bool { return selected.Token == token })
-		isNamePart := slices.Contains(owner.name, token) && (!isBracketed(token) || layout.ContainsKind(tokens, rangeKinds...))
+		isNamePart := slices.Contains(owner.name, token) && (!isBracketed(token) || tokens.Contains(rangeKinds...))
 		if token.HasKind(rangeKinds...) && !isValue && !isNamePart && !isAgeOrDuration(token) && !p.isPreviousResult(token) {
 			rangeTokens = append(rangeTokens, token)
 		}
@@ -45,8 +45,9 @@ func (p *page) listBands(owner *entry) []band {
 	var bands []band
 	for _, token := range rangeTokens {
 		current := band{Token: token, line: p.linesByCell[token.Cell], text: token.Text}
-		if following := token.Cell.Tokens[token.Index+1:]; len(following) > 0 && biomarker.IsKnownUnit(following[0].Text) && len(following[0].Text) > 1 {
-			current.unit = following[0].Text
+		// A single letter is more often a label, as in "F 12-15 M 13-17".
+		if next := token.GetNext(); next != nil && biomarker.IsKnownUnit(next.Text) && len(next.Text) > 1 {
+			current.unit = next.Text
 		}
 		for _, label := range p.listLabels(token, tokens, len(rangeTokens) > 1) {
 			if current.class, current.sex = classifyBand(label); current.class != bandUnlabelled || current.sex != "" {
@@ -61,22 +62,21 @@ func (p *page) listBands(owner *entry) []band {
 	return bands
 }
 
+// isAgeOrDuration recognises "40-49 years", "Age >50" and "2 hours".
 func isAgeOrDuration(token *layout.Token) bool {
-	tokens := token.Cell.Tokens
-	return (token.Index+1 < len(tokens) && lexicon.NonValueSuffixes.Matches(vocabulary.SplitWords(tokens[token.Index+1].Text))) ||
-		(token.Index > 0 && lexicon.NonValuePrefixes.Matches(vocabulary.SplitWords(tokens[token.Index-1].Text)))
+	return token.GetNext().IsPhraseOf(lexicon.NonValueSuffixes) || token.GetPrevious().IsPhraseOf(lexicon.NonValuePrefixes)
 }
 
 func (p *page) isPreviousResult(token *layout.Token) bool {
 	found := p.findColumn(token)
-	return (found.role == rolePrevious && !isBracketed(token) && layout.MeasureHorizontalOverlap(found.box, token.Box) > -token.Box.Height) ||
+	return (found.role == rolePrevious && !isBracketed(token) && found.isOver(token)) ||
 		lexicon.PreviousLabels.OccursIn(findLabel(token.Cell.Tokens, token.Index))
 }
 
 // joinBoundColumns reads a range whose bounds have columns of their own.
 func (p *page) joinBoundColumns(owner *entry) []band {
 	bounds := map[role]*layout.Token{}
-	for _, token := range layout.FilterByKind(owner.fields, notation.KindNumber) {
+	for _, token := range owner.fields.Filter(notation.KindNumber) {
 		if token != owner.values[0].Token {
 			bounds[p.findColumn(token).role] = token
 		}
@@ -95,24 +95,22 @@ func (p *page) joinBoundColumns(owner *entry) []band {
 
 // listLabels returns the texts that may label a range, closest first. Beside a single range, a word
 // in another cell or a word such as "High" is the status of the result instead.
-func (p *page) listLabels(token *layout.Token, entryTokens []*layout.Token, hasSeveralBands bool) []vocabulary.Words {
-	selectTokens := func(isSelected func(*layout.Token) bool) []*layout.Token {
-		return slices.DeleteFunc(slices.Clone(entryTokens), func(other *layout.Token) bool { return !isSelected(other) })
-	}
+func (p *page) listLabels(token *layout.Token, entryTokens layout.Tokens, hasSeveralBands bool) []vocabulary.Words {
 	source := p.linesByCell[token.Cell]
-	labels := []vocabulary.Words{findAdjacentLabel(token, selectTokens(func(other *layout.Token) bool {
+	labels := []vocabulary.Words{findAdjacentLabel(token, entryTokens.FilterFunc(func(other *layout.Token) bool {
 		return other.Cell == token.Cell && (hasSeveralBands || other.Kind != notation.KindFlag)
 	}))}
 	if !hasSeveralBands {
 		return labels
 	}
 	return append(labels,
-		findAdjacentLabel(token, selectTokens(func(other *layout.Token) bool { return p.linesByCell[other.Cell] == source })),
-		splitTokenWords(selectTokens(func(other *layout.Token) bool {
+		findAdjacentLabel(token, entryTokens.FilterFunc(func(other *layout.Token) bool { return p.linesByCell[other.Cell] == source })),
+		entryTokens.FilterFunc(func(other *layout.Token) bool {
 			gap := other.Box.Y - token.Box.Bottom()
 			return other.Box.Y > token.Box.Center().Y && gap < token.Box.Height &&
-				layout.MeasureHorizontalOverlap(other.Cell.Box, token.Box) > 0 && !layout.ContainsKind(other.Cell.Tokens, rangeKinds...)
-		})),
+				layout.OverlapsHorizontally(other.Cell.Box, token.Box) && !other.Cell.Tokens.Contains(rangeKinds...)
+		}).SplitWords(),
+
 		p.readBandHeader(token))
 }
 
@@ -129,7 +127,7 @@ func (p *page) readBandHeader(token *layout.Token) vocabulary.Words {
 }
 
 // findAdjacentLabel returns the words before token or, where the first range has no label before it, after it.
-func findAdjacentLabel(token *layout.Token, tokens []*layout.Token) vocabulary.Words {
+func findAdjacentLabel(token *layout.Token, tokens layout.Tokens) vocabulary.Words {
 	index := slices.Index(tokens, token)
 	if index < 0 {
 		return nil
@@ -142,7 +140,7 @@ func findAdjacentLabel(token *layout.Token, tokens []*layout.Token) vocabulary.W
 		for start > 0 && isText(tokens[start-1]) && tokens[start-1].Cell == tokens[end-1].Cell {
 			start--
 		}
-		return splitTokenWords(tokens[start:end])
+		return tokens[start:end].SplitWords()
 	}
 	firstIndex := slices.IndexFunc(tokens, func(other *layout.Token) bool { return other.HasKind(rangeKinds...) && !isText(other) })
 	if class, sex := classifyBand(readBefore(firstIndex)); class != bandUnlabelled || sex != "" {
@@ -156,11 +154,12 @@ func findAdjacentLabel(token *layout.Token, tokens []*layout.Token) vocabulary.W
 	for end < len(tokens) && isText(tokens[end]) && tokens[end].Cell == tokens[start].Cell {
 		end++
 	}
-	return splitTokenWords(tokens[start:end])
+	return tokens[start:end].SplitWords()
 }
 
 func classifyBand(label vocabulary.Words) (class bandClass, sex biomarker.Sex) {
-	adverseLength, conditionalLength := lexicon.Bands.Adverse.MeasureLongestPhrase(label), lexicon.Bands.Conditional.MeasureLongestPhrase(label)
+	adverseLength := lexicon.Bands.Adverse.MeasureLongestPhrase(label)
+	conditionalLength := lexicon.Bands.Conditional.MeasureLongestPhrase(label)
 	switch {
 	case lexicon.Bands.Acceptable.MeasureLongestPhrase(label) > max(adverseLength, conditionalLength):
 		class = bandAcceptable

@@ -4,7 +4,6 @@ import (
 	"slices"
 	"time"
 
-	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -18,21 +17,22 @@ const (
 
 // attachCard collects the value, unit and range that a card or a gauge prints under or over its title.
 func (p *page) attachCard(title *entry) {
-	if title.name[0].Index > maxBulletTokenCount || len(title.name) > maxNameTokenCount || title.name[0].Text == "(" || title.match.IsGeneric {
+	isPartOfSentence := title.name[0].Index > maxBulletTokenCount || len(title.name) > maxNameTokenCount
+	if isPartOfSentence || title.isParenthesised() || title.match.IsGeneric {
 		return
 	}
 	cells := p.listCardCells(title)
 	if above := p.listValueCellsAbove(title, cells); len(above) > 0 {
-		cells = append(above, slices.DeleteFunc(cells, func(cell *layout.Cell) bool {
-			return !layout.ContainsKind(cell.Tokens, rangeKinds...) || layout.ContainsKind(cell.Tokens, plainValueKinds...)
-		})...)
+		cells = slices.Concat(above, slices.DeleteFunc(cells, func(cell *layout.Cell) bool {
+			return !cell.Tokens.Contains(rangeKinds...) || cell.Tokens.Contains(plainValueKinds...)
+		}))
 	}
 	if len(cells) == 0 {
 		return
 	}
 	tokens := layout.NewLine(cells).Tokens
-	isComplete := layout.ContainsKind(tokens, notation.KindUnit) && layout.ContainsKind(tokens, rangeKinds...)
-	if containsOwnValue(tokens) && (title.match.Quality >= analyte.QualityLikely || isComplete) {
+	isComplete := tokens.Contains(notation.KindUnit) && tokens.Contains(rangeKinds...)
+	if containsOwnValue(tokens) && (title.match.IsConfident() || isComplete) {
 		title.fields, title.isCard = append(title.fields, p.claimCells(cells)...), true
 	}
 }
@@ -52,9 +52,7 @@ func (p *page) listCardCells(title *entry) []*layout.Cell {
 		}
 		cells := p.listFreeCells(title, source)
 		for index, cell := range cells {
-			followsCaption := index > 0 && lexicon.AdministrativeWords.OccursIn(cells[index-1].Terms) && countProseWords(cells[index-1].Tokens) > 0 &&
-				!layout.ContainsKind(cells[index-1].Tokens, notation.KindDate)
-			if !followsCaption && p.isDataCell(cell) {
+			if isDataCell(cell) && (index == 0 || !isAdministrativeLabel(cells[index-1])) {
 				cardCells = append(cardCells, cell)
 			}
 		}
@@ -62,7 +60,11 @@ func (p *page) listCardCells(title *entry) []*layout.Cell {
 	return cardCells
 }
 
-func (p *page) isDataCell(cell *layout.Cell) bool {
+func isAdministrativeLabel(cell *layout.Cell) bool {
+	return lexicon.AdministrativeWords.OccursIn(cell.Terms) && countProseWords(cell.Tokens) > 0 && !cell.Tokens.Contains(notation.KindDate)
+}
+
+func isDataCell(cell *layout.Cell) bool {
 	proseWordCount := countProseWords(cell.Tokens)
 	if proseWordCount == 0 {
 		return true
@@ -74,10 +76,10 @@ func (p *page) isDataCell(cell *layout.Cell) bool {
 // startsOtherCard reports whether source holds the title of a test that is not in the catalogue.
 func startsOtherCard(title *entry, source *line) bool {
 	return slices.ContainsFunc(source.entries, func(other *entry) bool {
-		return title.spansCell(other.name[0].Cell) && areLeftAligned(title.getNameBox(), other.getNameBox()) &&
+		return title.spansCell(other.getNameCell()) && areLeftAligned(title.getNameBox(), other.getNameBox()) &&
 			other.getNameBox().Height >= minTitleHeight*title.getNameBox().Height &&
-			len(other.name) == len(other.name[0].Cell.Tokens) && isTestName(other) &&
-			allLabels.MeasurePrefix(other.name[0].Cell.Terms) == 0
+			len(other.name) == len(other.getNameCell().Tokens) && isTestName(other) &&
+			allLabels.MeasurePrefix(other.getNameCell().Terms) == 0
 	})
 }
 
@@ -89,15 +91,20 @@ func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*l
 		return nil
 	}
 	cells := p.listFreeCells(title, above)
-	if len(cells) == 0 || !containsOwnValue(cells[0].Tokens) || cells[0].Tokens[0].Kind == notation.KindInterval || countProseWords(cells[0].Tokens) > 0 {
+	if len(cells) == 0 {
 		return nil
 	}
-	isUnderValue := func(token *layout.Token) bool { return layout.MeasureHorizontalOverlap(cells[0].Box, token.Box) > 0 }
-	gap := title.getNameBox().Y - cells[0].Box.Bottom()
+	first, titleBox := cells[0], title.getNameBox()
+	gap := titleBox.Y - first.Box.Bottom()
+	isValue := containsOwnValue(first.Tokens) && first.Tokens[0].Kind != notation.KindInterval && countProseWords(first.Tokens) == 0
+	if !isValue || gap > titleBox.Height {
+		return nil
+	}
+	isUnderValue := func(token *layout.Token) bool { return layout.OverlapsHorizontally(first.Box, token.Box) }
 	hasCloserValueBelow := slices.ContainsFunc(cellsBelow, func(cell *layout.Cell) bool {
-		return containsOwnValue(cell.Tokens) && cell.Box.Y-title.getNameBox().Bottom() <= distanceTolerance*gap
+		return containsOwnValue(cell.Tokens) && cell.Box.Y-titleBox.Bottom() <= distanceTolerance*gap
 	})
-	if gap <= title.getNameBox().Height && (slices.ContainsFunc(title.fields, isUnderValue) || (slices.ContainsFunc(title.name, isUnderValue) && !hasCloserValueBelow)) {
+	if slices.ContainsFunc(title.fields, isUnderValue) || (slices.ContainsFunc(title.name, isUnderValue) && !hasCloserValueBelow) {
 		return cells
 	}
 	return nil
@@ -114,9 +121,12 @@ func (p *page) isCardResult(card *entry) bool {
 		// Several numbers without a unit are the axis of a chart.
 		return !first.hasRival || first.unit != ""
 	}
-	isEmphasised := isLargePrint(card, first.Token) || lexicon.ValueLabels.OccursIn(findLabel(card.fields, first.fieldIndex))
-	return isEmphasised || (layout.ContainsKind(card.fields, notation.KindUnit) && card.acceptsUnit(first.unit) && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1 &&
-		card.line.entries[0].isMatched() && len(card.line.entries[0].leading) == 0)
+	if isLargePrint(card, first.Token) || lexicon.ValueLabels.OccursIn(findLabel(card.fields, first.fieldIndex)) {
+		return true
+	}
+	hasOwnUnit := card.fields.Contains(notation.KindUnit) && card.acceptsUnit(first.unit)
+	isLineOfTitles := card.line.entries[0].isMatched() && len(card.line.entries[0].leading) == 0
+	return hasOwnUnit && isLineOfTitles && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1
 }
 
 // dropEarlierValues removes the history from a card that lists one dated value per line. An undated
@@ -125,7 +135,7 @@ func (p *page) dropEarlierValues(candidates []value) []value {
 	datesByToken := map[*layout.Token]time.Time{}
 	var latest time.Time
 	for _, candidate := range candidates {
-		if dates := layout.FilterByKind(p.linesByCell[candidate.Cell].Tokens, notation.KindDate); len(dates) == 1 {
+		if dates := p.linesByCell[candidate.Cell].Tokens.Filter(notation.KindDate); len(dates) == 1 {
 			date := p.parseDate(dates[0])
 			if datesByToken[candidate.Token] = date; date.After(latest) {
 				latest = date
@@ -142,7 +152,7 @@ func (p *page) dropEarlierValues(candidates []value) []value {
 // isCloserToNextName reports whether the value of card may belong to the name under it instead.
 func (p *page) isCloserToNextName(card *entry, selected value) bool {
 	below := p.linesByCell[selected.Cell].below
-	if below == nil || len(below.entries) == 0 || !below.entries[0].isMatched() || selected.Box.X < card.name[0].Cell.Box.Right() {
+	if below == nil || len(below.entries) == 0 || !below.entries[0].isMatched() || selected.Box.X < card.getNameCell().Box.Right() {
 		return false
 	}
 	next := below.entries[0]

@@ -38,11 +38,12 @@ func (p *page) isComparatorResult(candidate *entry) bool {
 		return first.unit != "" || (candidate.isMatched() && !followsNote(candidate))
 	case candidate.isInline():
 		return slices.ContainsFunc(candidate.neighbours, func(other *entry) bool {
-			return other.isInline() && other.hasPlainValue() && areClose(candidate, other) && (other.line == candidate.line || !followsNote(candidate))
+			isInSameList := other.line == candidate.line || (areClose(candidate, other) && !followsNote(candidate))
+			return isInSameList && other.isInline() && other.hasPlainValue()
 		})
 	default:
 		isPositioned := isInTable || p.findColumn(first.Token).role == roleResult
-		return layout.ContainsKind(candidate.fields, notation.KindQualitative) || (isPositioned && (!followsNote(candidate) || hasAlignedUnit(candidate)))
+		return candidate.fields.Contains(notation.KindQualitative) || (isPositioned && (!followsNote(candidate) || hasAlignedUnit(candidate)))
 	}
 }
 
@@ -58,11 +59,11 @@ func followsNote(candidate *entry) bool {
 	source := candidate.line.above
 	for range maxNoteLineCount {
 		if source == nil || source.isHeader || slices.ContainsFunc(source.entries, func(other *entry) bool {
-			return other.isMatched() && len(other.values) > 0 && !other.values[0].HasKind(rangeKinds...)
+			return other.isMatched() && other.hasExactResult()
 		}) {
 			return false
 		}
-		if words := splitTokenWords(source.Tokens); countProseWords(source.Tokens) >= minNoteWordCount ||
+		if words := source.Tokens.SplitWords(); countProseWords(source.Tokens) >= minNoteWordCount ||
 			lexicon.GuidanceWords.OccursIn(words) || lexicon.NoteLabels.MeasurePrefix(words) > 0 {
 			return true
 		}
@@ -72,7 +73,7 @@ func followsNote(candidate *entry) bool {
 }
 
 func hasAlignedUnit(candidate *entry) bool {
-	units := layout.FilterByKind(candidate.fields, notation.KindUnit)
+	units := candidate.fields.Filter(notation.KindUnit)
 	return len(units) > 0 && units[0].Cell != candidate.values[0].Cell &&
 		candidate.measureColumnShare(units[0], notation.KindUnit, notation.KindInterval) >= minColumnShare
 }

@@ -3,7 +3,6 @@ package table
 import (
 	"slices"
 
-	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -26,7 +25,7 @@ func (p *page) attachDetails() {
 	}
 	for _, current := range p.entries {
 		switch {
-		case p.claimedCells[current.name[0].Cell] && p.linesByCell[current.name[0].Cell] == current.line:
+		case p.claimedCells[current.getNameCell()] && p.linesByCell[current.getNameCell()] == current.line:
 			current.fields = nil
 		case current.lacksValue():
 			p.attachCard(current)
@@ -50,19 +49,24 @@ func (e *entry) spansCell(cell *layout.Cell) bool {
 
 // startsOtherResult reports whether source is a paragraph or has another result within the horizontal bounds of owner.
 func startsOtherResult(owner *entry, source *line) bool {
-	return len(source.Tokens) > maxFieldCount || slices.ContainsFunc(source.entries, func(other *entry) bool {
-		if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return owner.spansCell(token.Cell) }) {
-			return false
-		}
-		isRemark := other.name[0].Text == "(" || isAnnotation(other) || other.match.IsGeneric || (other.name[0].Index > 0 && (other.isInline() || !other.hasPlainValue()))
-		return (other.match.Quality >= analyte.QualityLikely && (!isRemark || other.hasOwnValue())) ||
-			(other.hasOwnValue() && !isRemark && !isAdministrative(other) && len(other.name) <= maxUnknownNameWordCount &&
-				other.getNameBox().X <= owner.getNameBox().X+maxIndent*owner.getNameBox().Height)
-	})
+	return len(source.Tokens) > maxFieldCount || slices.ContainsFunc(source.entries, owner.isEndedBy)
 }
 
-func (p *page) claimCells(cells []*layout.Cell) []*layout.Token {
-	var tokens []*layout.Token
+func (e *entry) isEndedBy(other *entry) bool {
+	if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return e.spansCell(token.Cell) }) {
+		return false
+	}
+	isMidSentence := other.name[0].Index > 0 && (other.isInline() || !other.hasPlainValue())
+	if isMidSentence || other.isParenthesised() || isAnnotation(other) || other.match.IsGeneric {
+		return other.match.IsConfident() && other.hasOwnValue()
+	}
+	isInNameColumn := other.getNameBox().X <= e.getNameBox().X+maxIndent*e.getNameBox().Height
+	isUnknownResult := other.hasOwnValue() && isInNameColumn && !isAdministrative(other) && len(other.name) <= maxUnknownNameWordCount
+	return other.match.IsConfident() || isUnknownResult
+}
+
+func (p *page) claimCells(cells []*layout.Cell) layout.Tokens {
+	var tokens layout.Tokens
 	for _, cell := range cells {
 		p.claimedCells[cell] = true
 		tokens = append(tokens, cell.Tokens...)
@@ -80,13 +84,13 @@ func (p *page) attachBandsAbove(owner *entry) {
 		if gap := measureDistance(upper.Box, lower.Box); gap > distanceTolerance*widestGap || upper.isHeader {
 			widestGap, ownedCount = gap, len(run)
 		}
-		if len(upper.entries) > 0 || !layout.ContainsKind(upper.Tokens, rangeKinds...) || layout.ContainsKind(upper.Tokens, plainValueKinds...) {
+		if len(upper.entries) > 0 || !upper.Tokens.Contains(rangeKinds...) || upper.Tokens.Contains(plainValueKinds...) {
 			break
 		}
 		run = append(run, upper)
 	}
 	for _, source := range run[:ownedCount] {
-		if source.Box.X > owner.name[0].Cell.Box.Right() || p.claimedCells[source.Cells[0]] {
+		if source.Box.X > owner.getNameCell().Box.Right() || p.claimedCells[source.Cells[0]] {
 			owner.details = append(p.claimCells(p.listFreeCells(owner, source)), owner.details...)
 		}
 	}
@@ -120,9 +124,9 @@ func (p *page) attachLinesBelow(owner *entry) {
 // holdsSecondQuantity reports whether cells repeat the result in another unit, without a name.
 func holdsSecondQuantity(owner *entry, cells []*layout.Cell) bool {
 	tokens := layout.NewLine(cells).Tokens
-	units := layout.FilterByKind(tokens, notation.KindUnit)
-	return countProseWords(tokens) == 0 && layout.ContainsKind(tokens, notation.KindNumber) && len(units) > 0 &&
-		owner.acceptsUnit(units[0].Text) && layout.ContainsKind(owner.fields, notation.KindUnit) &&
+	units := tokens.Filter(notation.KindUnit)
+	return countProseWords(tokens) == 0 && tokens.Contains(notation.KindNumber) && len(units) > 0 &&
+		owner.acceptsUnit(units[0].Text) && owner.fields.Contains(notation.KindUnit) &&
 		!slices.ContainsFunc(owner.fields, func(token *layout.Token) bool { return areUnitsEqual(token.Text, units[0].Text) })
 }
 
@@ -135,17 +139,17 @@ func isNameAnnotation(source *line, cells []*layout.Cell) bool {
 // selectDetailCells returns the cells that continue the unit or the range of owner.
 func (p *page) selectDetailCells(owner *entry, cells []*layout.Cell) []*layout.Cell {
 	if len(cells) > 1 && areLeftAligned(owner.getNameBox(), cells[0].Box) && !lexicon.RangeLabels.OccursIn(cells[0].Terms) &&
-		!layout.ContainsKind(cells[0].Tokens, rangeKinds...) {
+		!cells[0].Tokens.Contains(rangeKinds...) {
 		// The name column holds a method or the label of an interpretation table.
 		return slices.DeleteFunc(cells[1:], func(cell *layout.Cell) bool { return !p.isInRangeColumn(owner, cell) })
 	}
 	tokens := layout.NewLine(cells).Tokens
 	hasRangeLabel := lexicon.RangeLabels.MeasurePrefix(cells[0].Terms) > 0
-	if !hasRangeLabel && layout.ContainsKind(tokens, plainValueKinds...) && !p.isInRangeColumn(owner, cells[0]) {
+	if !hasRangeLabel && tokens.Contains(plainValueKinds...) && !p.isInRangeColumn(owner, cells[0]) {
 		return nil
 	}
 	proseWordCount := countProseWords(tokens)
-	if proseWordCount == 0 || (layout.ContainsKind(tokens, rangeKinds...) &&
+	if proseWordCount == 0 || (tokens.Contains(rangeKinds...) &&
 		(hasRangeLabel || (proseWordCount <= maxDetailProseWordCount && p.isInRangeColumn(owner, cells[0])))) {
 		return cells
 	}
@@ -153,8 +157,8 @@ func (p *page) selectDetailCells(owner *entry, cells []*layout.Cell) []*layout.C
 }
 
 func (p *page) isInRangeColumn(owner *entry, cell *layout.Cell) bool {
-	for _, token := range layout.FilterByKind(slices.Concat(owner.fields, owner.details), rangeKinds...) {
-		if layout.MeasureHorizontalOverlap(token.Cell.Box, cell.Box) > 0 {
+	for _, token := range slices.Concat(owner.fields, owner.details).Filter(rangeKinds...) {
+		if layout.OverlapsHorizontally(token.Cell.Box, cell.Box) {
 			return true
 		}
 	}

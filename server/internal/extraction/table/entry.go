@@ -21,14 +21,14 @@ const (
 // entry is a name with the tokens that belong to it. It may turn out to be a heading or a note.
 type entry struct {
 	line  *line
-	name  []*layout.Token
+	name  layout.Tokens
 	match analyte.Match
 	// leading precedes the name on its line.
-	leading []*layout.Token
+	leading layout.Tokens
 	// fields may hold the value: the rest of the line, or the lines of a card.
-	fields []*layout.Token
+	fields layout.Tokens
 	// details are on other lines and hold only ranges, units and labels.
-	details []*layout.Token
+	details layout.Tokens
 	// left and right bound the entry's cells on other lines.
 	left, right float64
 	isCard      bool
@@ -39,20 +39,20 @@ type entry struct {
 
 func (e *entry) isMatched() bool { return e.match.Quality > analyte.QualityNone }
 
-func (e *entry) hasValue() bool { return layout.ContainsKind(e.fields, valueKinds...) }
+func (e *entry) hasValue() bool { return e.fields.Contains(valueKinds...) }
 
-func (e *entry) hasPlainValue() bool { return layout.ContainsKind(e.fields, plainValueKinds...) }
+func (e *entry) hasPlainValue() bool { return e.fields.Contains(plainValueKinds...) }
 
 // hasOwnValue is hasValue without the ranges and band labels that may share a line with a wrapped name.
 func (e *entry) hasOwnValue() bool { return containsOwnValue(e.fields) }
 
 // lacksValue reports whether the entry has no more than a name, a unit and a range.
 func (e *entry) lacksValue() bool {
-	values := layout.FilterByKind(e.fields, valueKinds...)
+	values := e.fields.Filter(valueKinds...)
 	return !e.hasOwnValue() || (len(values) == 1 && values[0].Kind == notation.KindInterval && !mayHaveIntervalValue(e))
 }
 
-func containsOwnValue(tokens []*layout.Token) bool {
+func containsOwnValue(tokens layout.Tokens) bool {
 	return slices.ContainsFunc(tokens, func(token *layout.Token) bool {
 		switch token.Kind {
 		case notation.KindNumber, notation.KindPair, notation.KindTitre:
@@ -60,7 +60,7 @@ func containsOwnValue(tokens []*layout.Token) bool {
 		case notation.KindQualitative:
 			return !isLabelPart(token)
 		case notation.KindBound, notation.KindInterval:
-			return !isBracketed(token) && !allLabels.OccursIn(splitTokenWords(layout.FilterByKind(listNearbyTokens(token), textKinds...)))
+			return !isBracketed(token) && !allLabels.OccursIn(listNearbyTokens(token).Filter(textKinds...).SplitWords())
 		default:
 			return false
 		}
@@ -68,27 +68,36 @@ func containsOwnValue(tokens []*layout.Token) bool {
 }
 
 // listNearbyTokens returns token and the tokens around it in its cell.
-func listNearbyTokens(token *layout.Token) []*layout.Token {
+func listNearbyTokens(token *layout.Token) layout.Tokens {
 	const radius = 3
 	return token.Cell.Tokens[max(token.Index-radius, 0):min(token.Index+radius+1, len(token.Cell.Tokens))]
 }
 
 // isLabelPart reports whether a qualitative word labels a range, as in "Normal range" and "<1.0 Negative".
 func isLabelPart(token *layout.Token) bool {
-	following := token.Cell.Tokens[token.Index+1:]
-	if len(following) > 0 && (following[0].Text == ":" || following[0].HasKind(rangeKinds...) ||
-		(following[0].Kind == notation.KindWord && allLabels.OccursIn(splitTokenWords(following[:1])))) {
-		return true
-	}
-	return token.Index > 0 && token.Cell.Tokens[token.Index-1].HasKind(rangeKinds...)
+	next := token.GetNext()
+	return next.HasText(":") || next.HasKind(rangeKinds...) || token.GetPrevious().HasKind(rangeKinds...) ||
+		(next.HasKind(notation.KindWord) && next.IsPhraseOf(allLabels))
 }
 
 func (e *entry) getNameBox() document.Box { return e.name[0].Box }
 
+func (e *entry) getNameCell() *layout.Cell { return e.name[0].Cell }
+
+func (e *entry) isParenthesised() bool { return e.name[0].Text == "(" }
+
+// getFirstValue returns the first field that has the form of a value, or nil.
+func (e *entry) getFirstValue() *layout.Token { return e.fields.Filter(valueKinds...).GetFirst() }
+
+// hasExactResult reports whether a value has been selected that is neither a comparator nor an interval.
+func (e *entry) hasExactResult() bool {
+	return len(e.values) > 0 && !e.values[0].HasKind(rangeKinds...)
+}
+
 // isInline reports whether the name and its first value share a cell, as in a running line.
 func (e *entry) isInline() bool {
-	values := layout.FilterByKind(e.fields, valueKinds...)
-	return len(values) > 0 && values[0].Cell == e.name[0].Cell
+	first := e.getFirstValue()
+	return first != nil && first.Cell == e.getNameCell()
 }
 
 func (e *entry) hasCandidate(isAccepted func(*biomarker.Biomarker) bool) bool {
@@ -114,14 +123,14 @@ func (p *page) linkNeighbours() {
 	anchorCounts := make([]int, len(p.entries))
 	for index, current := range p.entries {
 		anchorCounts[index] = len(anchors)
-		if current.match.Quality >= analyte.QualityLikely && current.hasValue() {
+		if current.match.IsConfident() && current.hasValue() {
 			anchors = append(anchors, current)
 		}
 	}
 	for index, current := range p.entries {
 		position := anchorCounts[index]
 		for _, other := range anchors[max(position-neighbourCount, 0):min(position+neighbourCount+1, len(anchors))] {
-			sharesNameColumn := layout.MeasureHorizontalOverlap(current.name[0].Cell.Box, other.name[0].Cell.Box) > 0
+			sharesNameColumn := layout.OverlapsHorizontally(current.getNameCell().Box, other.getNameCell().Box)
 			if other != current && other.line.header == current.line.header && sharesNameColumn {
 				current.neighbours = append(current.neighbours, other)
 			}
@@ -137,7 +146,7 @@ func (e *entry) measureColumnShare(token *layout.Token, kinds ...notation.Kind) 
 			continue
 		}
 		totalCount++
-		if slices.ContainsFunc(neighbour.fields, func(other *layout.Token) bool { return other.HasKind(kinds...) && areInSameColumn(token, other) }) {
+		if slices.ContainsFunc(neighbour.fields.Filter(kinds...), func(other *layout.Token) bool { return areInSameColumn(token, other) }) {
 			alignedCount++
 		}
 	}

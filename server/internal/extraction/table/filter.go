@@ -6,8 +6,6 @@ import (
 	"strings"
 	"unicode"
 
-	"terang/server/internal/extraction/analyte"
-	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
 
@@ -16,10 +14,6 @@ const (
 	minColumnShare = 0.4
 	// maxUnknownNameWordCount separates the name of a test from a sentence.
 	maxUnknownNameWordCount = 8
-	// maxRemarkWordCount separates a remark beside a result from a sentence around it.
-	maxRemarkWordCount = 3
-	// maxSentenceTokenCount bounds the search for the start and end of a sentence.
-	maxSentenceTokenCount = 25
 	// maxRowDistance, in text heights, spans a method line and a heading between two rows of a table.
 	maxRowDistance = 6.0
 )
@@ -28,72 +22,28 @@ const (
 func (p *page) isResult(candidate *entry) bool {
 	first := candidate.values[0]
 	hasReference := len(p.listBands(candidate)) > 0
-	if !hasReference && (notation.IsDoseUnit(first.unit) || lexicon.DoseWords.OccursIn(splitTokenWords(candidate.fields))) {
+	isDose := notation.IsDoseUnit(first.unit) || lexicon.DoseWords.OccursIn(candidate.fields.SplitWords())
+	followsGuidance := candidate.isInline() && lexicon.GuidanceWords.OccursIn(listSentenceStart(candidate).SplitWords())
+	switch {
+	case isDose && !hasReference:
 		return false
-	}
-	if candidate.isInSentence() {
-		return candidate.match.Quality >= analyte.QualityLikely && statesResult(candidate)
-	}
-	if candidate.isInline() && (!hasReference || first.Kind == notation.KindBound) && lexicon.GuidanceWords.OccursIn(splitTokenWords(listSentenceStart(candidate))) {
+	case candidate.isInSentence():
+		return candidate.match.IsConfident() && statesResult(candidate)
+	case followsGuidance && (!hasReference || first.Kind == notation.KindBound):
 		return false
-	}
-	if candidate.match.Quality < analyte.QualityLikely && (!isTestName(candidate) || !p.resemblesResult(candidate, hasReference)) {
+	case !candidate.match.IsConfident() && (!isTestName(candidate) || !p.resemblesResult(candidate, hasReference)):
 		return false
-	}
-	if candidate.isCard {
+	case candidate.isCard:
 		return p.isCardResult(candidate)
+	default:
+		return candidate.hasExactResult() || p.isComparatorResult(candidate)
 	}
-	if first.HasKind(rangeKinds...) {
-		return p.isComparatorResult(candidate)
-	}
-	return true
-}
-
-func (e *entry) isInSentence() bool {
-	if !e.isInline() {
-		return false
-	}
-	sameCellFields := slices.DeleteFunc(slices.Clone(e.fields), func(token *layout.Token) bool { return token.Cell != e.name[0].Cell })
-	// Earlier results and a heading such as "Lipid profile:" end at punctuation.
-	preceding := listSentenceStart(e)
-	for index, token := range slices.Backward(preceding) {
-		if token.Kind != notation.KindWord {
-			preceding = preceding[index+1:]
-			break
-		}
-	}
-	hasBracketedRange := slices.ContainsFunc(sameCellFields, func(token *layout.Token) bool { return token.HasKind(rangeKinds...) && isBracketed(token) })
-	return !hasBracketedRange && countProseWords(preceding)+countProseWords(sameCellFields) > maxRemarkWordCount
-}
-
-// listSentenceStart returns the tokens of the sentence before the name.
-func listSentenceStart(candidate *entry) []*layout.Token {
-	first := candidate.name[0]
-	tokens := first.Cell.Tokens[max(first.Index-maxSentenceTokenCount, 0):first.Index]
-	for index, token := range slices.Backward(tokens) {
-		if token.Text == "." {
-			return tokens[index+1:]
-		}
-	}
-	return tokens
-}
-
-// statesResult reports whether a sentence gives the member's own value rather than general advice.
-func statesResult(candidate *entry) bool {
-	first := candidate.values[0]
-	rest := first.Cell.Tokens[first.Index:min(first.Index+maxSentenceTokenCount, len(first.Cell.Tokens))]
-	if end := slices.IndexFunc(rest, func(token *layout.Token) bool { return token.Text == "." }); end >= 0 {
-		rest = rest[:end]
-	}
-	sentence := splitTokenWords(slices.Concat(listSentenceStart(candidate), candidate.fields[:first.fieldIndex], rest))
-	return first.HasKind(plainValueKinds...) && !lexicon.GuidanceWords.OccursIn(sentence) &&
-		(candidate.acceptsUnit(first.unit) || first.Kind == notation.KindPair)
 }
 
 // isInTable reports whether the value of candidate is in the same column as the plain values of its neighbours.
 func (p *page) isInTable(candidate *entry) bool {
 	return !candidate.isInline() && slices.ContainsFunc(candidate.neighbours, func(other *entry) bool {
-		return len(other.values) > 0 && !other.isInline() && !other.values[0].HasKind(rangeKinds...) && areInSameColumn(other.values[0].Token, candidate.values[0].Token) &&
+		return other.hasExactResult() && !other.isInline() && areInSameColumn(other.values[0].Token, candidate.values[0].Token) &&
 			(candidate.line.header != nil || areClose(candidate, other))
 	})
 }
@@ -103,31 +53,36 @@ func areClose(first, second *entry) bool {
 }
 
 func isAdministrative(candidate *entry) bool {
-	isMeasurement := layout.ContainsKind(candidate.fields, rangeKinds...) && layout.ContainsKind(candidate.fields, notation.KindUnit) && candidate.hasPlainValue()
-	return !candidate.isMatched() && !isMeasurement && lexicon.AdministrativeWords.OccursIn(splitTokenWords(candidate.name))
+	isMeasurement := candidate.fields.Contains(rangeKinds...) && candidate.fields.Contains(notation.KindUnit) && candidate.hasPlainValue()
+	return !candidate.isMatched() && !isMeasurement && lexicon.AdministrativeWords.OccursIn(candidate.name.SplitWords())
 }
 
 // isTestName reports whether a name outside the catalogue could be the name of a test.
 func isTestName(candidate *entry) bool {
-	text := layout.JoinTokens(candidate.name)
-	words := splitTokenWords(candidate.name)
+	text := candidate.name.String()
+	words := candidate.name.SplitWords()
 	return len(words) <= maxUnknownNameWordCount && text[0] != '(' && slices.ContainsFunc([]rune(text), unicode.IsUpper) &&
 		!isAdministrative(candidate) && !lexicon.GuidanceWords.OccursIn(words) && !lexicon.DoseWords.OccursIn(words)
 }
 
+// resemblesResult judges a name outside the catalogue by its unit, its range and its position.
 func (p *page) resemblesResult(candidate *entry, hasReference bool) bool {
 	first := candidate.values[0]
 	hasLaboratoryUnit := notation.IsLaboratoryUnit(first.unit)
+	isUnderResultHeader := !candidate.isInline() && p.findColumn(first.Token).role == roleResult && candidate.line.header.hasRole(roleName)
 	switch {
 	case first.Kind == notation.KindInterval:
 		return hasLaboratoryUnit && p.isInTable(candidate)
 	case p.isInTable(candidate):
 		// A bare whole number may be an age or a record number.
 		return first.Kind != notation.KindNumber || hasReference || first.unit != "" || strings.ContainsAny(first.Text, ".,")
+	case first.Kind == notation.KindNumber && hasReference:
+		return hasLaboratoryUnit || !candidate.isInline()
 	case first.Kind == notation.KindNumber:
-		return (hasLaboratoryUnit && first.unit != "%") || (hasReference && (hasLaboratoryUnit || !candidate.isInline()))
+		return hasLaboratoryUnit && first.unit != "%"
+	case first.Kind == notation.KindBound:
+		return isUnderResultHeader && hasReference && hasLaboratoryUnit
 	default:
-		isUnderResultHeader := !candidate.isInline() && p.findColumn(first.Token).role == roleResult && candidate.line.header.hasRole(roleName)
-		return (hasReference && hasLaboratoryUnit && isUnderResultHeader) || (first.Kind != notation.KindBound && isUnderResultHeader && len(candidate.neighbours) == 0 && !hasReference)
+		return isUnderResultHeader && len(candidate.neighbours) == 0 && !hasReference
 	}
 }

@@ -1,11 +1,11 @@
 package table
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
 	"terang/server/internal/document"
-	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -68,7 +68,7 @@ func (p *page) listFragments(owner *entry, step func(*line) *line) []*entry {
 }
 
 func (p *page) completesName(fragment, other *entry) bool {
-	return p.matchTokens(joinNames(fragment, other)).Quality >= analyte.QualityLikely
+	return p.matchTokens(joinNames(fragment, other)).IsConfident()
 }
 
 // isAnnotation reports whether candidate is a method or a remark under a name.
@@ -76,10 +76,15 @@ func isAnnotation(candidate *entry) bool {
 	if candidate.isMatched() && !candidate.match.IsGeneric {
 		return false
 	}
-	above, box := candidate.line.above, candidate.getNameBox()
-	isSmallPrint := above != nil && len(above.entries) > 0 && above.entries[0].isMatched() &&
-		box.Height <= maxAnnotationHeight*above.entries[0].getNameBox().Height && measureDistance(box, above.Box) <= maxWrapDistance*box.Height
-	return isSmallPrint || candidate.name[0].Text == "(" || lexicon.MethodLabels.MeasurePrefix(splitTokenWords(candidate.name)) > 0
+	if candidate.isParenthesised() || lexicon.MethodLabels.MeasurePrefix(candidate.name.SplitWords()) > 0 {
+		return true
+	}
+	above := candidate.line.above
+	if above == nil || len(above.entries) == 0 || !above.entries[0].isMatched() {
+		return false
+	}
+	box, nameBox := candidate.getNameBox(), above.entries[0].getNameBox()
+	return box.Height <= maxAnnotationHeight*nameBox.Height && measureDistance(box, nameBox) <= maxWrapDistance*box.Height
 }
 
 // findNameOfValueLine moves a name onto the line of its value, when the two are centred on each
@@ -91,11 +96,11 @@ func (p *page) findNameOfValueLine(source *line) {
 	} else if len(source.entries) > 0 || source.isHeader || source.absorbed != nil {
 		return
 	}
-	owner := findClosestName(source)
+	owner := cmp.Or(findOverlappingName(source, getAbove), findOverlappingName(source, getBelow), findAnnotatedName(source))
 	if owner == nil || len(tokens) > maxFieldCount {
 		return
 	}
-	nameRight := owner.name[0].Cell.Box.Right()
+	nameRight := owner.getNameCell().Box.Right()
 	valueIndex := slices.IndexFunc(tokens, func(token *layout.Token) bool { return token.Box.X > nameRight })
 	if valueIndex < 0 || (&entry{match: owner.match, fields: tokens[valueIndex:]}).lacksValue() {
 		return
@@ -107,21 +112,25 @@ func (p *page) findNameOfValueLine(source *line) {
 	owner.line, owner.fields, source.entries = source, slices.Clone(tokens[fieldIndex:]), []*entry{owner}
 }
 
-// findClosestName returns the name without a value that overlaps source, or that source annotates.
-func findClosestName(source *line) *entry {
-	for _, step := range []func(*line) *line{getAbove, getBelow} {
-		for other := step(source); other != nil && measureDistance(source.Box, other.Box) < maxCentringOffset*source.Box.Height; other = step(other) {
-			if len(other.entries) != 1 || isAnnotation(other.entries[0]) {
-				continue
-			}
-			// The range under a value may be level with the name.
-			hasOnlyRange := layout.ContainsKind(source.Tokens, plainValueKinds...) && !other.entries[0].hasPlainValue() &&
-				!layout.ContainsKind(other.entries[0].fields, notation.KindQualitative)
-			if getFragment(other) != nil || hasOnlyRange {
-				return other.entries[0]
-			}
+// findOverlappingName returns the name without a value that is less than one line from source.
+func findOverlappingName(source *line, step func(*line) *line) *entry {
+	maxDistance := maxCentringOffset * source.Box.Height
+	for other := step(source); other != nil && measureDistance(source.Box, other.Box) < maxDistance; other = step(other) {
+		if len(other.entries) != 1 || isAnnotation(other.entries[0]) {
+			continue
+		}
+		// The range under a value may be level with the name.
+		name := other.entries[0]
+		hasOnlyRange := !name.hasPlainValue() && !name.fields.Contains(notation.KindQualitative)
+		if getFragment(other) != nil || (hasOnlyRange && source.Tokens.Contains(plainValueKinds...)) {
+			return name
 		}
 	}
+	return nil
+}
+
+// findAnnotatedName returns the name without a value whose method, unit or translation starts source.
+func findAnnotatedName(source *line) *entry {
 	lower := source
 	for range maxFragmentCount {
 		upper := lower.above
@@ -129,7 +138,7 @@ func findClosestName(source *line) *entry {
 			return nil
 		}
 		if name := getFragment(upper); name != nil && !isAnnotation(name) {
-			if slices.ContainsFunc(source.Cells, func(cell *layout.Cell) bool { return annotates(cell, name) }) {
+			if slices.ContainsFunc(source.Cells, name.isAnnotatedBy) {
 				return name
 			}
 			return nil
@@ -141,8 +150,10 @@ func findClosestName(source *line) *entry {
 	return nil
 }
 
-// annotates reports whether cell is in the column of name and holds neither a value nor a value's label.
-func annotates(cell *layout.Cell, name *entry) bool {
-	return areLeftAligned(name.getNameBox(), cell.Box) && !containsOwnValue(cell.Tokens) && !layout.ContainsKind(cell.Tokens, notation.KindDate) &&
-		(allLabels.MeasurePrefix(cell.Terms) == 0 || lexicon.MethodLabels.MeasurePrefix(cell.Terms) > 0 || layout.ContainsKind(cell.Tokens, dataKinds...))
+// isAnnotatedBy reports whether cell is in the name's column and holds neither a value nor a value's label.
+func (e *entry) isAnnotatedBy(cell *layout.Cell) bool {
+	isLabel := allLabels.MeasurePrefix(cell.Terms) > 0 && lexicon.MethodLabels.MeasurePrefix(cell.Terms) == 0 &&
+		!cell.Tokens.Contains(dataKinds...)
+	isData := containsOwnValue(cell.Tokens) || cell.Tokens.Contains(notation.KindDate)
+	return areLeftAligned(e.getNameBox(), cell.Box) && !isLabel && !isData
 }

@@ -6,9 +6,7 @@ import (
 	"time"
 
 	"terang/server/internal/document"
-	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
-	"terang/server/internal/extraction/notation"
 	"terang/server/internal/extraction/vocabulary"
 )
 
@@ -60,8 +58,20 @@ type header struct {
 	isResolved       bool
 }
 
+func (c *column) hasRole(roles ...role) bool { return slices.Contains(roles, c.role) }
+
+// isOver reports whether the header is over token, rather than merely the closest one.
+func (c *column) isOver(token *layout.Token) bool {
+	return layout.MeasureHorizontalOverlap(c.box, token.Box) > -token.Box.Height
+}
+
+// hasRole is false for a nil header.
 func (h *header) hasRole(roles ...role) bool {
-	return h != nil && slices.ContainsFunc(h.columns, func(candidate *column) bool { return slices.Contains(roles, candidate.role) })
+	return h != nil && slices.ContainsFunc(h.columns, func(candidate *column) bool { return candidate.hasRole(roles...) })
+}
+
+func (h *header) listDatedColumns() []*column {
+	return slices.DeleteFunc(slices.Clone(h.columns), func(candidate *column) bool { return !candidate.isDated })
 }
 
 // findColumn returns the column of token. It has roleUnknown when no header applies.
@@ -106,15 +116,17 @@ func (p *page) assignHeaders() {
 
 // startsOtherTable reports whether source has a name where its inherited header expects data.
 func (p *page) startsOtherTable(source *line) bool {
-	if source.header == nil || len(source.entries) == 0 || !source.entries[0].isMatched() || !source.entries[0].hasValue() || source.entries[0].isInline() {
+	if !source.header.hasRole(roleName) || len(source.entries) == 0 {
 		return false
 	}
-	name := source.entries[0].name[0]
-	return source.header.hasRole(roleName) &&
-		!slices.ContainsFunc(source.header.columns, func(other *column) bool {
-			return other.role == roleName && other.box.Right() > name.Box.X-maxColumnDistance*name.Box.Height
-		}) &&
-		slices.Contains([]role{roleResult, roleUnit, roleRange}, p.findColumn(name).role)
+	first := source.entries[0]
+	if !first.isMatched() || !first.hasValue() || first.isInline() {
+		return false
+	}
+	isNearNameColumn := slices.ContainsFunc(source.header.columns, func(other *column) bool {
+		return other.role == roleName && first.getNameBox().X-other.box.Right() < maxColumnDistance*first.getNameBox().Height
+	})
+	return !isNearNameColumn && p.findColumn(first.name[0]).hasRole(roleResult, roleUnit, roleRange)
 }
 
 // mergeHeaders returns the header in force after the header line parsed.
@@ -131,104 +143,4 @@ func mergeHeaders(active, parsed *header) *header {
 		parsed.interrupted = cmp.Or(active.interrupted, active)
 	}
 	return parsed
-}
-
-func (p *page) parseHeader(source *line) *header {
-	if slices.ContainsFunc(source.entries, func(candidate *entry) bool {
-		return candidate.match.Quality >= analyte.QualityLikely && candidate.hasValue() && !containsOnlyYears(candidate.fields)
-	}) {
-		return nil
-	}
-	parsed := &header{box: source.Box}
-	knownCount := 0
-	for index, cell := range source.Cells {
-		columns := p.parseHeaderCell(cell)
-		switch {
-		case len(columns) > 0:
-			parsed.columns, knownCount = append(parsed.columns, columns...), knownCount+len(columns)
-		case p.IsRecognized && resemblesDate(cell):
-			parsed.columns = append(parsed.columns, &column{role: roleResult, box: cell.Box, isDated: true})
-		case index > 0 && layout.ContainsKind(cell.Tokens, notation.KindNumber, notation.KindInterval, notation.KindBound):
-			return nil
-		case len(cell.Terms) > 0:
-			parsed.columns = append(parsed.columns, &column{box: cell.Box})
-		}
-	}
-	if knownCount < 2 || 2*knownCount <= len(parsed.columns) || !parsed.hasRole(roleName, roleResult, rolePrevious, roleUnit) {
-		return nil
-	}
-	parsed.resolveBandColumns()
-	return parsed
-}
-
-// resolveBandColumns settles "Low", "Normal" and "High". They hold the result itself when no other
-// column does, and "Normal" also does beside "Abnormal".
-func (h *header) resolveBandColumns() {
-	holdsResults := !h.hasRole(roleResult) && h.hasRole(roleNormal) && h.hasRole(roleUnit)
-	for _, current := range h.columns {
-		switch {
-		case holdsResults && (current.role == roleLow || current.role == roleHigh || current.role == roleNormal):
-			current.role = roleResult
-		case current.role == roleNormal && h.hasRole(roleRange) && h.hasRole(roleResult):
-			current.role = roleUnknown
-		case current.role == roleNormal:
-			current.role = roleRange
-		}
-	}
-}
-
-// parseHeaderCell returns the columns that cell names. Headers that are set close together, as in
-// "RESULT UNITS", share a cell.
-func (p *page) parseHeaderCell(cell *layout.Cell) []*column {
-	if dated := p.parseDatedColumn(cell); dated != nil {
-		return []*column{dated}
-	}
-	if len(cell.Terms) > maxHeaderWordCount || layout.ContainsKind(cell.Tokens, notation.KindNumber, notation.KindInterval, notation.KindBound, notation.KindDate) ||
-		slices.ContainsFunc(cell.Tokens, func(token *layout.Token) bool { return token.Text == ":" }) {
-		return nil
-	}
-	var columns []*column
-	remainingWordCount := 0
-	for index, token := range cell.Tokens {
-		if remainingWordCount <= 0 && token.Kind != notation.KindPunctuation {
-			words := splitTokenWords(cell.Tokens[index:])
-			var tokenRole role
-			if tokenRole, remainingWordCount = classifyHeader(words); len(columns) == 0 && token.Kind == notation.KindUnit && notation.IsLaboratoryUnit(token.Text) {
-				tokenRole = cmp.Or(tokenRole, roleResult)
-			}
-			if len(columns) == 0 && tokenRole == roleUnknown {
-				return nil
-			}
-			if len(columns) == 0 || startsNextColumn(columns[len(columns)-1], tokenRole, token) {
-				columns = append(columns, &column{role: tokenRole, box: token.Box, words: words})
-			}
-		}
-		remainingWordCount -= len(vocabulary.SplitWords(token.Text))
-		if len(columns) > 0 {
-			columns[len(columns)-1].addToken(token)
-		}
-	}
-	return columns
-}
-
-func (c *column) addToken(token *layout.Token) {
-	c.box = c.box.Union(token.Box)
-	if token.Kind == notation.KindUnit && notation.IsLaboratoryUnit(token.Text) {
-		c.unit = token.Text
-	}
-}
-
-func startsNextColumn(previous *column, next role, token *layout.Token) bool {
-	return next != previous.role && !isBracketed(token) && slices.Contains([]role{roleUnit, roleRange, rolePrevious}, next) &&
-		slices.Contains([]role{roleResult, roleUnit, roleFlag, roleRange}, previous.role)
-}
-
-// classifyHeader returns the role of the longest header phrase that starts words, and its word count.
-func classifyHeader(words vocabulary.Words) (best role, wordCount int) {
-	for candidate, phrases := range lexicon.Headers {
-		if length := phrases.MeasurePrefix(words); length > wordCount {
-			best, wordCount = candidate, length
-		}
-	}
-	return best, wordCount
 }

@@ -13,11 +13,11 @@ import (
 var garbledDatePattern = regexp.MustCompile(`^\S*\d\S*/\S*\d\d\S*$|^\d{6,10}$|^\d{1,2}[- ]\S{3}[- ]\d{2,4}$`)
 
 func resemblesDate(cell *layout.Cell) bool {
-	return garbledDatePattern.MatchString(cell.Text) && !layout.ContainsKind(cell.Tokens, notation.KindUnit, notation.KindPair)
+	return garbledDatePattern.MatchString(cell.Text) && !cell.Tokens.Contains(notation.KindUnit, notation.KindPair)
 }
 
-func containsOnlyYears(tokens []*layout.Token) bool {
-	values := layout.FilterByKind(tokens, valueKinds...)
+func containsOnlyYears(tokens layout.Tokens) bool {
+	values := tokens.Filter(valueKinds...)
 	return len(values) > 1 && !slices.ContainsFunc(values, func(token *layout.Token) bool {
 		_, isYear := notation.ParsePeriodSuffix(token.Text)
 		return !isYear
@@ -30,8 +30,8 @@ func (p *page) parseDatedColumn(cell *layout.Cell) *column {
 		return nil
 	}
 	dated := &column{role: roleResult, box: cell.Box, isDated: true}
-	labelWordCount := len(layout.FilterByKind(cell.Tokens, notation.KindWord))
-	if dates := layout.FilterByKind(cell.Tokens, notation.KindDate); len(dates) == 1 {
+	labelWordCount := len(cell.Tokens.Filter(notation.KindWord))
+	if dates := cell.Tokens.Filter(notation.KindDate); len(dates) == 1 {
 		dated.date = p.parseDate(dates[0])
 	} else if start, isPeriod := notation.ParsePeriodSuffix(cell.Text); isPeriod && len(dates) == 0 {
 		// The month, or "Year", is a word.
@@ -58,10 +58,10 @@ func (c *column) holdsValues() bool { return c.role == roleResult || c.role == r
 
 // resolveHistoryColumns decides which column of each cumulative table holds the current result.
 func (p *page) resolveHistoryColumns() {
-	rowsByHeader := map[*header][][]*layout.Token{}
+	rowsByHeader := map[*header][]layout.Tokens{}
 	for _, current := range p.entries {
 		if active := current.line.header; active != nil && !active.isResolved && current.isMatched() && current.hasValue() {
-			values := layout.FilterByKind(current.fields, notation.KindNumber, notation.KindPair, notation.KindQualitative)
+			values := current.fields.Filter(notation.KindNumber, notation.KindPair, notation.KindQualitative)
 			rowsByHeader[active] = append(rowsByHeader[active], slices.DeleteFunc(values, hasSiteCodeShape))
 		}
 	}
@@ -77,16 +77,17 @@ func (p *page) resolveHistoryColumns() {
 
 // removeUnrelatedDates discards a line of dates that heads no results, such as the dates of birth,
 // collection and report under their labels.
-func (h *header) removeUnrelatedDates(rows [][]*layout.Token) {
-	dated := slices.DeleteFunc(slices.Clone(h.columns), func(current *column) bool { return !current.isDated })
+func (h *header) removeUnrelatedDates(rows []layout.Tokens) {
+	dated := h.listDatedColumns()
 	if len(dated) == 0 {
 		return
 	}
 	isLabelled := slices.ContainsFunc(h.columns, func(other *column) bool {
 		return !other.isDated && other.role != roleUnknown && layout.MeasureVerticalOverlap(other.box, dated[0].box) > 0
 	})
-	hasSeries := slices.ContainsFunc(rows, func(values []*layout.Token) bool {
-		return len(values) > 1 && findClosestColumn(dated, values[0]) != findClosestColumn(dated, values[1]) && haveSimilarMagnitude(values[0], values[1])
+	hasSeries := slices.ContainsFunc(rows, func(values layout.Tokens) bool {
+		return len(values) > 1 && findClosestColumn(dated, values[0]) != findClosestColumn(dated, values[1]) &&
+			haveSimilarMagnitude(values[0], values[1])
 	})
 	if !isLabelled && !hasSeries {
 		h.columns = slices.DeleteFunc(h.columns, func(current *column) bool { return current.isDated })
@@ -98,12 +99,13 @@ func haveSimilarMagnitude(first, second *layout.Token) bool {
 	const maxRatio = 2.0
 	firstNumber, isFirstValid := notation.ParseNumber(first.Text, notation.DecimalPoint)
 	secondNumber, isSecondValid := notation.ParseNumber(second.Text, notation.DecimalPoint)
-	return isFirstValid && isSecondValid && max(firstNumber.Value, secondNumber.Value) <= maxRatio*min(firstNumber.Value, secondNumber.Value)
+	return isFirstValid && isSecondValid &&
+		max(firstNumber.Value, secondNumber.Value) <= maxRatio*min(firstNumber.Value, secondNumber.Value)
 }
 
 // removeSpanningColumns keeps one column where two header lines label the same values, as "Result"
 // over or under a date does.
-func (h *header) removeSpanningColumns(rows [][]*layout.Token) {
+func (h *header) removeSpanningColumns(rows []layout.Tokens) {
 	all := slices.Clone(h.columns)
 	values := slices.Concat(rows...)
 	h.columns = slices.DeleteFunc(h.columns, func(current *column) bool {
@@ -114,13 +116,13 @@ func (h *header) removeSpanningColumns(rows [][]*layout.Token) {
 		for _, other := range all {
 			if other.isHistory() && layout.MeasureVerticalOverlap(current.box, other.box) <= 0 {
 				isOnOtherLine = true
-				if layout.MeasureHorizontalOverlap(current.box, other.box) > 0 {
+				if layout.OverlapsHorizontally(current.box, other.box) {
 					return true
 				}
 			}
 		}
 		return isOnOtherLine && current.role == roleResult && !slices.ContainsFunc(values, func(token *layout.Token) bool {
-			return layout.MeasureHorizontalOverlap(current.box, token.Box) > 0
+			return layout.OverlapsHorizontally(current.box, token.Box)
 		})
 	})
 	slices.SortStableFunc(h.columns, func(first, second *column) int { return cmp.Compare(first.box.X, second.box.X) })
@@ -128,11 +130,11 @@ func (h *header) removeSpanningColumns(rows [][]*layout.Token) {
 
 // fitColumnsToValues moves each value column onto the values of the rows that fill every column,
 // because a header may be aligned left while its numbers are aligned right.
-func (h *header) fitColumnsToValues(rows [][]*layout.Token) {
+func (h *header) fitColumnsToValues(rows []layout.Tokens) {
 	columns := slices.DeleteFunc(slices.Clone(h.columns), func(current *column) bool { return !current.holdsValues() })
 	isFirstRow := true
 	for _, values := range rows {
-		if len(values) != len(columns) || layout.ContainsKind(values, notation.KindQualitative) || !areUnderColumns(values, columns) {
+		if len(values) != len(columns) || values.Contains(notation.KindQualitative) || !areUnderColumns(values, columns) {
 			continue
 		}
 		for index, token := range values {
@@ -146,7 +148,7 @@ func (h *header) fitColumnsToValues(rows [][]*layout.Token) {
 }
 
 // areUnderColumns reports whether each value lies between the headers on either side of its column.
-func areUnderColumns(values []*layout.Token, columns []*column) bool {
+func areUnderColumns(values layout.Tokens, columns []*column) bool {
 	for index, token := range values {
 		center := token.Box.Center().X
 		if (index > 0 && center < columns[index-1].box.Right()) || (index+1 < len(columns) && center > columns[index+1].box.X) ||
@@ -159,7 +161,7 @@ func areUnderColumns(values []*layout.Token, columns []*column) bool {
 
 // markPreviousColumns leaves roleResult on an undated result column or, without one, on the latest date.
 func (h *header) markPreviousColumns(isRecognized bool) {
-	dated := slices.DeleteFunc(slices.Clone(h.columns), func(current *column) bool { return !current.isDated })
+	dated := h.listDatedColumns()
 	if len(dated) == 0 {
 		return
 	}

@@ -52,24 +52,21 @@ var (
 		notation.KindNumber, notation.KindPair, notation.KindTitre, notation.KindQualitative,
 		notation.KindBound, notation.KindInterval,
 	}
-	dataKinds = append([]notation.Kind{notation.KindUnit}, valueKinds...)
+	numericKinds = []notation.Kind{notation.KindNumber, notation.KindInterval, notation.KindBound}
+	dataKinds    = append([]notation.Kind{notation.KindUnit}, valueKinds...)
 	// textKinds may be part of a label.
 	textKinds = []notation.Kind{notation.KindWord, notation.KindPunctuation, notation.KindFlag, notation.KindQualitative}
 )
 
-func splitTokenWords(tokens []*layout.Token) vocabulary.Words {
-	return vocabulary.SplitWords(layout.JoinTokens(tokens))
-}
-
 // countProseWords counts the words of tokens that are neither values, units nor labels.
-func countProseWords(tokens []*layout.Token) int {
-	if !layout.ContainsKind(tokens, notation.KindWord) {
+func countProseWords(tokens layout.Tokens) int {
+	if !tokens.Contains(notation.KindWord) {
 		return 0
 	}
 	// A label may span kinds, as "Normal range" does, and a value such as "Yellow" is no label.
 	return min(
-		allLabels.CountUnmatchedWords(splitTokenWords(layout.FilterByKind(tokens, textKinds...))),
-		allLabels.CountUnmatchedWords(splitTokenWords(layout.FilterByKind(tokens, notation.KindWord))))
+		allLabels.CountUnmatchedWords(tokens.Filter(textKinds...).SplitWords()),
+		allLabels.CountUnmatchedWords(tokens.Filter(notation.KindWord).SplitWords()))
 }
 
 // isBracketed reports whether token is inside brackets that open shortly before it.

@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"terang/server/internal/document"
-	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -82,8 +81,8 @@ func findPanes(lines []*line) (strip gutter, start, end int) {
 func listNameBoxes(source *line) []document.Box {
 	var boxes []document.Box
 	for _, current := range source.entries {
-		if current.match.Quality >= analyte.QualityLikely && current.name[0].Index <= 1 {
-			boxes = append(boxes, current.name[0].Cell.Tokens[0].Box)
+		if current.match.IsConfident() && current.name[0].Index <= 1 {
+			boxes = append(boxes, current.getNameCell().Tokens[0].Box)
 		}
 	}
 	return boxes
@@ -116,27 +115,30 @@ func (g gutter) isCrossedBy(source *line) bool {
 
 // continuesThrough is false for a row of a full-width table, whose data lies on both sides.
 func (g gutter) continuesThrough(source *line) bool {
+	if g.isCrossedBy(source) {
+		return false
+	}
 	cutIndex := g.findCutIndex(source)
 	if cutIndex == 0 || cutIndex == len(source.Cells) || len(source.entries) == 0 || !source.entries[0].hasValue() {
-		return !g.isCrossedBy(source)
+		return true
 	}
-	first := source.Cells[cutIndex]
-	startsWithText := layout.ContainsKind(first.Tokens, notation.KindWord, notation.KindFlag) && first.Box.X <= g.nameBox.X+maxIndent*g.nameBox.Height
-	return !g.isCrossedBy(source) && (startsWithText || layout.ContainsKind(layout.NewLine(source.Cells[cutIndex:]).Tokens, plainValueKinds...) &&
-		containsOwnValue(layout.NewLine(source.Cells[:cutIndex]).Tokens))
+	left, right := layout.NewLine(source.Cells[:cutIndex]), layout.NewLine(source.Cells[cutIndex:])
+	startsWithText := right.Cells[0].Tokens.Contains(notation.KindWord, notation.KindFlag) &&
+		right.Box.X <= g.nameBox.X+maxIndent*g.nameBox.Height
+	return startsWithText || (containsOwnValue(left.Tokens) && right.Tokens.Contains(plainValueKinds...))
 }
 
 // fitLeftPane moves the gutter's left edge to the data of the left pane, and reports whether that pane has results.
 func (g *gutter) fitLeftPane(lines []*line) bool {
 	nameCount, valueCount := 0, 0
 	for _, current := range lines {
-		names := listNameBoxes(current)
-		if len(names) > 0 && names[0].X < g.left {
+		tokens := current.Tokens
+		if names := listNameBoxes(current); len(names) > 0 && names[0].X < g.left {
 			nameCount++
+			tokens = tokens[slices.Index(tokens, current.entries[0].name.GetLast())+1:]
 		}
-		for _, token := range layout.FilterByKind(current.Tokens, dataKinds...) {
-			isName := len(current.entries) > 0 && (slices.Contains(current.entries[0].name, token) || slices.Contains(current.entries[0].leading, token) && len(names) > 0 && names[0].X < g.left)
-			if token.Cell.Box.Right() < g.nameBox.X && !isName {
+		for _, token := range tokens.Filter(dataKinds...) {
+			if token.Cell.Box.Right() < g.nameBox.X {
 				g.left = max(g.left, token.Cell.Box.Right())
 				valueCount++
 			}

@@ -39,7 +39,7 @@ func continuesParagraph(upper, lower layout.Line) bool {
 	if len(upper.Cells) > 1 || len(lower.Cells) > 1 || len(upper.Tokens) < minParagraphTokenCount {
 		return false
 	}
-	isRunningText := len(layout.FilterByKind(upper.Tokens, notation.KindUnit, notation.KindQualitative)) > 1 ||
+	isRunningText := len(upper.Tokens.Filter(notation.KindUnit, notation.KindQualitative)) > 1 ||
 		countProseWords(upper.Tokens) >= minParagraphTokenCount/2
 	// A line wraps only when the next word would not have fitted on it.
 	isFull := upper.Box.Right()+lower.Tokens[0].Box.Width+maxIndent*upper.Box.Height >= lower.Box.Right()

@@ -70,7 +70,7 @@ func (p *page) selectBands(bands []band, valueLine *line) []band {
 		return bands
 	}
 	onValueLine := filterBands(bands, func(candidate band) bool { return candidate.line == valueLine })
-	if len(onValueLine) == 1 && onValueLine[0].class == bandUnlabelled && countProseWords(onValueLine[0].Cell.Tokens) == 0 && !hasAgeLabel(onValueLine[0]) {
+	if len(onValueLine) == 1 && onValueLine[0].isUnconditional() {
 		return onValueLine
 	}
 	if acceptable := filterBands(bands, func(candidate band) bool { return candidate.class == bandAcceptable }); len(acceptable) > 0 {
@@ -86,13 +86,10 @@ func (p *page) selectBands(bands []band, valueLine *line) []band {
 	return nil
 }
 
-func hasAgeLabel(candidate band) bool {
-	for _, token := range candidate.Cell.Tokens {
-		if token.HasKind(rangeKinds...) && isAgeOrDuration(token) {
-			return true
-		}
-	}
-	return false
+// isUnconditional reports whether the band has no label, known or not.
+func (b band) isUnconditional() bool {
+	tokens := b.Cell.Tokens
+	return b.class == bandUnlabelled && countProseWords(tokens) == 0 && !slices.ContainsFunc(tokens.Filter(rangeKinds...), isAgeOrDuration)
 }
 
 // filterBandsBySex drops the bands of the other sex. A band without a sex continues the one before it.

@@ -19,12 +19,11 @@ func (p *page) buildResults(owner *entry, format notation.NumberFormat) []Result
 		PageNumber: p.Number, BoundingBox: owner.name[0].ImageBox, IsRecognized: p.IsRecognized, IsFromProse: owner.isInSentence(),
 	}
 	if !owner.isInline() {
-		result.NameCell = owner.name[0].Cell
+		result.NameCell = owner.getNameCell()
 	}
-	for _, token := range slices.Concat(owner.name, owner.fields, owner.details) {
-		if token.Kind != notation.KindWord && token.Kind != notation.KindPunctuation || slices.Contains(owner.name, token) || token.Text == ")" {
-			result.BoundingBox = result.BoundingBox.Union(token.ImageBox)
-		}
+	data := slices.Concat(owner.fields, owner.details).FilterFunc(func(token *layout.Token) bool { return token.Kind != notation.KindWord })
+	for _, token := range append(data, owner.name...) {
+		result.BoundingBox = result.BoundingBox.Union(token.ImageBox)
 	}
 	for index, current := range owner.values {
 		bands := p.selectBands(p.listBandsOfValue(owner, index, format), p.linesByCell[current.Cell])
@@ -38,23 +37,23 @@ func (p *page) buildResults(owner *entry, format notation.NumberFormat) []Result
 }
 
 // formatName returns the printed name without a translation or separator at its end.
-func formatName(name []*layout.Token) string {
+func formatName(name layout.Tokens) string {
 	for index, token := range name {
 		if index > 0 && unicode.Is(unicode.Han, []rune(token.Text)[0]) &&
-			vocabulary.CountLetters(layout.JoinTokens(name[:index])) > 0 {
+			vocabulary.CountLetters(name[:index].String()) > 0 {
 			name = name[:index]
 			break
 		}
 	}
-	return strings.Trim(layout.JoinTokens(name), " :=,-(")
+	return strings.Trim(name.String(), " :=,-(")
 }
 
 func (p *page) findDate(owner *entry) time.Time {
 	if found := p.findColumn(owner.values[0].Token); found.isDated {
 		return found.date
 	}
-	dates := layout.FilterByKind(slices.Concat(owner.leading, owner.fields), notation.KindDate)
-	if len(dates) != 1 || len(layout.FilterByKind(owner.fields, plainValueKinds...)) > len(owner.values) {
+	dates := slices.Concat(owner.leading, owner.fields).Filter(notation.KindDate)
+	if len(dates) != 1 || len(owner.fields.Filter(plainValueKinds...)) > len(owner.values) {
 		return time.Time{}
 	}
 	return p.parseDate(dates[0])
@@ -92,30 +91,33 @@ func (p *page) buildQuantity(owner *entry, current value, bands []band, format n
 	return quantity
 }
 
-// findFlag returns the mark that is printed for current, on its line.
+// findFlag returns the mark that is printed for current. "H" or "L" outranks an asterisk.
 func (p *page) findFlag(owner *entry, current value) biomarker.PrintedFlag {
 	found := biomarker.PrintedFlagNone
-	for _, token := range layout.FilterByKind(slices.Concat(owner.leading, owner.fields), notation.KindFlag) {
-		source := p.linesByCell[token.Cell]
-		isWordOfText := token.Cell != current.Cell && !slices.Contains(owner.leading, token) &&
-			(layout.ContainsKind(token.Cell.Tokens, notation.KindWord) || (len(token.Text) > len("HH") && layout.ContainsKind(token.Cell.Tokens, rangeKinds...)))
-		if isWordOfText || token.IsUncertain || (source != owner.line && source != p.linesByCell[current.Cell]) || p.marksOtherValue(owner, token, current) {
-			continue
-		}
-		if flag, _ := notation.ParseFlag(token.Text); found == biomarker.PrintedFlagNone || found == biomarker.PrintedFlagAbnormal {
-			found = flag
+	for _, token := range slices.Concat(owner.leading, owner.fields).Filter(notation.KindFlag) {
+		if p.isFlagOfValue(owner, token, current) && (found == biomarker.PrintedFlagNone || found == biomarker.PrintedFlagAbnormal) {
+			found, _ = notation.ParseFlag(token.Text)
 		}
 	}
 	return found
 }
 
-func (p *page) marksOtherValue(owner *entry, flag *layout.Token, current value) bool {
-	if p.findColumn(flag).role == roleFlag || slices.Contains(owner.leading, flag) {
+func (p *page) isFlagOfValue(owner *entry, flag *layout.Token, current value) bool {
+	source, cellTokens := p.linesByCell[flag.Cell], flag.Cell.Tokens
+	labelsBand := len(flag.Text) > maxSymbolLength && cellTokens.Contains(rangeKinds...)
+	switch {
+	case flag.IsUncertain || (source != owner.line && source != p.linesByCell[current.Cell]):
+		return false
+	case slices.Contains(owner.leading, flag):
+		return true
+	case flag.Cell != current.Cell && (labelsBand || cellTokens.Contains(notation.KindWord)):
 		return false
 	}
-	return slices.ContainsFunc(layout.FilterByKind(owner.fields, plainValueKinds...), func(other *layout.Token) bool {
-		return !hasSiteCodeShape(other) && layout.MeasureHorizontalOverlap(flag.Box, other.Box) > layout.MeasureHorizontalOverlap(flag.Box, current.Box)
+	isCloserToOtherValue := slices.ContainsFunc(owner.fields.Filter(plainValueKinds...), func(other *layout.Token) bool {
+		return !hasSiteCodeShape(other) &&
+			layout.MeasureHorizontalOverlap(flag.Box, other.Box) > layout.MeasureHorizontalOverlap(flag.Box, current.Box)
 	})
+	return p.findColumn(flag).role == roleFlag || !isCloserToOtherValue
 }
 
 func splitPair(pair Result, quantity Quantity, bands []band) []Result {

@@ -43,7 +43,7 @@ func (p *page) listHeadingCells(source *line) []*layout.Cell {
 	cells := source.Cells
 	for _, current := range source.entries {
 		if (current.hasValue() && !isAdministrative(current)) || (current.match.IsGeneric && source.specimen == SpecimenUrine) {
-			cells = cells[:max(slices.Index(cells, current.name[0].Cell), 0)]
+			cells = cells[:max(slices.Index(cells, current.getNameCell()), 0)]
 			break
 		}
 	}

@@ -64,28 +64,26 @@ func (p *page) selectValues(owner *entry) []value {
 // isComparatorInOtherUnit reports whether other repeats best, as in "<0.6 mg/L  <0.06 mg/dL". Any
 // other comparator beside the result is a reference range.
 func isComparatorInOtherUnit(owner *entry, other, best value) bool {
-	unit := findNextField(owner.fields, other.fieldIndex)
-	if best.Kind != notation.KindBound || other.Kind != notation.KindBound || other.score <= 0 || unit == nil || unit.Kind != notation.KindUnit {
+	if best.Kind != notation.KindBound || other.Kind != notation.KindBound || other.score <= 0 {
 		return false
 	}
-	bestUnit := findNextField(owner.fields, best.fieldIndex)
-	isFirstInUnit := !slices.ContainsFunc(owner.fields[:other.fieldIndex], func(token *layout.Token) bool { return token.Text == unit.Text })
-	return isFirstInUnit && bestUnit != nil && bestUnit.Kind == notation.KindUnit && !areUnitsEqual(unit.Text, bestUnit.Text)
+	otherUnit, bestUnit := findNextField(owner.fields, other.fieldIndex), findNextField(owner.fields, best.fieldIndex)
+	return otherUnit.HasKind(notation.KindUnit) && bestUnit.HasKind(notation.KindUnit) &&
+		!areUnitsEqual(otherUnit.Text, bestUnit.Text) && !owner.fields[:other.fieldIndex].ContainsText(otherUnit.Text)
 }
 
 // adoptLeadingFields handles columns that stand left of the name.
 func (p *page) adoptLeadingFields(owner *entry) {
-	isValueFirst := !owner.hasPlainValue() && layout.ContainsKind(owner.leading, notation.KindUnit)
-	adopted := slices.DeleteFunc(slices.Clone(owner.leading), func(token *layout.Token) bool {
-		return token.Cell == owner.name[0].Cell ||
-			(!isValueFirst && !slices.Contains([]role{roleResult, roleRange, roleUnit}, p.findColumn(token).role))
+	isValueFirst := !owner.hasPlainValue() && owner.leading.Contains(notation.KindUnit)
+	adopted := owner.leading.FilterFunc(func(token *layout.Token) bool {
+		return token.Cell != owner.getNameCell() && (isValueFirst || p.findColumn(token).hasRole(roleResult, roleRange, roleUnit))
 	})
 	owner.fields = append(adopted, owner.fields...)
 }
 
 // markMisreadUnits retypes the words that stand where a unit is expected.
 func (p *page) markMisreadUnits(owner *entry) {
-	hasUnit := layout.ContainsKind(owner.fields, notation.KindUnit)
+	hasUnit := owner.fields.Contains(notation.KindUnit)
 	followsValue := false
 	for _, token := range slices.Concat(owner.fields, owner.details) {
 		followsValue = followsValue || token.HasKind(valueKinds...)
@@ -109,14 +107,14 @@ func (p *page) findOwnUnit(owner *entry, current value, values []value) string {
 	if position+1 < len(values) {
 		end = values[position+1].fieldIndex
 	}
-	areUnitsFirst := layout.ContainsKind(owner.fields[:values[0].fieldIndex], notation.KindUnit) &&
-		!layout.ContainsKind(owner.fields[values[len(values)-1].fieldIndex:], notation.KindUnit)
+	areUnitsFirst := owner.fields[:values[0].fieldIndex].Contains(notation.KindUnit) &&
+		!owner.fields[values[len(values)-1].fieldIndex:].Contains(notation.KindUnit)
 	if areUnitsFirst {
 		if start, end = 0, current.fieldIndex; position > 0 {
 			start = values[position-1].fieldIndex
 		}
 	}
-	if units := layout.FilterByKind(owner.fields[start:end], notation.KindUnit); len(units) > 0 {
+	if units := owner.fields[start:end].Filter(notation.KindUnit); len(units) > 0 {
 		return chooseUnit(owner, units)
 	}
 	return p.findColumn(current.Token).unit
@@ -124,18 +122,18 @@ func (p *page) findOwnUnit(owner *entry, current value, values []value) string {
 
 // findSharedUnit returns a unit from anywhere in the entry: a unit column, the range or the name.
 func findSharedUnit(owner *entry) string {
-	nameUnits := slices.DeleteFunc(layout.FilterByKind(owner.name, notation.KindUnit), func(token *layout.Token) bool {
+	nameUnits := slices.DeleteFunc(owner.name.Filter(notation.KindUnit), func(token *layout.Token) bool {
 		return !strings.ContainsAny(token.Text, "/%") && (!isBracketed(token) || !owner.acceptsUnit(token.Text))
 	})
-	unit := chooseUnit(owner, append(layout.FilterByKind(slices.Concat(owner.fields, owner.details), notation.KindUnit), nameUnits...))
-	if unit == "" && strings.Contains(layout.JoinTokens(owner.name), "%") {
+	unit := chooseUnit(owner, append(slices.Concat(owner.fields, owner.details).Filter(notation.KindUnit), nameUnits...))
+	if unit == "" && strings.Contains(owner.name.String(), "%") {
 		return "%"
 	}
 	return unit
 }
 
 // chooseUnit returns the first of units, skipping words such as "in" and "M" unless the biomarker has that unit.
-func chooseUnit(owner *entry, units []*layout.Token) string {
+func chooseUnit(owner *entry, units layout.Tokens) string {
 	if len(units) > 1 && !strings.ContainsAny(units[0].Text, "/%") && !owner.acceptsUnit(units[0].Text) {
 		return chooseUnit(owner, units[1:])
 	}

@@ -1,12 +1,10 @@
 // Package table finds the results on a page by geometry: in tables, on cards and in running lines.
 //
-// A page passes through these stages, one file each: paragraphs (join wrapped running lines),
-// segment (split lines into named entries), panes (separate side-by-side tables), header and
-// history (column roles), wrap (names over several lines), details (values and ranges on other
-// lines) and section (specimen). Each entry then passes through value, quantity, bands and filter.
+// findEntries lists the stages that a page passes through, and buildResults reads what they found.
 package table
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -106,15 +104,7 @@ func FindResults(pages []layout.Page, matcher *analyte.Matcher, options Options)
 
 func (p *page) findEntries(previousPageLine *line) {
 	p.lines = p.splitPanes(p.segmentLines(joinParagraphs(p.Lines)), nil)
-	p.linesByCell = map[*layout.Cell]*line{}
-	for _, current := range p.lines {
-		if current.predecessor = current.above; current.above == nil {
-			current.predecessor = previousPageLine
-		}
-		for _, cell := range current.Cells {
-			p.linesByCell[cell] = current
-		}
-	}
+	p.indexLines(previousPageLine)
 	p.assignHeaders()
 	p.joinWrappedNames()
 	for _, current := range p.lines {
@@ -125,6 +115,16 @@ func (p *page) findEntries(previousPageLine *line) {
 	p.assignSections()
 	p.linkNeighbours()
 	p.selectResults()
+}
+
+func (p *page) indexLines(previousPageLine *line) {
+	p.linesByCell = map[*layout.Cell]*line{}
+	for _, current := range p.lines {
+		current.predecessor = cmp.Or(current.above, previousPageLine)
+		for _, cell := range current.Cells {
+			p.linesByCell[cell] = current
+		}
+	}
 }
 
 func (p *page) segmentLines(sources []layout.Line) []*line {
@@ -143,7 +143,7 @@ func detectNumberFormat(pages []*page) notation.NumberFormat {
 	var numbers []string
 	for _, current := range pages {
 		for _, candidate := range current.entries {
-			for _, token := range layout.FilterByKind(candidate.fields, notation.KindNumber, notation.KindBound, notation.KindInterval) {
+			for _, token := range candidate.fields.Filter(numericKinds...) {
 				numbers = append(numbers, token.Text)
 			}
 		}

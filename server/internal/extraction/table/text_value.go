@@ -20,13 +20,13 @@ const (
 func isPlaceholder(token *layout.Token) bool {
 	const maxTokenCount = 2
 	tokens := token.Cell.Tokens[token.Index:min(token.Index+maxTokenCount, len(token.Cell.Tokens))]
-	return lexicon.Placeholders.MeasurePrefix(splitTokenWords(tokens)) > 0
+	return lexicon.Placeholders.MeasurePrefix(tokens.SplitWords()) > 0
 }
 
 // hasPlaceholderValue reports whether a placeholder precedes every value of owner, other than an earlier result's.
 func (p *page) hasPlaceholderValue(owner *entry) bool {
 	for _, token := range owner.fields {
-		if role := p.findColumn(token).role; role != roleUnknown && role != roleResult && token.Cell != owner.name[0].Cell {
+		if role := p.findColumn(token).role; role != roleUnknown && role != roleResult && token.Cell != owner.getNameCell() {
 			continue
 		}
 		if token.HasKind(valueKinds...) {
@@ -43,7 +43,7 @@ func (p *page) hasPlaceholderValue(owner *entry) bool {
 // "Crystals  Calcium oxalate  Nil" would read as its reference, "Nil".
 func (p *page) markTextValue(owner *entry) {
 	isQualitative := owner.hasCandidate(func(marker *biomarker.Biomarker) bool { return marker.CanonicalUnit == "" })
-	if !isQualitative || owner.isCard || owner.hasPlainValue() || layout.ContainsKind(owner.fields, rangeKinds...) {
+	if !isQualitative || owner.isCard || owner.hasPlainValue() || owner.fields.Contains(rangeKinds...) {
 		return
 	}
 	for index, token := range owner.fields {
@@ -54,7 +54,7 @@ func (p *page) markTextValue(owner *entry) {
 			text := *token
 			text.Kind, text.Text, text.Box = notation.KindQualitative, cell.Text, cell.Box
 			text.ImageBox = text.ImageBox.Union(cell.Tokens[len(cell.Tokens)-1].ImageBox)
-			owner.fields = []*layout.Token{&text}
+			owner.fields = layout.Tokens{&text}
 			return
 		}
 	}
@@ -63,18 +63,18 @@ func (p *page) markTextValue(owner *entry) {
 func (p *page) isInValueColumn(owner *entry, token *layout.Token) bool {
 	if owner.line.header.hasRole(roleResult) {
 		found := p.findColumn(token)
-		return found.role == roleResult && layout.MeasureHorizontalOverlap(found.box, token.Cell.Box) > 0
+		return found.role == roleResult && layout.OverlapsHorizontally(found.box, token.Cell.Box)
 	}
 	return slices.ContainsFunc(owner.neighbours, func(other *entry) bool {
-		values := layout.FilterByKind(other.fields, valueKinds...)
-		return len(values) > 0 && !other.isInline() && layout.MeasureHorizontalOverlap(values[0].Box, token.Cell.Box) > 0
+		values := other.fields.Filter(valueKinds...)
+		return len(values) > 0 && !other.isInline() && layout.OverlapsHorizontally(values[0].Box, token.Cell.Box)
 	})
 }
 
 // isInReferenceColumn reports whether, in a table without a header, a neighbour prints its expected word in the column of token.
 func isInReferenceColumn(owner *entry, token *layout.Token) bool {
 	return owner.line.header == nil && !owner.isInline() && !owner.isCard && slices.ContainsFunc(owner.neighbours, func(other *entry) bool {
-		words := layout.FilterByKind(other.fields, notation.KindQualitative)
+		words := other.fields.Filter(notation.KindQualitative)
 		return len(words) > 1 && words[0].Cell != words[1].Cell && areInSameColumn(words[1], token)
 	})
 }

@@ -36,7 +36,7 @@ func (p *page) joinWrappedNames() {
 // extendName joins the most adjacent lines with which the name still matches as well as before.
 func (p *page) extendName(owner *entry, upper []*entry) bool {
 	lower := p.listFragments(owner, getBelow)
-	if len(lower) > 0 && startsSection(lower[0].name[0].Cell) && lower[0].name[0].Text != "(" && owner.isMatched() && !endsOpen(owner.name) {
+	if len(lower) > 0 && startsSection(lower[0].getNameCell()) && !lower[0].isParenthesised() && owner.isMatched() && !endsOpen(owner.name) {
 		lower = nil
 	}
 	slices.Reverse(upper)
@@ -58,7 +58,7 @@ func isWholeName(owner *entry, parts []*entry, joined analyte.Match) bool {
 		return false
 	}
 	// A line above that adds nothing is a heading.
-	if parts[0] != owner && joined.Quality == owner.match.Quality && slices.Equal(joined.Candidates, owner.match.Candidates) && owner.name[0].Text != "(" {
+	if parts[0] != owner && joined.Quality == owner.match.Quality && joined.HasSameCandidates(owner.match) && !owner.isParenthesised() {
 		return false
 	}
 	return !slices.ContainsFunc(parts, func(part *entry) bool { return part != owner && isSeparateName(part, owner, joined) })
@@ -67,22 +67,22 @@ func isWholeName(owner *entry, parts []*entry, joined analyte.Match) bool {
 // isSeparateName reports whether fragment is a heading or an empty row: one of the two means joined
 // by itself, and they share a word.
 func isSeparateName(fragment, owner *entry, joined analyte.Match) bool {
-	if !fragment.isMatched() || (!slices.Equal(fragment.match.Candidates, joined.Candidates) && !slices.Equal(owner.match.Candidates, joined.Candidates)) {
+	if !fragment.isMatched() || (!fragment.match.HasSameCandidates(joined) && !owner.match.HasSameCandidates(joined)) {
 		return false
 	}
-	ownWords := splitTokenWords(owner.name)
-	return !slices.Equal(fragment.match.Candidates, owner.match.Candidates) &&
-		slices.ContainsFunc(splitTokenWords(fragment.name), func(word string) bool { return slices.Contains(ownWords, word) })
+	ownWords := owner.name.SplitWords()
+	return !fragment.match.HasSameCandidates(owner.match) &&
+		slices.ContainsFunc(fragment.name.SplitWords(), func(word string) bool { return slices.Contains(ownWords, word) })
 }
 
 // endsOpen reports whether name ends in a separator, so that the next line must continue it.
-func endsOpen(name []*layout.Token) bool {
+func endsOpen(name layout.Tokens) bool {
 	return slices.Contains([]string{",", "-", "/", "("}, name[len(name)-1].Text)
 }
 
 // losesUnit reports whether the printed unit fits the entry's own name but not the longer one.
 func losesUnit(owner *entry, longer analyte.Match) bool {
-	units := layout.FilterByKind(owner.fields, notation.KindUnit)
+	units := owner.fields.Filter(notation.KindUnit)
 	return len(units) > 0 && owner.acceptsUnit(units[0].Text) && !(&entry{match: longer}).acceptsUnit(units[0].Text)
 }
 
@@ -95,7 +95,7 @@ func (p *page) inheritParentName(child *entry) {
 		}
 		if heading := cmp.Or(parent.absorbed, getFragment(parent)); heading != nil {
 			if match := p.matchTokens(joinNames(heading, child)); match.Quality == analyte.QualityExact &&
-				!lexicon.AdministrativeWords.OccursIn(splitTokenWords(child.name)) {
+				!lexicon.AdministrativeWords.OccursIn(child.name.SplitWords()) {
 				child.match = match
 			}
 			return
@@ -104,8 +104,8 @@ func (p *page) inheritParentName(child *entry) {
 	}
 }
 
-func joinNames(parts ...*entry) []*layout.Token {
-	var name []*layout.Token
+func joinNames(parts ...*entry) layout.Tokens {
+	var name layout.Tokens
 	for _, part := range parts {
 		name = append(name, part.name...)
 	}
@@ -120,7 +120,7 @@ func (p *page) absorbFragments(owner *entry, parts []*entry) {
 		owner.details = append(owner.details, fragment.fields...)
 		fragment.line.entries, fragment.line.absorbed = nil, fragment
 		// A heading such as "Urine" completes the first name below it and still starts a section.
-		if fragment.line != owner.line.above || len(fragment.name) > 1 || !startsSection(fragment.name[0].Cell) {
+		if fragment.line != owner.line.above || len(fragment.name) > 1 || !startsSection(fragment.getNameCell()) {
 			p.claimCells(fragment.line.Cells)
 		}
 	}

@@ -1,0 +1,107 @@
+package table
+
+import (
+	"slices"
+
+	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/notation"
+	"terang/server/internal/extraction/vocabulary"
+)
+
+func (p *page) parseHeader(source *line) *header {
+	if slices.ContainsFunc(source.entries, func(candidate *entry) bool {
+		return candidate.match.IsConfident() && candidate.hasValue() && !containsOnlyYears(candidate.fields)
+	}) {
+		return nil
+	}
+	parsed := &header{box: source.Box}
+	knownCount := 0
+	for index, cell := range source.Cells {
+		columns := p.parseHeaderCell(cell)
+		switch {
+		case len(columns) > 0:
+			parsed.columns, knownCount = append(parsed.columns, columns...), knownCount+len(columns)
+		case p.IsRecognized && resemblesDate(cell):
+			parsed.columns = append(parsed.columns, &column{role: roleResult, box: cell.Box, isDated: true})
+		case index > 0 && cell.Tokens.Contains(numericKinds...):
+			return nil
+		case len(cell.Terms) > 0:
+			parsed.columns = append(parsed.columns, &column{box: cell.Box})
+		}
+	}
+	if knownCount < 2 || 2*knownCount <= len(parsed.columns) || !parsed.hasRole(roleName, roleResult, rolePrevious, roleUnit) {
+		return nil
+	}
+	parsed.resolveBandColumns()
+	return parsed
+}
+
+// resolveBandColumns settles "Low", "Normal" and "High". They hold the result itself when no other
+// column does, and "Normal" also does beside "Abnormal".
+func (h *header) resolveBandColumns() {
+	holdsResults := !h.hasRole(roleResult) && h.hasRole(roleNormal) && h.hasRole(roleUnit)
+	for _, current := range h.columns {
+		switch {
+		case holdsResults && current.hasRole(roleLow, roleHigh, roleNormal):
+			current.role = roleResult
+		case current.role == roleNormal && h.hasRole(roleRange) && h.hasRole(roleResult):
+			current.role = roleUnknown
+		case current.role == roleNormal:
+			current.role = roleRange
+		}
+	}
+}
+
+// parseHeaderCell returns the columns that cell names. Headers that are set close together, as in
+// "RESULT UNITS", share a cell.
+func (p *page) parseHeaderCell(cell *layout.Cell) []*column {
+	if dated := p.parseDatedColumn(cell); dated != nil {
+		return []*column{dated}
+	}
+	hasData := cell.Tokens.Contains(numericKinds...) || cell.Tokens.Contains(notation.KindDate)
+	if hasData || len(cell.Terms) > maxHeaderWordCount || cell.Tokens.ContainsText(":") {
+		return nil
+	}
+	firstRole, remainingWordCount := classifyHeader(cell.Terms)
+	if notation.IsLaboratoryUnit(cell.Text) {
+		firstRole = roleResult
+	} else if firstRole == roleUnknown {
+		return nil
+	}
+	current := &column{role: firstRole, box: cell.Tokens[0].Box, words: cell.Terms}
+	columns := []*column{current}
+	for index, token := range cell.Tokens {
+		if remainingWordCount <= 0 && token.Kind != notation.KindPunctuation {
+			next := &column{box: token.Box, words: cell.Tokens[index:].SplitWords()}
+			if next.role, remainingWordCount = classifyHeader(next.words); !isBracketed(token) && mayShareCell(current, next) {
+				current, columns = next, append(columns, next)
+			}
+		}
+		remainingWordCount -= len(vocabulary.SplitWords(token.Text))
+		current.addToken(token)
+	}
+	return columns
+}
+
+func (c *column) addToken(token *layout.Token) {
+	c.box = c.box.Union(token.Box)
+	if token.Kind == notation.KindUnit && notation.IsLaboratoryUnit(token.Text) {
+		c.unit = token.Text
+	}
+}
+
+// mayShareCell tells two headers ("Units Reference") from one ("Result and Flag", "Previous Result").
+func mayShareCell(left, right *column) bool {
+	return left.role != right.role && left.hasRole(roleResult, roleUnit, roleFlag, roleRange) &&
+		right.hasRole(roleUnit, roleRange, rolePrevious)
+}
+
+// classifyHeader returns the role of the longest header phrase that starts words, and its word count.
+func classifyHeader(words vocabulary.Words) (best role, wordCount int) {
+	for candidate, phrases := range lexicon.Headers {
+		if length := phrases.MeasurePrefix(words); length > wordCount {
+			best, wordCount = candidate, length
+		}
+	}
+	return best, wordCount
+}
