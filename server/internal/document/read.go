@@ -31,11 +31,8 @@ func (r *Reader) ReadPages(ctx context.Context, files ...[]byte) ([]Page, error)
 	group, ctx := errgroup.WithContext(ctx)
 	for index, source := range sources {
 		group.Go(func() (err error) {
-			pages[index] = source.page
-			if source.needsRecognition {
-				if pages[index], err = r.recognizePage(ctx, source); err != nil {
-					return fmt.Errorf("recognize page %d: %w", index+1, err)
-				}
+			if pages[index], err = r.completePage(ctx, source); err != nil {
+				return fmt.Errorf("recognize page %d: %w", index+1, err)
 			}
 			pages[index].Number = index + 1
 			return nil

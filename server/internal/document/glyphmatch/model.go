@@ -53,6 +53,8 @@ type word struct {
 	strokeWidth float64
 	// weight is the reliability of cells, from 0 to 1.
 	weight float64
+	// hasConverged is set once no other placement has fitted better.
+	hasConverged bool
 }
 
 // Model holds the aligned words of one page.
@@ -171,13 +173,18 @@ func (w *word) realign(templates map[rune]*template) {
 	origin, bestFit := w.strip.placement, 0.0
 	step := origin.textHeight / digitRowCount
 	// The moves are: none, the top edge up or down, the bottom edge down or up, both up or down.
-	for _, move := range [...]placement{{0, 0}, {0, step}, {0, -step}, {step, step}, {-step, -step}, {-step, 0}, {step, 0}} {
+	moves := []placement{{0, 0}, {0, step}, {0, -step}, {step, step}, {-step, -step}, {-step, 0}, {step, 0}}
+	if w.hasConverged {
+		moves = moves[:1]
+	}
+	for _, move := range moves {
 		candidate := newStrip(w.sample, placement{baseline: origin.baseline + move.baseline, textHeight: origin.textHeight + move.textHeight})
 		aligned := candidate.alignText(w.text, templates)
 		if fit := aligned.gain / candidate.measureEnergy(); fit > bestFit {
 			w.strip, w.cells, bestFit = candidate, aligned.cells, fit
 		}
 	}
+	w.hasConverged = w.strip.placement == origin
 	w.strokeWidth = w.strip.measureStrokeWidth()
 	w.weight = max(math.Pow(bestFit, 4), guessedCellWeight)
 }

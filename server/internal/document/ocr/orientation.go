@@ -10,11 +10,13 @@ import (
 
 const (
 	// minDecisiveUprightness is the z-score from which letter shapes settle which way is up.
-	minDecisiveUprightness = 4.0
+	minDecisiveUprightness = 3.5
 	// Otherwise probeRunCount runs of about a word or two are read both ways up.
 	probeRunCount      = 10
 	minProbeWidthRatio = 3.0
 	maxProbeWidthRatio = 25.0
+	// minFlipAdvantage, in confidence, keeps a barely legible page the way up that it came.
+	minFlipAdvantage = 12
 )
 
 // prepareUprightPage returns the straightened page, which has no runs if the image shows no text.
@@ -35,7 +37,7 @@ func (r *Recognizer) prepareUprightPage(ctx context.Context, loadImage func() (*
 	for index, request := range requests {
 		tokens[request.page] = append(tokens[request.page], readings[index]...)
 	}
-	if tokens[candidates[1]].averageConfidence() > tokens[candidates[0]].averageConfidence() {
+	if tokens[candidates[1]].averageConfidence() > tokens[candidates[0]].averageConfidence()+minFlipAdvantage {
 		return candidates[1], nil
 	}
 	return candidates[0], nil

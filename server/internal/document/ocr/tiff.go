@@ -23,7 +23,7 @@ const (
 // encodeTIFF returns pages as one uncompressed file. x/image/tiff writes only single pages.
 func encodeTIFF(pages []*image.Gray) []byte {
 	encoded := []byte{'I', 'I', 42, 0, 8, 0, 0, 0}
-	appendLong := func(value int) { encoded = binary.LittleEndian.AppendUint32(encoded, uint32(value&0xFFFFFFFF)) }
+	appendLong := func(value int) { encoded = binary.LittleEndian.AppendUint32(encoded, uint32(value)) }
 	appendField := func(tag uint16, value int) {
 		encoded = binary.LittleEndian.AppendUint16(encoded, tag)
 		encoded = binary.LittleEndian.AppendUint16(encoded, fieldTypeLong)

@@ -22,6 +22,7 @@ func (r *Recognizer) readWords(ctx context.Context, page *preprocess.Page) ([]Wo
 		return nil, err
 	}
 	defer r.pixelSemaphore.Release(1)
+	restoreDigits(lines)
 	matches := matchNumbers(page, lines)
 	var words []Word
 	for _, current := range lines {

@@ -17,6 +17,8 @@ const (
 	maxCharacterCount = 100_000
 	// alignmentTolerancePoints absorbs float32 rounding between the boxes of one text run.
 	alignmentTolerancePoints = 0.01
+	// maxAdvanceEms is the widest letter plus a space.
+	maxAdvanceEms = 1.6
 )
 
 // character is one character of the text layer, positioned on the page as a viewer shows it.
@@ -114,11 +116,12 @@ func (l textLayer) readPlacement(index int, previous character) (character, erro
 	return character{box: box, style: style}, err
 }
 
-// continuesRun reports whether box has the same extent across the writing direction as previous.
+// continuesRun reports whether box follows previous, with the same extent across the writing direction.
 func continuesRun(previous character, box geometry.Box) bool {
 	difference := math.Abs(previous.box.Y-box.Y) + math.Abs(previous.box.Height-box.Height)
 	if previous.style.isVertical() {
 		difference = math.Abs(previous.box.X-box.X) + math.Abs(previous.box.Width-box.Width)
 	}
-	return difference < alignmentTolerancePoints && !previous.style.isUnmapped
+	isAdjacent := math.Hypot(previous.box.X-box.X, previous.box.Y-box.Y) < maxAdvanceEms*previous.style.fontSize
+	return isAdjacent && difference < alignmentTolerancePoints && !previous.style.isUnmapped
 }

@@ -57,16 +57,19 @@ func (p *Page) CropRun(run Run, style CropStyle) Crop {
 
 // isolateRun subtracts the paper's level from pixels, and erases rules and neighbouring text.
 func (p *Page) isolateRun(pixels *image.Gray, run Run, mapToLayout func(geometry.Point) geometry.Point) {
-	kept := run.Box.Expand(inkMargin*run.TextHeight, inkMargin*run.TextHeight)
+	own := convertToRectangle(run.Box)
+	kept := own.Inset(-int(math.Round(inkMargin * run.TextHeight)))
+	columns := make([]int, pixels.Rect.Dx())
+	for x := range columns {
+		columns[x] = int(mapToLayout(geometry.Point{X: float64(x) + 0.5}).X)
+	}
+	kept = kept.Intersect(p.inkMask.Rect)
 	for y := range pixels.Rect.Dy() {
-		row := raster.SelectRow(pixels, y)
+		layoutY := int(mapToLayout(geometry.Point{Y: float64(y) + 0.5}).Y)
+		row, ruleRow, inkRow := raster.SelectRow(pixels, y), raster.SelectRow(p.ruleMask, layoutY), raster.SelectRow(p.inkMask, layoutY)
 		for x, level := range row {
-			point := mapToLayout(geometry.Point{X: float64(x) + 0.5, Y: float64(y) + 0.5})
 			row[x] = 0
-			if !kept.Contains(point) || p.ruleMask.GrayAt(int(point.X), int(point.Y)).Y != 0 {
-				continue
-			}
-			if run.Box.Contains(point) || p.inkMask.GrayAt(int(point.X), int(point.Y)).Y == 0 {
+			if point := image.Pt(columns[x], layoutY); point.In(kept) && ruleRow[point.X] == 0 && (inkRow[point.X] == 0 || point.In(own)) {
 				row[x] = raster.ClampLevel(int(level) - p.ink.paperLevel)
 			}
 		}

@@ -83,19 +83,37 @@ func (ink inkImage) isPrint(bounds image.Rectangle, strokeLevel int) bool {
 		strokeLevel >= minSurroundRatio*raster.BuildHistogram(ink.pixels, bounds.Inset(-surroundPixels)).FindQuantile(0.3)
 }
 
-// binarize returns a mask of the pixels that are at least half as dark as the stroke nearest to
+// binarize returns a mask of the pixels that are about half as dark as the stroke nearest to
 // them, which keeps pale print and separates blurred letters.
 func (ink inkImage) binarize() *image.Gray {
 	minLevel := max(ink.noiseLevel, ink.interpolateLevel(faintInkFraction))
-	mask := raster.Dilate(ink.pixels, strokeRadiusPixels)
-	for index, level := range ink.pixels.Pix {
-		peak := mask.Pix[index]
-		mask.Pix[index] = 0
-		if int(level) > minLevel && 9*(int(level)-ink.paperLevel) > 4*(int(peak)-ink.paperLevel) {
-			mask.Pix[index] = 255
+	mask := raster.Threshold(ink.pixels, minLevel)
+	// Ink is sparse, so searching around each inked pixel is cheaper than dilating the whole image.
+	for span := range raster.IterateSpans(mask) {
+		levels, maskPixels := span.SelectPixels(ink.pixels), span.SelectPixels(mask)
+		peaks := ink.findColumnPeaks(span)
+		for offset, level := range levels {
+			peak := slices.Max(peaks[offset : offset+2*strokeRadiusPixels+1])
+			if 9*(int(level)-ink.paperLevel) <= 4*(peak-ink.paperLevel) {
+				maskPixels[offset] = 0
+			}
 		}
 	}
 	return mask
+}
+
+// findColumnPeaks returns the highest level of each column within strokeRadiusPixels of span.
+func (ink inkImage) findColumnPeaks(span raster.Span) []int {
+	window := image.Rect(span.Left, span.Y, span.Right, span.Y+1).Inset(-strokeRadiusPixels)
+	visible := window.Intersect(ink.pixels.Rect)
+	peaks := make([]int, window.Dx())
+	visiblePeaks := peaks[visible.Min.X-window.Min.X:]
+	for y := visible.Min.Y; y < visible.Max.Y; y++ {
+		for offset, level := range raster.SelectRow(ink.pixels, y)[visible.Min.X:visible.Max.X] {
+			visiblePeaks[offset] = max(visiblePeaks[offset], int(level))
+		}
+	}
+	return peaks
 }
 
 // isLightOnDark reports whether most print is lighter than its background, as in a dark-mode

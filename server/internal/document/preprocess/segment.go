@@ -14,8 +14,6 @@ const (
 	minMarkArea = 3
 	// maxDashLength in layout pixels tells a dash or a bracket from the remains of a rule.
 	maxDashLength = 3 * layoutTextHeight / 2
-	// minRunContrast, as a fraction of the print's, keeps pale print and excludes show-through.
-	minRunContrast = 0.3
 	// maxRunCount bounds the OCR time of a page. A dense cumulative report has about 600 runs.
 	maxRunCount = 1000
 )

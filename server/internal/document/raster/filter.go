@@ -42,7 +42,7 @@ func storeMaximum(destination, first, second, third []uint8) {
 	first, second, third = first[:len(destination)], second[:len(destination)], third[:len(destination)]
 	for index := range destination {
 		// The compiler emits branch-free code for max on 32-bit operands, but not on bytes.
-		destination[index] = uint8(max(uint32(first[index]), uint32(second[index]), uint32(third[index])) & 0xFF)
+		destination[index] = uint8(max(uint32(first[index]), uint32(second[index]), uint32(third[index])))
 	}
 }
 

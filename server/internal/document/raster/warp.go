@@ -2,6 +2,9 @@ package raster
 
 import (
 	"image"
+	"math"
+
+	"github.com/disintegration/imaging"
 
 	"terang/server/internal/document/geometry"
 )
@@ -68,16 +71,25 @@ func SampleBicubic(source *image.Gray, x, y float64) uint8 {
 	if column < 1 || row < 1 || column >= source.Stride-2 || row >= source.Rect.Max.Y-2 {
 		return SampleBilinear(source, x, y)
 	}
-	horizontal, vertical := computeCubicWeights(x-float64(column)), computeCubicWeights(y-float64(row))
-	level := 0.5
+	horizontal, vertical := &cubicWeights[int(x*256)&255], &cubicWeights[int(y*256)&255]
+	level := 1 << (2*cubicWeightBits - 1)
 	for offset, weight := range vertical {
 		pixels := source.Pix[(row-1+offset)*source.Stride+column-1:][:4]
-		level += weight * (horizontal[0]*float64(pixels[0]) + horizontal[1]*float64(pixels[1]) +
-			horizontal[2]*float64(pixels[2]) + horizontal[3]*float64(pixels[3]))
+		level += weight * (horizontal[0]*int(pixels[0]) + horizontal[1]*int(pixels[1]) +
+			horizontal[2]*int(pixels[2]) + horizontal[3]*int(pixels[3]))
 	}
-	return ClampLevel(int(level))
+	return ClampLevel(level >> (2 * cubicWeightBits))
 }
 
-func computeCubicWeights(t float64) [4]float64 {
-	return [4]float64{((2-t)*t - 1) * t / 2, ((3*t-5)*t*t + 2) / 2, ((4-3*t)*t + 1) * t / 2, (t - 1) * t * t / 2}
-}
+const cubicWeightBits = 10
+
+// cubicWeights holds the kernel's four weights, in fixed point, for each 256th of a pixel.
+var cubicWeights = func() (table [256][4]int) {
+	for fraction := range table {
+		for offset := range table[fraction] {
+			weight := imaging.CatmullRom.Kernel(float64(offset-1) - float64(fraction)/256)
+			table[fraction][offset] = int(math.Round(weight * (1 << cubicWeightBits)))
+		}
+	}
+	return table
+}()
