@@ -3,6 +3,7 @@ package preprocess
 import (
 	"image"
 	"math"
+	"slices"
 
 	"terang/server/internal/document/raster"
 )
