@@ -39,8 +39,8 @@ export function FirstReportPrompt(): ReactElement {
         <SectionLabel title={text.benefitsTitle} />
         <Card className="gap-4">
           <FeatureRow icon={ScanText} {...text.explanations} />
-          <FeatureRow icon={ChartLine} tone="info" {...text.trends} />
-          <FeatureRow icon={MessageCircle} tone="pattern" {...text.answers} />
+          <FeatureRow icon={ChartLine} {...text.trends} />
+          <FeatureRow icon={MessageCircle} {...text.answers} />
         </Card>
       </Entrance>
     </>

@@ -14,6 +14,7 @@ import { IconButton } from '@/ui/icon-button';
 import { QueryView } from '@/ui/query-view';
 import { TabScreen } from '@/ui/screen';
 import { CardSkeleton, ListSkeleton } from '@/ui/skeleton';
+import { HomeMetricsSection } from '@/wearables/metrics/metric-sections';
 
 import { AddReportButton } from './add-report-button';
 import { FirstReportPrompt } from './first-report-prompt';
@@ -60,6 +61,7 @@ export function HomeScreen(): ReactElement {
       <QueryView query={reports} skeleton={skeleton}>
         {([latestReport]) => <LatestReportSection report={latestReport} />}
       </QueryView>
+      {reports.data && <HomeMetricsSection />}
       <SparksSection hasReports={Boolean(reports.data?.length)} />
     </TabScreen>
   );

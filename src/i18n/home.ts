@@ -22,12 +22,12 @@ export const home = {
     benefitsTitle: 'What you’ll get',
     explanations: {
       title: 'Results in plain language',
-      body: 'Each number links to its place on your report.',
+      body: 'Each number links to your original.',
     },
-    trends: { title: 'Trends over the years', body: 'Add older reports to see what’s changing.' },
+    trends: { title: 'Trends over the years', body: 'Add older reports to see what’s changed.' },
     answers: {
       title: 'Answers you can check',
-      body: 'Ask about your results and see the sources.',
+      body: 'Every answer shows its sources.',
     },
   },
 } as const;

@@ -1,8 +1,7 @@
-import { formatCount } from './plural';
-
 export const trends = {
   title: 'Trends',
-  subtitle: (count: number): string => `${formatCount(count, 'biomarker')} from your reports`,
+  sourceFilter: 'Kind of data',
+  sources: { labResults: 'Lab results', wearables: 'Wearables' },
   search: 'Search biomarkers',
   panelFilter: 'Filter by panel',
   allPanels: 'All',

@@ -17,6 +17,14 @@ import { getCitationAppearance } from './citation-chips';
 import { openCitation } from './open-citation';
 import { SparkChart } from './spark-chart';
 
+const LABEL_SEPARATOR = ' · ';
+
+/** Moves the date of a citation label, such as `LDL · 12 Mar 2026`, to a second line. */
+function splitLabel(label: string): { title: string; subtitle: string } {
+  const [title = label, ...details] = label.split(LABEL_SEPARATOR);
+  return { title, subtitle: details.join(LABEL_SEPARATOR) };
+}
+
 interface EvidenceSheetProps {
   spark: Spark;
   isOpen: boolean;
@@ -55,7 +63,7 @@ export function EvidenceSheet({ spark, isOpen, onClose }: EvidenceSheetProps): R
             <SettingsRow
               key={citation.ref}
               icon={getCitationAppearance(citation).icon ?? FileText}
-              title={citation.label}
+              {...splitLabel(citation.label)}
               onPress={() => openAfterClosing(citation)}
             />
           ))}

@@ -5,6 +5,7 @@ import { strings } from '@/i18n';
 import { RowGroup } from '@/ui/card';
 import { Entrance } from '@/ui/entrance';
 import { SectionLabel } from '@/ui/section-label';
+import { ReportMetricsSection } from '@/wearables/metrics/report-metrics-section';
 
 import { ExplanationCard } from './explanation-card';
 import { ReadingList } from './reading-list';
@@ -31,6 +32,12 @@ export function BiomarkerDetail({ detail }: { detail: TrendDetail }): ReactEleme
       )}
       <Entrance className="gap-card-gap">
         <TrendSummaryCard detail={detail} />
+        {selectedReading && (
+          <ReportMetricsSection
+            reportId={selectedReading.reportId}
+            reportDate={selectedReading.date}
+          />
+        )}
         {trend && readings.length > 1 && (
           <ReadingList readings={readings} displayUnit={trend.displayUnit} />
         )}

@@ -42,16 +42,18 @@ function TrendThumbnail({ trend }: { trend: Trend }): ReactElement | null {
 }
 
 export const TrendRow = memo(function TrendRow({ trend }: { trend: Trend }): ReactElement {
-  const changes = listChanges(trend).map(describeChange);
+  const changes = listChanges(trend);
   return (
     <PressableCard
       accessibilityLabel={describeTrend(trend)}
       onPress={() => router.push(`/biomarkers/${trend.biomarkerCode}`)}
       className="gap-1.5"
     >
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="label">{trend.name}</Text>
-        <Text variant="caption" color="tertiary">
+      <View className="flex-row items-start gap-3">
+        <Text variant="label" className="flex-1">
+          {trend.name}
+        </Text>
+        <Text variant="caption" color="tertiary" className="max-w-[40%] pt-0.5 text-right">
           {formatDate(trend.latestDate)}
         </Text>
       </View>
@@ -65,9 +67,13 @@ export const TrendRow = memo(function TrendRow({ trend }: { trend: Trend }): Rea
       </View>
       <TrendBadges trend={trend} />
       {changes.length > 0 && (
-        <Text variant="caption" color="secondary" className="mt-1">
-          {changes.join('  ·  ')}
-        </Text>
+        <View className="mt-1 flex-row flex-wrap gap-x-4">
+          {changes.map((change) => (
+            <Text key={change.previousRowId} variant="caption" color="secondary">
+              {describeChange(change)}
+            </Text>
+          ))}
+        </View>
       )}
     </PressableCard>
   );

@@ -18,12 +18,21 @@ import { FixedScreen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { ScreenList } from '@/ui/screen-list';
 import { SearchField } from '@/ui/search-field';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { TrendMetricsSection } from '@/wearables/metrics/metric-sections';
 
 import { EMPTY_FILTER, filterTrends, listPanelOptions, type TrendFilter } from './trend-filter';
 import { TrendOverview } from './trend-overview';
 import { TrendRow } from './trend-row';
 
 const text = strings.trends;
+
+type DataSource = keyof typeof text.sources;
+
+const sourceOptions = (['labResults', 'wearables'] as const).map((value) => ({
+  value,
+  label: text.sources[value],
+}));
 
 interface FilterControlsProps {
   trends: readonly Trend[];
@@ -81,8 +90,8 @@ function NoMatchesState({ onReset }: { onReset: () => void }): ReactElement {
 export function TrendsScreen(): ReactElement {
   const query = useQuery(trendListQuery);
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const trends = query.data ?? [];
-  const hasTrends = trends.length > 0;
+  const [source, setSource] = useState<DataSource>('labResults');
+  const trends = source === 'labResults' ? (query.data ?? []) : [];
 
   return (
     <FixedScreen>
@@ -93,18 +102,29 @@ export function TrendsScreen(): ReactElement {
         onRefresh={invalidateHealthData}
         ListHeaderComponent={
           <View className="gap-card-gap pb-card-gap">
-            <ScreenHeader
-              title={text.title}
-              subtitle={hasTrends ? text.subtitle(trends.length) : undefined}
+            <ScreenHeader title={text.title} />
+            <SegmentedControl
+              accessibilityLabel={text.sourceFilter}
+              options={sourceOptions}
+              value={source}
+              onChange={setSource}
             />
             <TrendOverview trends={trends} />
-            {hasTrends && <FilterControls trends={trends} filter={filter} onChange={setFilter} />}
+            {trends.length > 0 && (
+              <FilterControls trends={trends} filter={filter} onChange={setFilter} />
+            )}
           </View>
         }
         ListEmptyComponent={
-          <QueryView query={query} empty={<NoTrendsState />}>
-            {() => <NoMatchesState onReset={() => setFilter(EMPTY_FILTER)} />}
-          </QueryView>
+          source === 'wearables' ? (
+            <View className="gap-card-gap">
+              <TrendMetricsSection />
+            </View>
+          ) : (
+            <QueryView query={query} empty={<NoTrendsState />}>
+              {() => <NoMatchesState onReset={() => setFilter(EMPTY_FILTER)} />}
+            </QueryView>
+          )
         }
       />
     </FixedScreen>

@@ -58,12 +58,14 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   }
 
   return (
-    <View className="absolute inset-x-0 bottom-0 px-4 pt-3" style={{ paddingBottom }}>
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.55]}
-        style={StyleSheet.absoluteFill}
-      />
+    <View className="absolute inset-x-0 bottom-0 px-4" style={{ paddingBottom }}>
+      <View className="pointer-events-none absolute inset-x-0 -top-7 bottom-0">
+        <LinearGradient
+          colors={[`${colors.background}00`, colors.background]}
+          locations={[0, 0.45]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <View
         className="h-tab-bar rounded-full border border-border bg-sheet px-3"
         style={{ boxShadow: shadows.floating }}

@@ -26,10 +26,13 @@ export function TextInput({
   return (
     <NativeTextInput
       aria-label={accessibilityLabel}
-      placeholderTextColor={colors.tertiary}
+
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
-      className={clsx('min-w-0 flex-1 py-3 font-manrope text-primary outline-none', className)}
+      className={clsx(
+        'min-w-0 flex-1 py-3 font-manrope text-primary outline-none placeholder:text-tertiary',
+        className,
+      )}
       style={inputStyle}
       {...inputProps}
     />

@@ -1,13 +1,13 @@
 import type { LineChartProps } from 'react-native-chart-kit/v2';
 
 import type { ChartPoint } from './chart-point';
-import { computeDomain, resolveBand, type Band } from './scale';
+import { computeLineDomain, resolveBand, type Band } from './scale';
 
 type BandProps = Pick<LineChartProps<ChartPoint>, 'yDomain' | 'referenceBands' | 'referenceLines'>;
 
 /** Returns the LineChart props that fit the y axis to `points` and shade `band` with dashed bounds. */
 export function createBandProps(points: ChartPoint[], band: Band, color: string): BandProps {
-  const yDomain = computeDomain(
+  const yDomain = computeLineDomain(
     points.map((point) => point.value),
     band,
   );

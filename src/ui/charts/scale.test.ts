@@ -1,4 +1,4 @@
-import { computeDomain, resolveBand, scaleToPercent } from './scale';
+import { computeDomain, computeLineDomain, resolveBand, scaleToPercent } from './scale';
 
 describe('computeDomain', () => {
   it.each([
@@ -33,8 +33,15 @@ describe('computeDomain', () => {
   });
 });
 
+describe('computeLineDomain', () => {
+  it('includes the nearest bound and omits a distant one', () => {
+    expect(computeLineDomain([52, 60], { low: 75, high: 250 })).toEqual(computeDomain([52, 75]));
+  });
+});
+
 describe('resolveBand', () => {
   it.each([
+    { band: { low: 2, high: 250 }, expectedExtent: [2, 10] },
     { band: { low: 2, high: 8 }, expectedExtent: [2, 8] },
     { band: { low: null, high: 8 }, expectedExtent: [-1, 8] },
     { band: { low: 0, high: null }, expectedExtent: [0, 10] },

@@ -27,13 +27,24 @@ export function computeDomain(
   return [min < 0 ? center - radius : Math.max(0, center - radius), center + radius];
 }
 
+/** Returns a domain with only the bound nearest to `values`, since a distant one flattens the line. */
+export function computeLineDomain(values: readonly (number | null)[], { low, high }: Band): Domain {
+  const numbers = values.filter((value) => value !== null);
+  const getDistance = (bound: number): number =>
+    Math.min(...numbers.map((value) => Math.abs(value - bound)));
+  const [nearestBound] = [low, high]
+    .filter((bound) => typeof bound === 'number')
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return computeDomain([...numbers, nearestBound]);
+}
+
 /** Returns the position of `value` in `domain`, from 0 to 100. */
 export function scaleToPercent(value: number, [min, max]: Domain): number {
   return ((value - min) / (max - min)) * 100;
 }
 
-/** Returns the band's extent, with an open bound at the domain's edge, or null if it has no bounds. */
+/** Returns the part of the band that lies within the domain, or null if it has no bounds. */
 export function resolveBand({ low, high }: Band, [min, max]: Domain): Domain | null {
   if (typeof low !== 'number' && typeof high !== 'number') return null;
-  return [low ?? min, high ?? max];
+  return [Math.max(low ?? min, min), Math.min(high ?? max, max)];
 }

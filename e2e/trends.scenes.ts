@@ -1,0 +1,62 @@
+import { createMember, seedReport, signInDemoMember } from './harness/member';
+import { defineScene } from './harness/scene';
+import { createMemberWithSeries, RISING_LDL } from './harness/yearly-reports';
+
+const LDL_PATH = '/biomarkers/ldl_cholesterol';
+
+defineScene('trends', async ({ app }) => {
+  await app.openScreen('/trends', await signInDemoMember());
+  await app.findText('LDL cholesterol').waitFor();
+});
+
+defineScene('trends-first-report', async ({ app }) => {
+  const member = await createMember();
+  await seedReport(member);
+  await app.openScreen('/trends', member);
+  await app.findText('Need 3 reports').waitFor();
+});
+
+defineScene('trends-no-matches', async ({ app, page }) => {
+  await app.openScreen('/trends', await signInDemoMember());
+  await page.getByLabel('Search biomarkers').fill('selenium');
+  await app.findText('No matching biomarkers').waitFor();
+});
+
+defineScene('trends-empty', async ({ app }) => {
+  await app.openScreen('/trends', await createMember());
+  await app.findText('No trends yet').waitFor();
+});
+
+for (const [name, path] of Object.entries({ trends: '/trends', biomarker: LDL_PATH })) {
+  defineScene(`${name}-loading`, async ({ app, page }) => {
+    await app.stallRequests('GET /trends*');
+    await app.openScreen(path, await createMember());
+    await page.getByRole('progressbar').first().waitFor();
+  });
+
+  defineScene(`${name}-error`, async ({ app }) => {
+    await app.failRequests('GET /trends*');
+    await app.openScreen(path, await createMember());
+    await app.findText('This didn’t load').waitFor();
+  });
+}
+
+defineScene('biomarker', async ({ app }) => {
+  await app.openScreen(LDL_PATH, await signInDemoMember());
+  await app.findText('About this test').waitFor();
+});
+
+defineScene('biomarker-excluded-reading', async ({ app }) => {
+  const member = await createMemberWithSeries({ ...RISING_LDL, values: ['142'] });
+  await seedReport(member, { date: null });
+  await app.openScreen(LDL_PATH, member);
+  await app.findText('Left out of this trend').waitFor();
+});
+
+defineScene('biomarker-offline', async ({ app }) => {
+  await app.openScreen('/trends', await createMemberWithSeries(RISING_LDL));
+  await app.findText('LDL cholesterol').waitFor();
+  await app.setOffline(true);
+  await app.pressButton(/^LDL cholesterol,/);
+  await app.findText('Not available offline').waitFor();
+});
