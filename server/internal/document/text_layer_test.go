@@ -13,10 +13,11 @@ import (
 const mediaBox = "/MediaBox [0 0 600 800]"
 
 // buildRawPDF returns a one-page PDF with the given page attributes and content stream. F1 is
-// Helvetica, and F2 has glyph names without Unicode values. PDFium rebuilds the cross-reference table.
+// Helvetica, and F2 has glyph names without Unicode values. Object 7 is the appearance of a form
+// field that shows "139". PDFium rebuilds the cross-reference table.
 func buildRawPDF(pageAttributes, content string) []byte {
 	return fmt.Appendf(nil, `%%PDF-1.4
-1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
+1 0 obj <</Type /Catalog /Pages 2 0 R /AcroForm <</Fields []>>>> endobj
 2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
 3 0 obj <</Type /Page /Parent 2 0 R %s /Contents 4 0 R /Resources <</Font <</F1 5 0 R /F2 6 0 R>>>>>> endobj
 4 0 obj <</Length %d>> stream
@@ -25,6 +26,9 @@ endstream endobj
 5 0 obj <</Type /Font /Subtype /Type1 /BaseFont /Helvetica>> endobj
 6 0 obj <</Type /Font /Subtype /Type1 /BaseFont /Subset /FirstChar 65 /LastChar 67 /Widths [500 500 500]
 /Encoding <</Differences [65 /g1 /g2 /g3]>>>> endobj
+7 0 obj <</Subtype /Form /BBox [0 0 50 14] /Resources <</Font <</F1 5 0 R>>>> /Length 31>> stream
+BT /F1 10 Tf 2 3 Td (139) Tj ET
+endstream endobj
 trailer <</Root 1 0 R>>
 %%%%EOF`, pageAttributes, len(content), content)
 }
@@ -99,11 +103,19 @@ func TestReadPagesLocatesWordsOnTheUprightPage(t *testing.T) {
 }
 
 func TestReadPagesMarksAWordWithAnUnmappedCharacter(t *testing.T) {
-	page := readFirstPage(t, buildRawPDF(mediaBox, "BT /F1 10 Tf 50 700 Td (Total Bilirubin 1) Tj /F2 9 Tf (A) Tj ET"))
+	page := readFirstPage(t, buildRawPDF(mediaBox, "BT /F1 10 Tf 50 700 Td (Total Bilirubin 1) Tj /F2 9 Tf (AB) Tj ET"))
 
 	words := groupLines(page)[0]
 	assert.False(t, words[1].IsUncertain)
 	assert.True(t, words[2].IsUncertain)
+}
+
+func TestReadPagesReadsFilledFormFields(t *testing.T) {
+	const field = " /Annots [<</Subtype /Widget /FT /Tx /Rect [200 697 250 711] /AP <</N 7 0 R>>>>]"
+
+	page := readFirstPage(t, buildRawPDF(mediaBox+field, "BT /F1 10 Tf 50 700 Td (Sodium) Tj ET"))
+
+	assert.Equal(t, []string{"Sodium 139"}, listLines(page))
 }
 
 func TestReadPagesNumbersPagesAcrossFiles(t *testing.T) {

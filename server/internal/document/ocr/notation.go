@@ -15,9 +15,9 @@ const (
 
 var (
 	// numberLikePattern matches a value, a range, a date or a misread symbol, but not "HbA1c".
-	numberLikePattern = regexp.MustCompile(`^[^\pL\d]*([BDOSZIlos][.,]|[OSls])?\d|^[$£§=|!tTJ]$`)
+	numberLikePattern = regexp.MustCompile(`^[^\pL\d]*([BDOSZIlos][.,]|[IOSilos])?\d|^\pL\d+[-.,]\d|^[$£§=|!tTJ]$`)
 	wellFormedPattern = regexp.MustCompile(`^(` + comparatorExpression + `|=|\d+\.\d+\.\d{4}|\d\d?(:\d\d)+\pL*|1:\d+|` +
-		`[*:]?[(\[]?(` + comparatorExpression + `|[-+=])?` + numberExpression + `([-/]` + numberExpression + `)*-?` +
+		`[*:]?[(\[]?(` + comparatorExpression + `|[-+=HL])?` + numberExpression + `([-/]` + numberExpression + `)*-?` +
 		`(` + suffixExpression + `)[)\]]?)[.,:;]?$`)
 	numberPartPattern = regexp.MustCompile(`[<>-]|[.,]?\d+([.,]\d+)*`)
 	// decimalCommaPattern matches a comma that cannot be a thousands separator.

@@ -118,5 +118,5 @@ func (e evidence) isDoubtfulNumber() bool {
 		return true
 	}
 	return e.mayLackDigit || !isWellFormed(e.text) || e.match.HasUnexplainedInk || e.match.OCRCorrelation < minDigitCorrelation ||
-		e.match.HasFaintSeparators && mayLackSeparator(e.text)
+		(e.match.HasFaintSeparators || e.isSmallPrint) && mayLackSeparator(e.text)
 }

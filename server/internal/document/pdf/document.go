@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/klippa-app/go-pdfium"
+	"github.com/klippa-app/go-pdfium/enums"
 	pdfiumerrors "github.com/klippa-app/go-pdfium/errors"
 	"github.com/klippa-app/go-pdfium/references"
 	"github.com/klippa-app/go-pdfium/requests"
@@ -62,6 +63,16 @@ func (d *Document) CopyPages(pageIndexes []int) ([]byte, error) {
 		return nil, wrapError("save document", err)
 	}
 	return *saved.FileBytes, nil
+}
+
+// flattenFormFields moves the values of a filled-in form into the page's text layer, in memory.
+func (d *Document) flattenFormFields(pageIndex int) error {
+	form, err := d.instance.FPDF_GetFormType(&requests.FPDF_GetFormType{Document: d.handle})
+	if err != nil || form.FormType == enums.FPDF_FORMTYPE_NONE {
+		return err
+	}
+	_, err = d.instance.FPDFPage_Flatten(&requests.FPDFPage_Flatten{Page: d.selectPage(pageIndex)})
+	return err
 }
 
 func (d *Document) selectPage(pageIndex int) requests.Page {

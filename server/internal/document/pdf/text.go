@@ -35,6 +35,9 @@ type PageText struct {
 
 // ReadText returns the words of a page's text layer.
 func (d *Document) ReadText(pageIndex int) (PageText, error) {
+	if err := d.flattenFormFields(pageIndex); err != nil {
+		return PageText{}, wrapError("flatten form fields", err)
+	}
 	view, err := d.readViewport(pageIndex)
 	if err != nil {
 		return PageText{}, err
