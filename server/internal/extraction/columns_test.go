@@ -86,6 +86,13 @@ func TestCombinesHeaderLines(t *testing.T) {
 		"sodium 138 mmol/L [135,145]")
 }
 
+func TestDoesNotTakeLabelledDatesForAHeader(t *testing.T) {
+	assertRows(t, `
+		Name      EXAMPLE    Date    12/03/25
+		Sodium               140     mmol/L    135-145`,
+		"sodium 140 mmol/L [135,145]")
+}
+
 func TestKeepsTheHeaderOnLaterPages(t *testing.T) {
 	assertRows(t, `
 		Test         Current    Previous    Units     Range

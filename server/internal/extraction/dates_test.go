@@ -81,3 +81,7 @@ func TestListsBothReadingsOfAnAmbiguousBirthDate(t *testing.T) {
 func TestPutsATwoDigitBirthYearBeforeTheReport(t *testing.T) {
 	assertBirthDates(t, "DOB: 16/08/52    Collected: 13/03/25", "1952-08-16")
 }
+
+func TestOmitsAnUncertainDateThatNoOtherDateSupports(t *testing.T) {
+	assert.Nil(t, extractRecognizedText("Collected: 2033-09-25¿"+sodiumRow).ReportDate)
+}

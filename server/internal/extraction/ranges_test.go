@@ -12,6 +12,23 @@ func TestReadsARangeOnTheNextLine(t *testing.T) {
 		"ldl_cholesterol 2.9 mmol/L [,3.4]")
 }
 
+func TestReadsARangeLevelWithTheNameUnderItsValue(t *testing.T) {
+	assertRows(t, `
+		          28 U/L
+		ALT       <41
+		          34 U/L
+		AST       10 - 40`,
+		"alt 28 U/L [,41]",
+		"ast 34 U/L [10,40]")
+}
+
+func TestReadsARangeUnderTheValueBesideATranslation(t *testing.T) {
+	assertRows(t, `
+		Sodium    140 mmol/L
+		钠         (135-145)`,
+		"sodium 140 mmol/L [135,145]")
+}
+
 func TestSelectsTheRangeOfThePrintedSex(t *testing.T) {
 	assertRows(t, `
 		Age/Sex: 45 Yrs / Female

@@ -61,3 +61,23 @@ func TestReviewsAnOutOfRangeValueThatTheLaboratoryDidNotFlag(t *testing.T) {
 		"alt 45 U/L [,41] high",
 		"sodium 148 mmol/L [135,145] !flag_conflict")
 }
+
+func TestProposesAnAbbreviationWithOneMisreadCapital(t *testing.T) {
+	assertRecognizedRows(t, `
+		LOL Cholesterol    2.9    mmol/L    <3.4`,
+		"ldl_cholesterol 2.9 mmol/L [,3.4] !uncertain_name")
+}
+
+func TestProposesARangeThatLostItsDash(t *testing.T) {
+	assertRecognizedRows(t, `
+		Test      Result    Unit      Range
+		Sodium    140       mmol/L    135 = 145`,
+		"sodium 140 mmol/L [135,145] !uncertain_reading")
+}
+
+func TestIgnoresNoiseBesideThePage(t *testing.T) {
+	assertRecognizedRows(t, `
+		          Gamma Glutamyl    30    IU/L    8-61
+		pa¿       Transferase`,
+		"ggt 30 IU/L [8,61]")
+}

@@ -54,13 +54,19 @@ func repairUnit(option *draft) {
 	if biomarker.IsKnownUnit(option.Unit) && strings.Contains(option.Unit, "/") {
 		return
 	}
-	units := option.marker.ListUnits()
-	if index := slices.IndexFunc(units, func(unit string) bool { return suitsNumbers(*option, unit) }); index >= 0 {
-		option.Unit = units[index]
+	units := slices.DeleteFunc(option.marker.ListUnits(), func(unit string) bool { return !suitsNumbers(*option, unit) })
+	if len(units) > 0 {
+		usualIndex := slices.IndexFunc(units, func(unit string) bool { return hasUsualRange(replaceUnit(*option, unit)) })
+		option.Unit = units[max(usualIndex, 0)]
 	}
 }
 
-func suitsNumbers(option draft, unit string) bool {
+func replaceUnit(option draft, unit string) draft {
 	option.Unit = unit
+	return option
+}
+
+func suitsNumbers(option draft, unit string) bool {
+	option = replaceUnit(option, unit)
 	return option.isPlausible() && !hasUnusualRange(option)
 }

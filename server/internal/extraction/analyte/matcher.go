@@ -75,7 +75,7 @@ func NewMatcher(catalogue *biomarker.Catalogue) *Matcher {
 		}
 		matcher.addProfile(markers, pair.Aliases)
 	}
-	matcher.speller.addWords(slices.Concat(lexicon.UrineWords, lexicon.NeutralWords, lexicon.ModifierWords))
+	matcher.speller.addWords(slices.Concat(lexicon.UrineWords, lexicon.NeutralWords, lexicon.ModifierWords, lexicon.OtherTestWords))
 	return matcher
 }
 
@@ -100,7 +100,7 @@ func (m *Matcher) MatchName(text string, isRecognized bool) Match {
 	correctedText, maxQuality := m.speller.correctText(text)
 	corrected := m.matchParsedName(parseName(correctedText))
 	corrected.Quality = min(corrected.Quality, maxQuality)
-	if corrected.Quality >= match.Quality {
+	if corrected.Quality >= match.Quality && corrected.Quality > QualityNone {
 		return corrected
 	}
 	return match

@@ -15,12 +15,13 @@ import (
 var vocabularyData []byte
 
 var lexicon = vocabulary.MustDecode[struct {
-	Synonyms      map[string]string `yaml:"synonyms"`
-	UrineWords    []string          `yaml:"urine_words"`
-	SerumWords    []string          `yaml:"serum_words"`
-	NeutralWords  []string          `yaml:"neutral_words"`
-	ModifierWords []string          `yaml:"modifier_words"`
-	Pairs         []struct {
+	Synonyms       map[string]string `yaml:"synonyms"`
+	UrineWords     []string          `yaml:"urine_words"`
+	SerumWords     []string          `yaml:"serum_words"`
+	NeutralWords   []string          `yaml:"neutral_words"`
+	ModifierWords  []string          `yaml:"modifier_words"`
+	OtherTestWords []string          `yaml:"other_test_words"`
+	Pairs          []struct {
 		Codes   []string `yaml:"codes"`
 		Aliases []string `yaml:"aliases"`
 	} `yaml:"pairs"`

@@ -8,9 +8,19 @@ import (
 	"github.com/hbollon/go-edlib"
 )
 
-// Word lengths from which one and two wrong characters are corrected. Shorter words differ from
-// other names by that much: "MCV" and "MCH", "LDL" and "HDL".
-const minLengthForOneEdit, minLengthForTwoEdits = 5, 9
+const minAbbreviationLength = 3
+
+// editLimits allow no edit in a short word, where one letter makes another name: "MCV" and "MCH".
+var editLimits = []struct {
+	minLength, maxEditCount int
+	quality                 Quality
+}{
+	{minLength: 5, maxEditCount: 1, quality: QualityLikely},
+	{minLength: 7, maxEditCount: 2, quality: QualityPartial},
+}
+
+// confusedCapitals maps a misread capital, in lower case, to the ones that it may stand for in an abbreviation.
+var confusedCapitals = map[rune]string{'o': "dc", 'e': "b", 'm': "h", 'b': "h", 'r': "h", 'n': "h", 'g': "c", 'c': "g"}
 
 var (
 	wordPattern = regexp.MustCompile(`[a-z\d!|]+`)
@@ -68,31 +78,35 @@ func (s *speller) addWords(texts []string) {
 func (s *speller) correctText(text string) (string, Quality) {
 	quality := QualityLikely
 	corrected := wordPattern.ReplaceAllStringFunc(normalizeText(text), func(word string) string {
-		known, editCount := s.findClosestWord(word)
-		if editCount > 1 {
-			quality = QualityPartial
-		}
+		known, wordQuality := s.findClosestWord(word)
+		quality = min(quality, wordQuality)
 		return known
 	})
 	return corrected, quality
 }
 
 // findClosestWord returns word itself when no known word is close to it.
-func (s *speller) findClosestWord(word string) (closest string, editCount int) {
+func (s *speller) findClosestWord(word string) (string, Quality) {
 	if s.knownWords[word] {
-		return word, 0
+		return word, QualityExact
 	}
 	shape := computeShape(word)
 	if known, isFound := s.wordsByShape[shape.text]; isFound {
-		return known, 0
+		return known, QualityLikely
 	}
-	for index, minLength := range []int{minLengthForOneEdit, minLengthForTwoEdits} {
-		maxEditCount := index + 1
+	for _, limit := range editLimits {
 		for _, known := range s.shapes {
-			if len(known.text) >= minLength && shape.isWithinEdits(known, maxEditCount) {
-				return s.wordsByShape[known.text], maxEditCount
+			if len(known.text) >= limit.minLength && shape.isWithinEdits(known, limit.maxEditCount) {
+				return s.wordsByShape[known.text], limit.quality
 			}
 		}
 	}
-	return word, 0
+	for index, character := range word {
+		for _, replacement := range confusedCapitals[character] {
+			if candidate := word[:index] + string(replacement) + word[index+1:]; len(word) >= minAbbreviationLength && s.knownWords[candidate] {
+				return candidate, QualityPartial
+			}
+		}
+	}
+	return word, QualityExact
 }

@@ -67,6 +67,10 @@ modifier_words: [
   previous, desirable, loss, gain, change, control, vision, pressure, mass, function, resistance, sensitivity,
   pancreatic, bone, ratio, feet, inches, tablet, capsule, supplement, intake, profile, panel, studies]
 
+# Tests outside the catalogue whose names resemble an alias, and must not be corrected to it after OCR.
+other_test_words: [haptoglobin, myoglobin, cortisone, oestriol, estriol, oestrone, estrone, proinsulin, procalcitonin,
+  microglobulin, macrocytes, microcytes, myelocytes, manganese, cadmium, nitrate, idl]
+
 # Names of two biomarkers that are printed as one pair, such as 120/80.
 pairs:
   - codes: [systolic_blood_pressure, diastolic_blood_pressure]

@@ -59,6 +59,9 @@ func ArrangePage(source document.Page) Page {
 		}
 		cells = append(cells, newCell(cellWords))
 	}
+	if source.IsRecognized {
+		cells = removeMarginNoise(cells)
+	}
 	return Page{Number: source.Number, Lines: ArrangeLines(cells), IsRecognized: source.IsRecognized}
 }
 

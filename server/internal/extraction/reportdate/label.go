@@ -45,8 +45,9 @@ var phrasesByLabel = vocabulary.MustDecode[map[label]vocabulary.PhraseSet](vocab
 // mention is one printed date.
 type mention struct {
 	notation.Date
-	label label
-	box   document.Box
+	label       label
+	box         document.Box
+	isUncertain bool
 }
 
 func listMentions(pages []layout.Page) []mention {
@@ -80,7 +81,7 @@ func listLineMentions(lines []layout.Line, lineIndex int) []mention {
 		}
 		date, _ := notation.ParseDatePrefix(token.Text)
 		words := readLabelBefore(tokens[labelStart:index])
-		current := mention{Date: date, label: classifyLabel(words), box: token.Box}
+		current := mention{Date: date, label: classifyLabel(words), box: token.Box, isUncertain: token.IsUncertain}
 		if current.label == labelNone && lineIndex > 0 {
 			current.label = classifyLabel(readLabelAbove(lines[lineIndex-1], token))
 		}

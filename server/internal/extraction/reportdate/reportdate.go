@@ -39,13 +39,13 @@ func FindDates(pages []layout.Page) Dates {
 	mentions := listMentions(pages)
 	isMonthFirst, isSettled := settleOrder(mentions)
 	dates := Dates{IsMonthFirst: isMonthFirst}
-	if chosen, isFound := chooseReportMention(mentions, isMonthFirst); isFound {
+	if chosen, isFound := chooseReportMention(mentions, isMonthFirst); isFound && isReliable(chosen, mentions, isMonthFirst) {
 		dates.ReportDate = new(chosen.Resolve(isMonthFirst))
 		if !isSettled && chosen.IsAmbiguous() {
 			dates.AlternateDate = &chosen.MonthFirst
 		}
 	}
-	if births := filterMentions(mentions, labelBirth); len(births) > 0 {
+	if births := filterMentions(mentions, labelBirth); len(births) > 0 && !births[0].isUncertain {
 		dates.BirthDates = listBirthDates(births[0], dates, isSettled)
 	}
 	return dates
@@ -108,6 +108,14 @@ func chooseReportMention(mentions []mention, isMonthFirst bool) (mention, bool) 
 		}
 	}
 	return mention{}, false
+}
+
+// isReliable accepts an uncertain OCR reading only when another printed date is close to it.
+func isReliable(chosen mention, mentions []mention, isMonthFirst bool) bool {
+	return !chosen.isUncertain || slices.ContainsFunc(mentions, func(other mention) bool {
+		dayCount := calendar.CountDays(chosen.Resolve(isMonthFirst), other.Resolve(isMonthFirst))
+		return other != chosen && dayCount >= 0 && dayCount <= maxTurnaroundDays
+	})
 }
 
 func listBirthDates(birth mention, dates Dates, isSettled bool) []time.Time {

@@ -57,7 +57,7 @@ func (p *page) listBands(owner *entry) []band {
 		bands = append(bands, current)
 	}
 	if len(bands) == 0 {
-		return p.joinBoundColumns(owner)
+		return slices.Concat(p.joinBoundColumns(owner), p.restoreRangeDash(owner))
 	}
 	return bands
 }
@@ -71,26 +71,6 @@ func (p *page) isPreviousResult(token *layout.Token) bool {
 	found := p.findColumn(token)
 	return (found.role == rolePrevious && !isBracketed(token) && found.isOver(token)) ||
 		lexicon.PreviousLabels.OccursIn(findLabel(token.Cell.Tokens, token.Index))
-}
-
-// joinBoundColumns reads a range whose bounds have columns of their own.
-func (p *page) joinBoundColumns(owner *entry) []band {
-	bounds := map[role]*layout.Token{}
-	for _, token := range owner.fields.Filter(notation.KindNumber) {
-		if token != owner.values[0].Token {
-			bounds[p.findColumn(token).role] = token
-		}
-	}
-	switch low, high := bounds[roleLow], bounds[roleHigh]; {
-	case low != nil && high != nil:
-		return []band{{Token: high, line: owner.line, text: low.Text + " - " + high.Text}}
-	case low != nil:
-		return []band{{Token: low, line: owner.line, text: ">" + low.Text}}
-	case high != nil:
-		return []band{{Token: high, line: owner.line, text: "<" + high.Text}}
-	default:
-		return nil
-	}
 }
 
 // listLabels returns the texts that may label a range, closest first. Beside a single range, a word

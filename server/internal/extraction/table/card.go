@@ -121,12 +121,13 @@ func (p *page) isCardResult(card *entry) bool {
 		// Several numbers without a unit are the axis of a chart.
 		return !first.hasRival || first.unit != ""
 	}
-	if isLargePrint(card, first.Token) || lexicon.ValueLabels.OccursIn(findLabel(card.fields, first.fieldIndex)) {
+	if lexicon.ValueLabels.OccursIn(findLabel(card.fields, first.fieldIndex)) {
 		return true
 	}
-	hasOwnUnit := card.fields.Contains(notation.KindUnit) && card.acceptsUnit(first.unit)
+	hasOwnUnit := card.fields.Contains(notation.KindUnit) && (p.IsRecognized || card.acceptsUnit(first.unit))
 	isLineOfTitles := card.line.entries[0].isMatched() && len(card.line.entries[0].leading) == 0
-	return hasOwnUnit && isLineOfTitles && countProseWords(first.Cell.Tokens) == 0 && len(p.listBands(card)) <= 1
+	standsOut := isLargePrint(card, first.Token) || len(p.listBands(card)) <= 1
+	return hasOwnUnit && isLineOfTitles && standsOut && countProseWords(first.Cell.Tokens) == 0
 }
 
 // dropEarlierValues removes the history from a card that lists one dated value per line. An undated
@@ -158,4 +159,10 @@ func (p *page) isCloserToNextName(card *entry, selected value) bool {
 	next := below.entries[0]
 	return (next.isCard || next.lacksValue()) &&
 		distanceTolerance*measureDistance(selected.Box, next.getNameBox()) < measureDistance(selected.Box, card.getNameBox())
+}
+
+// isRangeUnderValue reports whether the only value of candidate, such as "<41", is the range of a number over it.
+func (p *page) isRangeUnderValue(candidate *entry) bool {
+	values := candidate.fields.Filter(valueKinds...)
+	return len(values) == 1 && values[0].HasKind(rangeKinds...) && len(p.listValueCellsAbove(candidate, nil)) > 0
 }

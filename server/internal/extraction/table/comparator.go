@@ -30,6 +30,8 @@ func (p *page) isComparatorResult(candidate *entry) bool {
 	}
 	isInTable := p.isInTable(candidate)
 	switch {
+	case lexicon.GuidanceWords.OccursIn(listSentenceStart(candidate).SplitWords()):
+		return false
 	case first.Kind == notation.KindInterval:
 		return true
 	case slices.Contains(candidate.leading, first.Token) || len(rangeCells) > 1:

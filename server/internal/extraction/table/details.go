@@ -27,7 +27,7 @@ func (p *page) attachDetails() {
 		switch {
 		case p.claimedCells[current.getNameCell()] && p.linesByCell[current.getNameCell()] == current.line:
 			current.fields = nil
-		case current.lacksValue():
+		case current.lacksValue() || p.isRangeUnderValue(current):
 			p.attachCard(current)
 		default:
 			p.attachLinesBelow(current)
@@ -141,7 +141,12 @@ func (p *page) selectDetailCells(owner *entry, cells []*layout.Cell) []*layout.C
 	if len(cells) > 1 && areLeftAligned(owner.getNameBox(), cells[0].Box) && !lexicon.RangeLabels.OccursIn(cells[0].Terms) &&
 		!cells[0].Tokens.Contains(rangeKinds...) {
 		// The name column holds a method or the label of an interpretation table.
-		return slices.DeleteFunc(cells[1:], func(cell *layout.Cell) bool { return !p.isInRangeColumn(owner, cell) })
+		mayHaveRangeUnderValue := !owner.fields.Contains(notation.KindInterval) && allLabels.MeasurePrefix(cells[0].Terms) == 0 &&
+			isNameAnnotation(p.linesByCell[cells[0]], cells[:1])
+		return slices.DeleteFunc(cells[1:], func(cell *layout.Cell) bool {
+			isUnderValue := layout.OverlapsHorizontally(cell.Box, owner.getFirstValue().Box) && countProseWords(cell.Tokens) == 0
+			return !p.isInRangeColumn(owner, cell) && (!mayHaveRangeUnderValue || !isUnderValue)
+		})
 	}
 	tokens := layout.NewLine(cells).Tokens
 	hasRangeLabel := lexicon.RangeLabels.MeasurePrefix(cells[0].Terms) > 0

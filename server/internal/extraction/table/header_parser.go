@@ -32,8 +32,24 @@ func (p *page) parseHeader(source *line) *header {
 	if knownCount < 2 || 2*knownCount <= len(parsed.columns) || !parsed.hasRole(roleName, roleResult, rolePrevious, roleUnit) {
 		return nil
 	}
+	if parsed.isLineOfFields() {
+		return nil
+	}
 	parsed.resolveBandColumns()
 	return parsed
+}
+
+// isLineOfFields recognises labelled dates, as in "Collected  12/03/25  Lab No  ...", which head no column.
+func (h *header) isLineOfFields() bool {
+	hasDataColumn := slices.ContainsFunc(h.columns, func(current *column) bool {
+		return !current.isDated && current.hasRole(roleResult, rolePrevious, roleUnit, roleRange)
+	})
+	firstIndex := slices.IndexFunc(h.columns, func(current *column) bool { return current.isDated })
+	if hasDataColumn || firstIndex < 0 {
+		return false
+	}
+	following := h.columns[firstIndex+1:]
+	return len(following) == 0 || (!following[0].isDated && following[0].role != roleFlag)
 }
 
 // resolveBandColumns settles "Low", "Normal" and "High". They hold the result itself when no other

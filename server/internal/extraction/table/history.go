@@ -26,7 +26,7 @@ func containsOnlyYears(tokens layout.Tokens) bool {
 
 // parseDatedColumn parses a header such as "12/03/24", "2023" or "Previous (Mar 2023)".
 func (p *page) parseDatedColumn(cell *layout.Cell) *column {
-	if len(cell.Terms) > maxHeaderWordCount+1 {
+	if len(cell.Terms) > maxHeaderWordCount+1 || cell.Tokens[0].Text == ":" {
 		return nil
 	}
 	dated := &column{role: roleResult, box: cell.Box, isDated: true}

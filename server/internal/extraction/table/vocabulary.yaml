@@ -28,7 +28,7 @@ value_labels: [result, results, value, your result, your value, your level, your
   observed, measured, you, this year, this visit]
 range_labels: [reference, ref, range, interval, normal range, normal value, normal values, reference value,
   reference values, ref value, standard range, healthy range, expected, expected value, target, goal, limits, cut off,
-  cutoff, rr, biological, bio]
+  cutoff, biological, bio]
 previous_labels: [previous, previously, prev, prior, last, earlier, baseline, change, up from, down from, from,
   previous result, previous value, last result, last value, prior result, last year, last visit]
 status_labels: [in range, out of range, within range, above range, below range, outside range, within normal range,
