@@ -19,6 +19,16 @@ test('answers a cholesterol question with a citation that opens the LDL row', as
   await expect(page.getByRole('button', { name: /^LDL/ }).first()).toBeInViewport();
 });
 
+test('shows a long answer from its start', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openScreen('/ask', await createMemberWithSeries(RISING_LDL));
+
+  await askQuestion({ app, page }, 'Is my cholesterol changing?');
+
+  await expect(app.findText(/^Your LDL cholesterol/)).toBeInViewport();
+  await expect(app.findText('Is my cholesterol changing?')).toBeInViewport({ ratio: 1 });
+});
+
 test('answers an emergency symptom with a button that calls 995', async ({ app, page }) => {
   await app.openScreen('/ask', await createMember());
 

@@ -35,3 +35,16 @@ test('deletes the synced days when asked to on disconnecting', async ({ app, pag
   ).toBeVisible();
   expect((await api.GET('/metrics')).data!.items).toEqual([]);
 });
+
+test('answers "Ask about this" on a metric with a citation of that metric', async ({
+  app,
+  page,
+}) => {
+  await connectHealthStore(app, 30);
+  await app.openScreen('/metrics/sleep_minutes');
+
+  await app.pressButton('Ask about this');
+  await app.pressButton(/^Your data: Sleep/);
+
+  await expect(page).toHaveURL('/metrics/sleep_minutes');
+});

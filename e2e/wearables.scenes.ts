@@ -82,6 +82,20 @@ defineScene('metric-selected-day', async ({ app, page }) => {
   await app.findText('Show average').waitFor();
 });
 
+defineScene('metric-tiles', async ({ app, page }) => {
+  await app.openScreen('/', await signInDemoMember());
+  await page
+    .getByRole('button', { name: /^Sleep, / })
+    .evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
+});
+
+defineScene('metric-report-context', async ({ app }) => {
+  const member = await signInDemoMember();
+  const [trend] = (await member.api.GET('/trends')).data!.items;
+  await app.openScreen(`/biomarkers/${trend!.biomarkerCode}`, member);
+  await app.findText('The 30 days before').evaluate((title) => title.scrollIntoView());
+});
+
 defineScene('metric-empty', async ({ app }) => {
   await app.openScreen('/metrics/hrv_ms', await createMember());
   await app.findText('Open Connections').waitFor();

@@ -46,14 +46,17 @@ export function ExchangeList({ conversation }: { conversation: Conversation }): 
   const [listHeight, setListHeight] = useState(0);
   const [latestLayout, setLatestLayout] = useState<{ id: string; height: number }>();
 
-  // Each new exchange is shown from its start, since an answer leads with its main point.
+  const isUrgent = exchanges[0]?.answer?.kind === 'urgent_care';
+
+  // A new exchange is shown from its start, where an answer has its main point. An urgent one is
+  // shown from its end, where the call buttons are.
   useEffect(() => {
     if (!latestLayout || listHeight === 0 || scrolledExchangeIdRef.current === latestLayout.id)
       return;
     scrolledExchangeIdRef.current = latestLayout.id;
-    const offset = Math.max(0, latestLayout.height - listHeight);
+    const offset = isUrgent ? 0 : Math.max(0, latestLayout.height - listHeight);
     listRef.current?.scrollToOffset({ offset, animated: false });
-  }, [latestLayout, listHeight]);
+  }, [isUrgent, latestLayout, listHeight]);
 
   function loadEarlierPage(): void {
     const { hasNextPage, isFetchingNextPage, isFetchNextPageError } = historyQuery;

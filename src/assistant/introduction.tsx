@@ -1,17 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AddReportButton } from '@/home/add-report-button';
 import { strings } from '@/i18n';
-import { Card, RowGroup } from '@/ui/card';
+import { BrandBackground } from '@/ui/brand/brand-background';
+import { SunriseArtwork } from '@/ui/brand/sunrise-artwork';
+import { RowGroup } from '@/ui/card';
 import { Entrance } from '@/ui/entrance';
-import { FeatureRow } from '@/ui/feature-row';
 import { Icon } from '@/ui/icon';
 import { QueryView } from '@/ui/query-view';
 import { SectionLabel } from '@/ui/section-label';
@@ -24,6 +23,27 @@ const text = strings.assistant;
 
 const rowClasses = 'flex-row items-center gap-3 px-card py-4';
 
+interface IntroductionCardProps {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+function IntroductionCard({ title, message, children }: IntroductionCardProps): ReactElement {
+  return (
+    <BrandBackground className="gap-4 rounded-card border border-border p-gutter">
+      <SunriseArtwork size={400} className="right-3 top-3" hasDots={false} />
+      <View className="gap-2">
+        <Text role="heading" variant="title" className="pr-14">
+          {title}
+        </Text>
+        <Text color="secondary">{message}</Text>
+      </View>
+      {children}
+    </BrandBackground>
+  );
+}
+
 function SuggestedQuestions({
   questions,
   conversation,
@@ -34,9 +54,7 @@ function SuggestedQuestions({
   const { title, message, suggestionsTitle } = text.introduction;
   return (
     <>
-      <Card>
-        <FeatureRow icon={Sunrise} title={title} body={message} />
-      </Card>
+      <IntroductionCard title={title} message={message} />
       <SectionLabel title={suggestionsTitle} />
       <RowGroup>
         {questions.map((question) => (
@@ -60,10 +78,9 @@ function ExampleQuestions({ questions }: { questions: string[] }): ReactElement 
   const { title, message, suggestionsTitle } = text.noRecords;
   return (
     <>
-      <Card className="gap-4">
-        <FeatureRow icon={FileText} title={title} body={message} />
+      <IntroductionCard title={title} message={message}>
         <AddReportButton />
-      </Card>
+      </IntroductionCard>
       <SectionLabel title={suggestionsTitle} />
       <RowGroup>
         {questions.map((question) => (

@@ -106,7 +106,7 @@ export const wearables = {
     neverSynced: 'Not synced yet',
     synced: (provider: string) => `${provider} is up to date`,
     nothingSynced: (provider: string) => `Nothing came through from ${provider}`,
-    storeDescription: 'Your phone, watch and apps',
+    storeDescription: 'Phone and watch',
     appDescription: (store: string) => `Through ${store}`,
     sharingSteps: {
       oura: (store: string) => `In the Oura app’s settings, turn on sharing with ${store}.`,

@@ -62,7 +62,7 @@ function ProviderHeader({
   return (
     <View className="flex-row flex-wrap items-center gap-3">
       <IconTile icon={icon} tone={unavailableReason ? 'neutral' : tone} />
-      <View className="min-w-20 flex-1 gap-0.5">
+      <View className="grow-[100] basis-24 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text role="heading" variant="label">
             {name}
@@ -84,6 +84,7 @@ function ProviderHeader({
           providerName={name}
           variant={isSourceApp(provider) ? 'tinted' : 'primary'}
           isLoading={sync.isSyncing}
+          className="grow"
           onPress={sync.startConnection}
         />
       )}

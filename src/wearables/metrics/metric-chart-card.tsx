@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import type { MetricSeries, SeriesPoint } from '@/api/schema';
 import { strings } from '@/i18n';
-import { formatDate, formatDayMonth } from '@/i18n/dates';
+import { formatDayMonth } from '@/i18n/dates';
 import { Card, Divider } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
 
 import { MetricChart } from './metric-chart';
-import { METRIC_DEFINITIONS } from './metric-definitions';
+import { isPartialTotal, METRIC_DEFINITIONS } from './metric-definitions';
 import { MetricLabel } from './metric-label';
 import { formatMetricDate } from './metric-text';
 import { MetricValue } from './metric-value';
@@ -54,7 +54,7 @@ function Headline({
         />
       ) : (
         <Text variant="caption" color="tertiary" className="min-h-5">
-          {`${formatDayMonth(startDate)} – ${formatDate(endDate)}`}
+          {`${formatDayMonth(startDate)} – ${formatDayMonth(endDate)}`}
         </Text>
       )}
     </View>
@@ -83,8 +83,9 @@ export function MetricChartCard({ series, metricWindow }: MetricChartCardProps):
   const { days, points } = metricWindow;
   const { extremeLabels } = METRIC_DEFINITIONS[series.metric];
   const pointsByValue = [...points].sort((left, right) => left.value - right.value);
-  const minPoint = pointsByValue[0];
   const maxPoint = pointsByValue.at(-1);
+  const minPoint =
+    pointsByValue.find(({ date }) => !isPartialTotal(series.metric, date)) ?? maxPoint;
 
   if (!minPoint || !maxPoint) {
     return (

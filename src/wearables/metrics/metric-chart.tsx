@@ -18,6 +18,8 @@ import type { MetricDay } from './metric-window';
 
 const CHART_HEIGHT = 220;
 const DAYS_PER_WEEK = 7;
+/** Keeps a recorded zero distinguishable from a gap. */
+const MIN_BAR_HEIGHT = 2;
 const UNSELECTED_BAR_OPACITY = 0.3;
 
 interface DailyChartProps {
@@ -51,6 +53,7 @@ function DailyBarChart(props: DailyChartProps): ReactElement {
           width={width}
           height={height}
           theme={chartTheme}
+          yTickCount={4}
           tooltip={false}
           selectionAnimation={false}
           formatXLabel={(date) => props.formatDateLabel(new Date(date))}
@@ -59,9 +62,9 @@ function DailyBarChart(props: DailyChartProps): ReactElement {
           renderBar={({ bar }) => (
             <Rect
               x={bar.x}
-              y={bar.y}
+              y={Math.min(bar.y, bar.baselineY - MIN_BAR_HEIGHT)}
               width={bar.width}
-              height={bar.height}
+              height={Math.max(bar.height, MIN_BAR_HEIGHT)}
               rx={Math.min(bar.width / 2, radii.small)}
               fill={colors[`${props.tone}Fill`]}
               opacity={

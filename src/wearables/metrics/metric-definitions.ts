@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
 import Activity from 'lucide-react-native/icons/activity';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Flame from 'lucide-react-native/icons/flame';
@@ -8,6 +9,7 @@ import Moon from 'lucide-react-native/icons/moon';
 
 import type { Metric } from '@/api/schema';
 import { strings } from '@/i18n';
+import { parseDate } from '@/i18n/dates';
 import type { IconComponent } from '@/ui/icon';
 import type { Tone } from '@/ui/tokens';
 
@@ -74,3 +76,7 @@ export const METRIC_DEFINITIONS: Record<Metric, MetricDefinition> = {
 
 /** In display order. */
 export const METRICS = Object.keys(METRIC_DEFINITIONS) as Metric[];
+
+export function isPartialTotal(metric: Metric, date: string): boolean {
+  return METRIC_DEFINITIONS[metric].isCumulative && isToday(parseDate(date));
+}

@@ -26,7 +26,7 @@ function renderMetric(overrides: Partial<MetricSeries> = {}) {
     ],
     ...overrides,
   });
-  return renderApp({ url: '/metrics/resting_hr', state: { now, metricSeries: [series] } });
+  return renderApp({ url: `/metrics/${series.metric}`, state: { now, metricSeries: [series] } });
 }
 
 function getChartProps() {
@@ -78,6 +78,15 @@ describe('Metric', () => {
 
     expect(screen.getByText('Lowest · 27 Mar')).toBeOnTheScreen();
     expect(screen.getByText('Highest · 10 Mar')).toBeOnTheScreen();
+  });
+
+  it("does not call today's unfinished step count the lowest", async () => {
+    await renderMetric({
+      metric: 'steps',
+      points: [buildPoint('2026-03-30', 8200), buildPoint('2026-03-31', 40)],
+    });
+
+    expect(screen.getByText('Lowest · 30 Mar')).toBeOnTheScreen();
   });
 
   it('says when the period has no data', async () => {

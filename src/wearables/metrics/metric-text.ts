@@ -5,7 +5,7 @@ import type { Metric } from '@/api/schema';
 import { strings } from '@/i18n';
 import { formatWeekdayDate, parseDate } from '@/i18n/dates';
 
-import { METRIC_DEFINITIONS } from './metric-definitions';
+import { isPartialTotal } from './metric-definitions';
 
 const text = strings.wearables;
 
@@ -15,9 +15,8 @@ export function formatMetricDate(
   date: string,
   formatOtherDate: (date: string) => string = formatWeekdayDate,
 ): string {
-  if (isToday(parseDate(date))) {
-    return METRIC_DEFINITIONS[metric].isCumulative ? text.todaySoFar : text.today;
-  }
+  if (isPartialTotal(metric, date)) return text.todaySoFar;
+  if (isToday(parseDate(date))) return text.today;
   return isYesterday(parseDate(date)) ? text.yesterday : formatOtherDate(date);
 }
 

@@ -4,6 +4,9 @@ import { Text } from '@/ui/text';
 
 import { splitDisplayValue } from './metric-text';
 
+/** One space in the unit's size is too narrow beside a large figure. */
+const SEPARATOR = '  ';
+
 interface MetricValueProps {
   value: string;
   unit: string;
@@ -12,13 +15,15 @@ interface MetricValueProps {
 
 /** Like `Quantity`, for a value that can hold several units, as a duration does. */
 export function MetricValue({ value, unit, variant }: MetricValueProps): ReactElement {
+  const parts = splitDisplayValue(value, unit);
   return (
     <Text variant={variant}>
-      {splitDisplayValue(value, unit).map((part) => (
+      {parts.map((part, index) => (
         <Fragment key={part.unit}>
           {part.figure}
           <Text variant={variant === 'display' ? 'label' : 'overline'} color="secondary">
-            {` ${part.unit} `}
+            {SEPARATOR + part.unit}
+            {index < parts.length - 1 && SEPARATOR}
           </Text>
         </Fragment>
       ))}

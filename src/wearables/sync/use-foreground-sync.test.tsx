@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import type { Connection } from '@/api/schema';
 import { buildSyncedConnection } from '@test/api/wearables';
 import { setAppState } from '@test/app-state';
@@ -56,6 +58,17 @@ describe('useForegroundSync', () => {
     await returnToForeground(60_000);
 
     expect(device.healthStore.readSamples).toHaveBeenCalledTimes(1);
+  });
+
+  it('syncs when the network comes back', async () => {
+    const { device, getSyncCount } = await launchWithConnection();
+    await disconnectNetwork(device);
+    await advanceTime(60_000);
+
+    act(() => device.networkMonitor.setConnected(true));
+    await advanceTime(1);
+
+    expect(getSyncCount()).toBe(2);
   });
 
   it.each<Partial<Connection>>([{ status: 'disconnected' }, { provider: 'google_health' }])(

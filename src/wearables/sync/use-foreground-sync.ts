@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
 import { queryClient } from '@/api/query-client';
@@ -35,12 +35,20 @@ async function syncDueConnections(healthStore: HealthStore): Promise<void> {
 export function useForegroundSync(): void {
   const { healthStore } = useDevice();
   const isOnline = useIsOnline();
+  const lastAttemptMsRef = useRef(0);
 
   useEffect(() => {
     if (!isOnline) return undefined;
-    // The connectivity banner reports a failed request, and the next foreground repeats the sync.
-    const startSync = (): void => void syncDueConnections(healthStore).catch(() => undefined);
-    if (focusManager.isFocused()) startSync();
+
+    function startSync(): void {
+      lastAttemptMsRef.current = Date.now();
+      // The connectivity banner reports a failed request, and the next foreground repeats the sync.
+      syncDueConnections(healthStore).catch(() => undefined);
+    }
+
+    // A failed upload is itself followed by a reconnection, which must not start a loop.
+    const isRecentAttempt = Date.now() - lastAttemptMsRef.current < MIN_SYNC_INTERVAL_MS;
+    if (focusManager.isFocused() && !isRecentAttempt) startSync();
     return focusManager.subscribe((isFocused) => isFocused && startSync());
   }, [healthStore, isOnline]);
 }
