@@ -6,7 +6,17 @@ import { expect, test } from './harness/fixtures';
 import { createMember, seedReport } from './harness/member';
 import { buildReportPdf } from './harness/report-pdf';
 
-const ENTITY_FILE_NAMES = ['account.json'];
+const ENTITY_FILE_NAMES = [
+  'account',
+  'chat',
+  'connections',
+  'family',
+  'metrics',
+  'reports',
+  'result-rows',
+  'shares',
+  'sparks',
+].map((entity) => `data/${entity}.json`);
 
 test('an export holds every entity as JSON and both original files', async ({ app, page }) => {
   const member = await createMember();
@@ -23,6 +33,7 @@ test('an export holds every entity as JSON and both original files', async ({ ap
   const archive = await JSZip.loadAsync(await readFile(await (await download).path()));
   const pdfs = await Promise.all(archive.file(/\.pdf$/).map((entry) => entry.async('nodebuffer')));
   expect(Object.keys(archive.files)).toEqual(expect.arrayContaining(ENTITY_FILE_NAMES));
+  expect(JSON.parse(await archive.file('data/reports.json')!.async('text'))).toHaveLength(2);
   expect(pdfs.sort(Buffer.compare)).toEqual([earlierPdf, laterPdf].sort(Buffer.compare));
 });
 

@@ -73,7 +73,7 @@ export function createFakeFileTransfer(server: InMemoryApi, files: Files) {
     downloadFile: jest.fn(async ({ fileName, onProgress, ...request }: DownloadRequest) => {
       const response = await server.handleRequest({ ...request, method: 'GET' });
       const content = new Uint8Array(await response.arrayBuffer());
-      onProgress(content.length);
+      onProgress({ receivedByteCount: content.length, totalByteCount: content.length });
       const uri = response.ok ? await files.writeTemporaryFile(fileName, content) : null;
       return { status: response.status, uri };
     }),

@@ -34,7 +34,8 @@ export const browserFileTransfer: FileTransfer = {
   async downloadFile(request) {
     const xhr = new XMLHttpRequest();
     xhr.responseType = 'blob';
-    xhr.onprogress = ({ loaded }) => request.onProgress(loaded);
+    xhr.onprogress = ({ loaded, total }) =>
+      request.onProgress({ receivedByteCount: loaded, totalByteCount: total || null });
     await sendXhr(xhr, request);
     return {
       status: xhr.status,

@@ -1,4 +1,4 @@
-import type { FileTransfer } from '@/device/file-transfer';
+import type { DownloadProgress, FileTransfer } from '@/device/file-transfer';
 import type { PickedFile } from '@/device/pickers';
 
 import { resolveApiUrl } from './api-url';
@@ -19,7 +19,7 @@ export interface Download {
   path: string;
   fileName: string;
   signal?: AbortSignal;
-  onProgress?(receivedByteCount: number): void;
+  onProgress?(progress: DownloadProgress): void;
 }
 
 export async function uploadReportFile(
@@ -58,9 +58,9 @@ export async function downloadFile(
         ...options,
         url: resolveApiUrl(download.path),
         fileName: download.fileName,
-        onProgress(receivedByteCount) {
+        onProgress(progress) {
           restartTimeout();
-          download.onProgress?.(receivedByteCount);
+          download.onProgress?.(progress);
         },
       }),
     download.signal,

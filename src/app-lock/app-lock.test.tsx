@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { runSystemDialog } from '@/device/system-dialog';
 import { buildUser } from '@test/api/account';
 import { setAppState } from '@test/app-state';
-import { advanceTime, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 
 import { SYSTEM_DIALOG_TIMEOUT_MS } from './use-app-lock';
 

@@ -16,9 +16,15 @@ export interface UploadRequest extends TransferRequest {
   onProgress(sentFraction: number): void;
 }
 
+export interface DownloadProgress {
+  receivedByteCount: number;
+  /** Null until it is known, and for a response without a Content-Length. */
+  totalByteCount: number | null;
+}
+
 export interface DownloadRequest extends TransferRequest {
   fileName: string;
-  onProgress(receivedByteCount: number): void;
+  onProgress(progress: DownloadProgress): void;
 }
 
 /** Both methods resolve for any HTTP status and reject when the transfer itself fails. */
@@ -53,7 +59,11 @@ export const nativeFileTransfer: FileTransfer = {
         headers,
         signal,
         idempotent: true,
-        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress({
+            receivedByteCount: bytesWritten,
+            totalByteCount: totalBytes > 0 ? totalBytes : null,
+          }),
       });
       return { status: 200, uri: destination.uri };
     } catch (error) {

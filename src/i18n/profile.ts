@@ -1,3 +1,7 @@
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(1)} MB`;
+}
+
 export const profile = {
   title: 'Profile',
   hiddenEmail: 'Your account',
@@ -54,7 +58,10 @@ export const profile = {
     caution: 'The ZIP file has no password. Save it somewhere only you can open.',
     action: 'Export ZIP',
     preparing: 'Preparing your export',
-    downloaded: (megabytes: string): string => `${megabytes} MB`,
+    downloaded: (receivedByteCount: number, totalByteCount: number | null): string =>
+      totalByteCount
+        ? `${formatMegabytes(receivedByteCount)} of ${formatMegabytes(totalByteCount)}`
+        : formatMegabytes(receivedByteCount),
   },
   privacy: 'Privacy notice',
   disclaimer: 'Medical disclaimer',

@@ -31,14 +31,18 @@ it('deletes its copy even when the share sheet fails', async () => {
   expect(device.files.temporaryFiles.size).toBe(0);
 });
 
-it('shows how much has downloaded', async () => {
+it.each([
+  [40_000_000, '12.4 MB of 40.0 MB'],
+  [null, '12.4 MB'],
+])('shows progress towards %s bytes as %s', async (totalByteCount, expectedText) => {
+  const progress = { receivedByteCount: 12_400_000, totalByteCount };
   const { server, device } = await renderApp({ url });
   server.stallRoute('GET /export');
 
   await pressButton('Export ZIP');
-  act(() => device.fileTransfer.downloadFile.mock.lastCall?.[0].onProgress(12_400_000));
+  act(() => device.fileTransfer.downloadFile.mock.lastCall?.[0].onProgress(progress));
 
-  expect(screen.getByText('12.4 MB')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('offers the export again, without an error, after Cancel', async () => {

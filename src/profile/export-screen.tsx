@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/error-message';
+import type { DownloadProgress } from '@/device/file-transfer';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/card';
@@ -19,25 +20,29 @@ import { Text } from '@/ui/text';
 
 import { useAccountExport } from './use-account-export';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-
 const text = strings.profile.export;
 
-interface ExportProgressProps {
-  receivedByteCount: number;
+interface ExportProgressProps extends DownloadProgress {
   onCancel: () => void;
 }
 
-function ExportProgress({ receivedByteCount, onCancel }: ExportProgressProps): ReactElement {
+function ExportProgress({
+  receivedByteCount,
+  totalByteCount,
+  onCancel,
+}: ExportProgressProps): ReactElement {
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label">{text.preparing}</Text>
         <Text isNumeric variant="caption" color="secondary">
-          {text.downloaded((receivedByteCount / BYTES_PER_MEGABYTE).toFixed(1))}
+          {receivedByteCount > 0 && text.downloaded(receivedByteCount, totalByteCount)}
         </Text>
       </View>
-      <ProgressBar accessibilityLabel={text.preparing} />
+      <ProgressBar
+        accessibilityLabel={text.preparing}
+        progress={totalByteCount ? receivedByteCount / totalByteCount : undefined}
+      />
       <Button label={strings.common.cancel} variant="secondary" onPress={onCancel} />
     </View>
   );
@@ -45,10 +50,8 @@ function ExportProgress({ receivedByteCount, onCancel }: ExportProgressProps): R
 
 function ExportControls(): ReactElement {
   const isOnline = useIsOnline();
-  const { receivedByteCount, error, startExport, cancelExport } = useAccountExport();
-  if (receivedByteCount !== null) {
-    return <ExportProgress receivedByteCount={receivedByteCount} onCancel={cancelExport} />;
-  }
+  const { progress, error, startExport, cancelExport } = useAccountExport();
+  if (progress) return <ExportProgress {...progress} onCancel={cancelExport} />;
   return (
     <>
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}

@@ -4,11 +4,12 @@ import { useEffect, useRef, useState } from 'react';
 import { hasErrorCode } from '@/api/api-error';
 import { downloadFile } from '@/api/transfers';
 import { useDevice } from '@/device/device';
+import type { DownloadProgress } from '@/device/file-transfer';
 import { formatIsoDate } from '@/i18n/dates';
 
 interface AccountExport {
-  /** Null except during the download. The archive is streamed, so its total size is unknown. */
-  receivedByteCount: number | null;
+  /** Null except during the download. */
+  progress: DownloadProgress | null;
   error: Error | null;
   startExport(): void;
   cancelExport(): void;
@@ -17,7 +18,7 @@ interface AccountExport {
 /** Downloads the archive, opens it in the share sheet, then deletes the phone's copy. */
 export function useAccountExport(): AccountExport {
   const { files, fileTransfer } = useDevice();
-  const [receivedByteCount, setReceivedByteCount] = useState<number | null>(null);
+  const [progress, setProgress] = useState<DownloadProgress | null>(null);
   const abortController = useRef<AbortController>(null);
 
   useEffect(() => () => abortController.current?.abort(), []);
@@ -26,15 +27,15 @@ export function useAccountExport(): AccountExport {
     async mutationFn() {
       const fileName = `terang-export-${formatIsoDate(new Date())}.zip`;
       abortController.current = new AbortController();
-      setReceivedByteCount(0);
+      setProgress({ receivedByteCount: 0, totalByteCount: null });
       const uri = await downloadFile(fileTransfer, {
         path: '/export',
         fileName,
         signal: abortController.current.signal,
         // A native progress event can arrive after the download has ended.
-        onProgress: (byteCount) =>
-          setReceivedByteCount((previousCount) => (previousCount === null ? null : byteCount)),
-      }).finally(() => setReceivedByteCount(null));
+        onProgress: (latestProgress) =>
+          setProgress((previousProgress) => previousProgress && latestProgress),
+      }).finally(() => setProgress(null));
       await files
         .shareFile({ uri, name: fileName, mimeType: 'application/zip' })
         .finally(() => files.deleteTemporaryFile(uri));
@@ -42,7 +43,7 @@ export function useAccountExport(): AccountExport {
   });
 
   return {
-    receivedByteCount,
+    progress,
     error: hasErrorCode(error, 'cancelled') ? null : error,
     startExport: mutate,
     cancelExport: () => abortController.current?.abort(),
