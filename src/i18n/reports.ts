@@ -6,7 +6,7 @@ const add = {
   title: 'Add a report',
   subtitle: 'A blood test, health screening, check-up or radiology report.',
   sources: {
-    document: { label: 'Choose a PDF', description: 'From your files. This reads best.' },
+    document: { label: 'Choose a PDF', description: 'The most accurate way to add one' },
     camera: { label: 'Take photos', description: 'One photo for each page' },
     library: { label: 'Choose photos', description: 'From your photo library' },
   },
@@ -93,6 +93,7 @@ const detail = {
   failureNote: 'The file stays in your Locker.',
   addMissedResult: 'Add a result we missed',
   addAnother: 'Add a clearer copy',
+  unconfirmedCritical: (name: string): string => `${name}, if we read it right`,
   viewResult: 'View result',
   missingDate: {
     title: 'When was this report?',
@@ -125,10 +126,10 @@ const detail = {
   },
   sections: {
     review: 'Please check these',
-    reviewHint: 'They stay out of your summary and trends until you confirm them.',
+    reviewHint: 'They aren’t flagged or tracked until you confirm them.',
     attention: 'Results to look at',
     notInterpreted: 'Not interpreted',
-    notInterpretedHint: 'We don’t recognise these lines. Tap one to match it to a test.',
+    notInterpretedHint: 'Lines we don’t recognise. Tap one to match it to a test.',
     inRange: (count: number, total: number): string => `${count} of ${total} in range`,
   },
   narrative: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Report } from '@/api/schema';
+import type { Report, ResultCounts } from '@/api/schema';
 import { strings } from '@/i18n';
 import { describeReport } from '@/reports/report-text';
 import { reportTypeIcons } from '@/reports/report-types';
@@ -15,22 +15,24 @@ interface StatusBadge {
   tone: Tone;
 }
 
-const COUNT_BADGES = [
-  { key: 'outOfRange', tone: 'warning' },
-  { key: 'needsReview', tone: 'info' },
-  { key: 'notInterpreted', tone: 'neutral' },
-] as const;
+function listCountBadge(counts: ResultCounts, key: keyof ResultCounts, tone: Tone): StatusBadge[] {
+  return counts[key] > 0 ? [{ label: `${counts[key]} ${strings.home.counts[key]}`, tone }] : [];
+}
 
-/** The in-range count is shown only alone, so that it never reassures over another badge. */
+/** Returns only the most pressing tier, so that "in range" never reassures over anything else. */
 function listBadges({ status, reportDate, counts }: Report): StatusBadge[] {
   if (status === 'processing') return [{ label: text.processing, tone: 'info' }];
   if (status === 'failed') return [{ label: text.failed, tone: 'danger' }];
-  const badges: StatusBadge[] = COUNT_BADGES.filter(({ key }) => counts[key] > 0).map(
-    ({ key, tone }) => ({ label: `${counts[key]} ${strings.home.counts[key]}`, tone }),
-  );
-  if (reportDate === null) badges.unshift({ label: text.undated, tone: 'info' });
-  if (badges.length > 0 || counts.inRange === 0) return badges;
-  return [{ label: `${counts.inRange} ${strings.home.counts.inRange}`, tone: 'accent' }];
+  const tiers: StatusBadge[][] = [
+    [
+      ...(reportDate === null ? [{ label: text.undated, tone: 'info' } as const] : []),
+      ...listCountBadge(counts, 'outOfRange', 'warning'),
+      ...listCountBadge(counts, 'needsReview', 'info'),
+    ],
+    listCountBadge(counts, 'notInterpreted', 'neutral'),
+    listCountBadge(counts, 'inRange', 'accent'),
+  ];
+  return tiers.find((badges) => badges.length > 0) ?? [];
 }
 
 interface ReportRowProps {

@@ -36,6 +36,8 @@ export function useReportDetailsForm(report?: Report): UseFormReturn<ReportDetai
   return useForm({
     resolver: zodResolver(report ? storedReportSchema : newReportSchema),
     values: { type, reportDate, title },
+    // Processing can set the date while the member is typing a title.
+    resetOptions: { keepDirtyValues: true },
   });
 }
 

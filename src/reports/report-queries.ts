@@ -43,15 +43,15 @@ export function useReportQuery(id: string): UseQueryResult<ReportDetail | null> 
 }
 
 /** Applies a saved change to the cache first, so that it shows even if the refetch fails. */
-export async function refreshReport(
+export function refreshReport(
   id: string,
   applyChange: (report: ReportDetail) => ReportDetail,
-): Promise<void> {
+): void {
   queryClient.setQueryData<ReportDetail | null>(
     queryKeys.report(id),
     (report) => report && applyChange(report),
   );
-  await invalidateHealthData(id);
+  void invalidateHealthData(id);
 }
 
 export function useUpdateReportMutation(

@@ -10,6 +10,7 @@ import { BrandBackground } from '@/ui/brand/brand-background';
 import { SunriseArtwork } from '@/ui/brand/sunrise-artwork';
 import { PressableCard } from '@/ui/card';
 import { Entrance } from '@/ui/entrance';
+import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -39,8 +40,8 @@ export function SourceChooser({
       >
         <BrandBackground className="gap-1 p-card">
           <SunriseArtwork size={380} hasDots={false} className="bottom-0 right-12" />
-          <IconTile icon={FileUp} />
-          <Text variant="heading" className="mt-6">
+          <Icon icon={FileUp} color="accent" size={32} strokeWidth={1.7} />
+          <Text variant="heading" className="mt-10">
             {text.sources.document.label}
           </Text>
           <Text variant="caption" className="mr-20">

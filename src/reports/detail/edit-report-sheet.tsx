@@ -39,7 +39,7 @@ export function EditReportSheet({ report, ...controls }: EditReportSheetProps): 
       title={strings.reports.detail.editTitle}
       hasUnsavedChanges={form.formState.isDirty}
       onClosed={() => {
-        form.reset();
+        form.reset(undefined, { keepDirtyValues: false });
         updateMutation.reset();
       }}
       footer={

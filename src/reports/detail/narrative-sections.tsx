@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { groupItems } from '@/collections/grouping';
 import { strings } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Card, RowGroup } from '@/ui/card';
-import { CitationChip } from '@/ui/citation-chip';
 import { ListHeading } from '@/ui/list-heading';
 import { openWebPage } from '@/ui/open-web-page';
 import { Text } from '@/ui/text';
@@ -57,7 +57,7 @@ function QuoteSection({ reportId, title, tone, passages }: QuoteSectionProps): R
 
 function GlossaryRow({ term, definition, isNegated, source }: GlossaryTerm): ReactElement {
   return (
-    <View className="items-start gap-1 px-card pb-2 pt-4">
+    <View className="items-start gap-1 px-card pb-1 pt-4">
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text role="heading" variant="label" className="shrink">
           {term}
@@ -65,9 +65,11 @@ function GlossaryRow({ term, definition, isNegated, source }: GlossaryTerm): Rea
         {isNegated && <Badge label={text.negated} />}
       </View>
       <Text color="secondary">{definition}</Text>
-      <CitationChip
-        kind="science"
+      <TextButton
         label={source.publisher}
+        icon={BookOpen}
+        color="info"
+        className="-mt-1.5"
         onPress={() => openWebPage(source.url)}
       />
     </View>

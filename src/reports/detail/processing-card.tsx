@@ -6,7 +6,7 @@ import { strings } from '@/i18n';
 import { BrandBackground } from '@/ui/brand/brand-background';
 import { SunriseArtwork } from '@/ui/brand/sunrise-artwork';
 import { Card } from '@/ui/card';
-import { IconTile } from '@/ui/icon-tile';
+import { Icon } from '@/ui/icon';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 
@@ -17,7 +17,7 @@ export function ProcessingCard(): ReactElement {
     <Card hasPadding={false}>
       <BrandBackground className="gap-5 p-card pr-24">
         <SunriseArtwork size={340} hasDots={false} className="bottom-0 right-14" />
-        <IconTile icon={ScanText} />
+        <Icon icon={ScanText} color="accent" size={32} strokeWidth={1.7} />
         <Text role="heading" variant="heading">
           {text.title}
         </Text>

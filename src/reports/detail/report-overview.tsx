@@ -9,7 +9,7 @@ import { Entrance } from '@/ui/entrance';
 import { Notice } from '@/ui/notice';
 import { ScreenHeader } from '@/ui/screen-header';
 
-import { OriginalSection } from '../pages/original-section';
+import { OriginalCard } from '../pages/original-card';
 import { openAddReport } from '../report-navigation';
 import { isExtracted } from '../report-status';
 import { describeReport } from '../report-text';
@@ -31,12 +31,12 @@ function ExtractedOverview({ report, onOpenResult, onDelete }: ReportOverviewPro
   const isOnline = useIsOnline();
   return (
     <Entrance className="gap-card-gap">
-      {report.rows.map(({ id, name, criticalNotice }) =>
+      {report.rows.map(({ id, name, needsReview, criticalNotice }) =>
         criticalNotice ? (
           <Notice
             key={id}
             tone="danger"
-            title={name}
+            title={needsReview ? text.unconfirmedCritical(name) : name}
             message={criticalNotice}
             action={{ label: text.viewResult, onPress: () => onOpenResult(id) }}
           />
@@ -60,12 +60,12 @@ function ExtractedOverview({ report, onOpenResult, onDelete }: ReportOverviewPro
 export function ReportOverview(props: ReportOverviewProps): ReactElement {
   const { report } = props;
   return (
-    <View className="gap-card-gap pb-2">
+    <View className="gap-card-gap pb-card-gap">
       <ScreenHeader overline={describeReport(report)} title={report.title} />
       {report.status === 'processing' && <ProcessingCard />}
       {report.status === 'failed' && <FailureCard report={report} />}
       {isExtracted(report) && <ExtractedOverview {...props} />}
-      <OriginalSection report={report} />
+      <OriginalCard report={report} />
       {report.narrative && <NarrativeQuotes reportId={report.id} narrative={report.narrative} />}
     </View>
   );

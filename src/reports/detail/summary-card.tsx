@@ -10,8 +10,11 @@ import { Text } from '@/ui/text';
 
 const text = strings.reports.detail;
 
+const SENTENCE_BOUNDARY_PATTERN = /(?<=\.) (?=[A-Z\d])/;
+
 export function SummaryCard({ report }: { report: ReportDetail }): ReactElement {
   const { rows, counts, summary } = report;
+  const [leadSentence, ...otherSentences] = summary?.split(SENTENCE_BOUNDARY_PATTERN) ?? [];
   return (
     <Card hasPadding={false}>
       {rows.length > 0 && (
@@ -24,9 +27,8 @@ export function SummaryCard({ report }: { report: ReportDetail }): ReactElement 
         <Text role="heading" variant="overline" color="accent">
           {text.summary}
         </Text>
-        {summary?.split(/\n+/).map((paragraph) => (
-          <Text key={paragraph}>{paragraph}</Text>
-        ))}
+        <Text>{leadSentence}</Text>
+        {otherSentences.length > 0 && <Text color="secondary">{otherSentences.join(' ')}</Text>}
       </View>
     </Card>
   );

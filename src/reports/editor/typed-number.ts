@@ -24,9 +24,16 @@ const NUMBER_PATTERNS = [
 /** An optional comparator, then only the characters of a number. */
 const NUMERIC_RESULT_PATTERN = /^([<>]=?|[≤≥])? ?(-?[\d., ]*)$/;
 
+// NFKC on the whole input would also turn the superscript of 10⁵ into a digit.
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
+
 /** Converts full-width characters, typographic minus signs and runs of whitespace to ASCII. */
 function normalizeInput(input: string): string {
-  return input.normalize('NFKC').replace(/[−–]/g, '-').replace(/\s+/g, ' ').trim();
+  return input
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
+    .replace(/[−–]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function parseTypedNumber(input: string): TypedNumber {

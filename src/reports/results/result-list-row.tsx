@@ -13,7 +13,7 @@ import { Text } from '@/ui/text';
 
 import { ResultBadge } from './result-badge';
 import { getResultKind } from './result-kind';
-import { ResultRangeBar } from './result-range-bar';
+import { hasRangeBar, ResultRangeBar } from './result-range-bar';
 import { describeResult, describeRowRange } from './result-text';
 
 function RowCaptions({ row }: { row: ResultRow }): ReactElement | null {
@@ -45,22 +45,22 @@ function RowContent({ row }: { row: ResultRow }): ReactElement {
           <Quantity
             value={row.displayValue}
             unit={row.displayUnit}
-            variant={isInterpreted ? 'heading' : 'label'}
+            variant={isInterpreted && row.value !== null ? 'heading' : 'label'}
             color={isInterpreted ? 'primary' : 'tertiary'}
           />
         </View>
       </View>
-      {(isInterpreted || row.isFlaggedByLab) && (
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <ResultRangeBar row={row} />
-          </View>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          {hasRangeBar(row) ? <ResultRangeBar row={row} /> : <RowCaptions row={row} />}
+        </View>
+        {(isInterpreted || row.isFlaggedByLab) && (
           <View className="min-w-24 shrink items-end">
             <ResultBadge row={row} />
           </View>
-        </View>
-      )}
-      <RowCaptions row={row} />
+        )}
+      </View>
+      {hasRangeBar(row) && <RowCaptions row={row} />}
     </View>
   );
 }

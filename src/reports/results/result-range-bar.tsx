@@ -7,10 +7,14 @@ import { getFlagTone } from '@/ui/flag-badge';
 import { getResultKind } from './result-kind';
 import { describeResult } from './result-text';
 
-/** Renders nothing unless the row is a confirmed number that the server has flagged. */
+/** Returns true for a confirmed number that the server has compared with a range. */
+export function hasRangeBar(row: ResultRow): row is ResultRow & { value: number } {
+  const isCompared = row.flag !== 'unknown' && row.displayRange !== null;
+  return getResultKind(row) === 'interpreted' && row.value !== null && isCompared;
+}
+
 export function ResultRangeBar({ row }: { row: ResultRow }): ReactElement | null {
-  const isComparable = getResultKind(row) === 'interpreted' && row.flag !== 'unknown';
-  if (!isComparable || row.value === null) return null;
+  if (!hasRangeBar(row)) return null;
   return (
     <RangeBar
       accessibilityLabel={describeResult(row)}

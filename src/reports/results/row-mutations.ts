@@ -6,8 +6,8 @@ import { useRequestId } from '@/api/use-request-id';
 
 import { ignoreNotFound, refreshReport } from '../report-queries';
 
-function storeRow(savedRow: ResultRow): Promise<void> {
-  return refreshReport(savedRow.reportId, (report) => {
+function storeRow(savedRow: ResultRow): void {
+  refreshReport(savedRow.reportId, (report) => {
     const rowsById = new Map([...report.rows, savedRow].map((row) => [row.id, row]));
     return { ...report, rows: [...rowsById.values()] };
   });
@@ -25,7 +25,7 @@ export function useConfirmRowMutation(
     mutationFn: (row) => updateRow(row, { needsReview: false }),
     onSuccess(row) {
       onConfirmed(row);
-      return storeRow(row);
+      storeRow(row);
     },
   });
 }
@@ -62,8 +62,8 @@ export function useDeleteRowMutation({
 }
 
 /** Removes a deleted row from the cached report and all derived data. */
-export function removeDeletedRow({ reportId, id }: ResultRow): Promise<void> {
-  return refreshReport(reportId, (report) => ({
+export function removeDeletedRow({ reportId, id }: ResultRow): void {
+  refreshReport(reportId, (report) => ({
     ...report,
     rows: report.rows.filter((row) => row.id !== id),
   }));
