@@ -8,8 +8,9 @@ import (
 	"encoding/base64"
 	"fmt"
 	"html/template"
+	"strings"
 
-	"terang/server/internal/biomarker"
+	"terang/server/internal/prose"
 	"terang/server/internal/report"
 	"terang/server/internal/share"
 )
@@ -22,16 +23,31 @@ var Assets embed.FS
 //go:embed templates
 var templateFiles embed.FS
 
-//go:embed styles/base.css
-var stylesheet string
+var (
+	//go:embed styles/theme.css
+	themeStyles string
+	//go:embed styles/layout.css
+	layoutStyles string
+	//go:embed styles/results.css
+	resultStyles string
+	//go:embed styles/table.css
+	tableStyles string
+	//go:embed styles/reports.css
+	reportStyles string
+	//go:embed styles/print.css
+	printStyles string
+
+	stylesheet = themeStyles + layoutStyles + resultStyles + tableStyles + reportStyles + printStyles
+)
 
 // ContentSecurityPolicy allows only the inline stylesheet, and images and fonts from the page's own origin.
 var ContentSecurityPolicy = "default-src 'none'; style-src 'sha256-" + hashStylesheet() + "'; " +
 	"img-src 'self'; font-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
 
 var templates = template.Must(template.New("").Funcs(template.FuncMap{
-	"getStylesheet":     func() template.CSS { return template.CSS(stylesheet) },
-	"formatMeasurement": biomarker.FormatMeasurement,
+	"getStylesheet": func() template.CSS { return template.CSS(stylesheet) },
+	"formatCount":   prose.FormatCount,
+	"selectForm":    prose.SelectForm,
 }).ParseFS(templateFiles, "templates/*.html"))
 
 // Message is the text of a page that shows no report.
@@ -50,8 +66,8 @@ var (
 )
 
 // RenderReports returns the page of opened. history must hold only the reports that it shares.
-func RenderReports(_ share.Share, history *report.History) ([]byte, error) {
-	return renderTemplate("share.html", history)
+func RenderReports(opened share.Share, history *report.History) ([]byte, error) {
+	return renderTemplate("share.html", buildView(opened, history))
 }
 
 // RenderMessage returns a page with only message.
@@ -68,7 +84,8 @@ func renderTemplate(name string, data any) ([]byte, error) {
 	return buffer.Bytes(), nil
 }
 
+// hashStylesheet normalizes line endings as a browser does, for a checkout that has CRLF.
 func hashStylesheet() string {
-	digest := sha256.Sum256([]byte(stylesheet))
+	digest := sha256.Sum256([]byte(strings.ReplaceAll(stylesheet, "\r\n", "\n")))
 	return base64.StdEncoding.EncodeToString(digest[:])
 }

@@ -1,4 +1,0 @@
-body {
-  margin: 22px;
-  font-family: system-ui, sans-serif;
-}
