@@ -23,7 +23,7 @@ var (
 
 var csvHeader = []string{
 	"report_date", "report_title", "test", "printed_name", "value", "value_text", "unit", "range_low", "range_high",
-	"range_source", "flag", "lab_flag", "needs_review", "edited", "standard_value", "standard_unit", "loinc", "page",
+	"range_source", "flag", "lab_flag", "needs_review", "edited", "standard_value", "standard_unit", "test_code", "page",
 }
 
 var labelsByRangeSource = map[biomarker.RangeSource]string{
@@ -46,7 +46,7 @@ func writeResultsCSV(output io.Writer, history *report.History) error {
 }
 
 func formatCSVRow(result report.Result) []string {
-	var date, pageNumber, name, canonicalUnit, loincCode string
+	var date, pageNumber, name, canonicalUnit string
 	if result.Report.Date != nil {
 		date = result.Report.Date.Format(time.DateOnly)
 	}
@@ -54,7 +54,7 @@ func formatCSVRow(result report.Result) []string {
 		pageNumber = strconv.Itoa(result.PageNumber)
 	}
 	if marker := result.Biomarker; marker != nil {
-		name, canonicalUnit, loincCode = marker.Name, marker.CanonicalUnit, marker.LOINC
+		name, canonicalUnit = marker.Name, marker.CanonicalUnit
 	}
 	measurement, interpretation := result.Measurement, result.Interpretation
 	return []string{
@@ -74,7 +74,7 @@ func formatCSVRow(result report.Result) []string {
 		strconv.FormatBool(result.IsEdited()),
 		formatCSVNumber(interpretation.CanonicalValue, 0),
 		escapeCSVText(canonicalUnit),
-		escapeCSVText(loincCode),
+		result.BiomarkerCode,
 		pageNumber,
 	}
 }

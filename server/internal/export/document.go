@@ -12,6 +12,7 @@ import (
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
+	"terang/server/internal/export/fhir"
 )
 
 //go:embed readme.txt
@@ -39,6 +40,7 @@ func listDocuments(records Records) []Document {
 	return []Document{
 		{path: "README.txt", write: func(output io.Writer) error { return writeReadme(output, records.ExportedAt) }},
 		{path: "results.csv", write: func(output io.Writer) error { return writeResultsCSV(output, records.History) }},
+		NewJSONDocument("fhir-bundle.json", fhir.BuildBundle(records.User, records.History, records.PathsByFileID, records.ExportedAt)),
 	}
 }
 
