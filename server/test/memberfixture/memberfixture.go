@@ -4,6 +4,7 @@ package memberfixture
 import (
 	"net/http"
 	"net/url"
+	"path"
 	"testing"
 	"time"
 
@@ -41,14 +42,20 @@ func CreateRecords(tb testing.TB, member *testserver.Client) Records {
 	}})
 	report := uploadLockedReport(tb, member)
 	testserver.Post[any](tb, member, "/chat", testserver.Object{"text": question})
+	link := testserver.Post[openapi.Share](tb, member, "/shares", testserver.Object{
+		"reportIds": []any{report.ID}, "expiresInDays": 7, "includeOriginals": true,
+	})
+	shareToken := path.Base(link.URL)
 
 	records := Records{
 		Paths: []string{
 			"/account", "/chat", "/family", "/metrics", "/sparks", "/trends/ldl_cholesterol",
 			reportclient.BuildPath(report.ID), reportclient.BuildPath(report.ID, "pages", "1"), "/files/" + report.Files[0].Key,
+			// Opening the page changes lastOpenedAt, so it precedes the list.
+			"/s/" + shareToken, "/s/" + shareToken + "/files/" + report.Files[0].Key, "/shares", "/export",
 		},
 		Secrets: []string{
-			member.Token, *member.User.Email, birthDate, condition, question, "61.2345678",
+			member.Token, shareToken, *member.User.Email, birthDate, condition, question, "61.2345678",
 			pdfPassword, reportTitle, "%PDF-", "LDL Cholesterol", "ldl_cholesterol", "mmol/L",
 		},
 	}
@@ -61,10 +68,10 @@ func CreateRecords(tb testing.TB, member *testserver.Client) Records {
 func (r Records) ReadAll(tb testing.TB, member *testserver.Client) map[string]string {
 	tb.Helper()
 	bodies := map[string]string{}
-	for _, path := range r.Paths {
-		response := member.Send(tb, http.MethodGet, path, nil)
+	for _, route := range r.Paths {
+		response := member.Send(tb, http.MethodGet, route, nil)
 		response.RequireStatus(tb, http.StatusOK)
-		bodies[path] = string(response.Body)
+		bodies[route] = string(response.Body)
 	}
 	return bodies
 }
