@@ -21,7 +21,7 @@ func (b builder) buildCellResult(result, reference *report.Result) cellResult {
 	measurement := result.Measurement
 	converted := convertValue(result, reference.Measurement.Unit)
 	switch {
-	case !isNumeric(result) || cell.Unit == b.buildResultView(reference).Unit:
+	case !isNumeric(result) || cell.Unit == formatUnit(reference):
 	case converted == nil || !isNumeric(reference):
 		cell.UnitNote = cmp.Or(cell.Unit, "no unit")
 	case *converted != *measurement.Value:

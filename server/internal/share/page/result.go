@@ -45,6 +45,7 @@ func (b builder) buildResultView(result *report.Result) resultView {
 	item := resultView{
 		Name:           result.RawName,
 		Value:          biomarker.FormatValue(result.Measurement),
+		Unit:           formatUnit(result),
 		Range:          biomarker.FormatRange(result.Interpretation.Range, ""),
 		Flag:           buildFlagView(result),
 		IsGeneralRange: hasGeneralRange(result),
@@ -56,9 +57,6 @@ func (b builder) buildResultView(result *report.Result) resultView {
 		if strings.Contains(marker.Name, "("+marker.SentenceName) {
 			item.Abbreviation = marker.SentenceName
 		}
-	}
-	if isNumeric(result) {
-		item.Unit = biomarker.FormatUnit(result.Measurement.Unit)
 	}
 	switch {
 	case result.IsEdited() && result.PageNumber == 0:
@@ -105,6 +103,14 @@ func needsAttention(result *report.Result) bool {
 		return explanation.IsMarkedOnReport(result.Measurement)
 	}
 	return result.Interpretation.NeedsAttention
+}
+
+// formatUnit returns "" for a qualitative result.
+func formatUnit(result *report.Result) string {
+	if !isNumeric(result) {
+		return ""
+	}
+	return biomarker.FormatUnit(result.Measurement.Unit)
 }
 
 func isNumeric(result *report.Result) bool {

@@ -29,7 +29,8 @@ type tableColumn struct{ Day, Year, Title, Anchor string }
 
 type tableRow struct {
 	// Heading gives the row its name, unit and range.
-	Heading resultView
+	Heading       resultView
+	RangeWithUnit string
 	// Cells has one element for each column. A report can hold several results of one biomarker.
 	Cells [][]cellResult
 }
@@ -84,7 +85,11 @@ func (b builder) buildTable(markers []*biomarker.Biomarker, reports []*report.In
 func (b builder) buildTableRow(marker *biomarker.Biomarker, reports []*report.Interpreted) (row tableRow, hasResult bool) {
 	results := b.history.ListResults(marker.Code)
 	reference := selectReference(results)
-	row = tableRow{Heading: b.buildResultView(reference), Cells: make([][]cellResult, len(reports))}
+	row = tableRow{
+		Heading:       b.buildResultView(reference),
+		RangeWithUnit: formatRangeWithUnit(reference),
+		Cells:         make([][]cellResult, len(reports)),
+	}
 	for _, result := range results {
 		if columnIndex := slices.Index(reports, result.Report); columnIndex >= 0 {
 			row.Cells[columnIndex] = append(row.Cells[columnIndex], b.buildCellResult(result, reference))

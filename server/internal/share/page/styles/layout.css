@@ -217,7 +217,6 @@ nav b {
 .message h1 {
   margin: 14px 0 10px;
   font-size: 1.75rem;
-  text-wrap: balance;
 }
 
 .message p {

@@ -67,9 +67,9 @@
 
 .superseded {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) repeat(2, min(6.25rem, 33%));
+  grid-template-columns: minmax(0, 1fr) repeat(2, min(5.75rem, 33%));
   align-items: center;
-  column-gap: 4px;
+  column-gap: 6px;
 }
 
 .rows > .superseded {
@@ -117,6 +117,14 @@
 
 .range-bar.critical .current {
   fill: var(--danger);
+}
+
+@media (max-width: 22.5em) {
+  .flagged-value,
+  .line > div + p {
+    flex-direction: column;
+    align-items: end;
+  }
 }
 
 @media print, (min-width: 56em) {

@@ -1,15 +1,15 @@
 {{define "flagged"}}
 <section id="flagged">
   <h2>Flagged results</h2>
-  <p class="caption">
-    From the latest shared result of each test.
-    {{with .UnconfirmedCount}}<b>{{formatCount . "result on this page is" "results on this page are"}} unconfirmed and may have been misread.</b>{{end}}
-  </p>
+  <p class="caption">From the latest shared result of each test.</p>
+  {{with .UnconfirmedCount}}
+  <p class="notice warning">{{formatCount . "result on this page is" "results on this page are"}} unconfirmed and may have been misread.</p>
+  {{end}}
   <ul class="card rows">
     {{range .Current}}
     <li class="flagged">
       <div class="flagged-name">
-        <h3><bdi>{{.Name}}</bdi></h3>
+        <h3>{{template "short-name" .}}</h3>
         <p class="caption">{{template "source" .Source}}{{template "provenance" .}}</p>
       </div>
       <p class="flagged-value">{{template "quantity" .}} {{template "flag" .Flag}}</p>

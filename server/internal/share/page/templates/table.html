@@ -32,9 +32,7 @@
     <tbody>
       {{- range .Rows}}
       <tr>
-        {{- with .Heading}}
-        <th scope="row"><div><b>{{template "short-name" .}}</b> <small>{{.Range}}{{template "general-range" .}}{{if and .Range .Unit}} · {{end}}{{.Unit}}</small></div></th>
-        {{- end}}
+        <th scope="row"><div><b>{{template "short-name" .Heading}}</b> <small>{{or .RangeWithUnit .Heading.Unit}}{{template "general-range" .Heading}}</small></div></th>
         {{range .Cells}}<td>{{range .}}{{template "cell" .}}{{else}}<span class="missing" role="img" aria-label="No result">–</span>{{end}}</td>{{end}}
       </tr>
       {{- end}}
