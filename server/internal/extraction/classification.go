@@ -5,6 +5,8 @@ import (
 
 	"terang/server/internal/document"
 	"terang/server/internal/extraction/layout"
+	"terang/server/internal/extraction/narrative"
+	"terang/server/internal/extraction/notation"
 	"terang/server/internal/extraction/vocabulary"
 )
 
@@ -21,17 +23,24 @@ const (
 
 // isMedicalReport rejects documents without content, and bills, prescriptions and leaflets that only name tests.
 func isMedicalReport(report Report, pages []layout.Page) bool {
-	hasCompleteRow := slices.ContainsFunc(report.Rows, func(row Row) bool {
-		measurement := row.Measurement
-		return !measurement.Range.IsEmpty() ||
-			(row.BiomarkerCode != "" && !row.NeedsReview() && (measurement.Value == nil || len(measurement.Unit) > len("kg")))
-	})
-	if !hasCompleteRow && countKeywords(pages, lexicon.NonReportWords) >= minKeywordCount+len(report.Impressions) {
+	if slices.ContainsFunc(report.Rows, isLaboratoryResult) {
+		return true
+	}
+	// A check-up letter may mention tablets or an appointment, so each impression offsets one keyword.
+	if countKeywords(pages, lexicon.NonReportWords)-len(report.Impressions) >= minKeywordCount {
 		return false
 	}
 	hasMeasurement := slices.ContainsFunc(report.Rows, func(row Row) bool { return row.BiomarkerCode != "" || row.Measurement.Unit != "" })
 	hasResultTable := len(report.Rows) > 0 && countKeywords(pages, lexicon.ReportWords) >= minKeywordCount
-	return hasCompleteRow || hasMeasurement || hasResultTable || len(report.Impressions)+len(report.Findings) > 0
+	hasFindings := slices.ContainsFunc(report.Findings, func(finding Passage) bool { return narrative.IsClinicalText(finding.Text) })
+	return hasMeasurement || hasResultTable || hasFindings || len(report.Impressions) > 0
+}
+
+// isLaboratoryResult reports whether row has a range, a word or a concentration, which no price or dose has.
+func isLaboratoryResult(row Row) bool {
+	measurement := row.Measurement
+	isConfirmed := row.BiomarkerCode != "" && !row.NeedsReview()
+	return !measurement.Range.IsEmpty() || (isConfirmed && (measurement.Value == nil || notation.IsLaboratoryUnit(measurement.Unit)))
 }
 
 func countKeywords(pages []layout.Page, keywords vocabulary.PhraseSet) int {

@@ -36,6 +36,9 @@ func TestOtherDocumentsAreNotReports(t *testing.T) {
 			Know your numbers
 			Total cholesterol    < 5.2 mmol/L
 			If your blood pressure is 140/90 mmHg or higher you should see a doctor.`,
+		"appointment": `
+			MRI Brain
+			Please do not eat for four hours before the scan.`,
 		"minutes": `
 			Summary
 			The committee approved the budget.`,

@@ -95,3 +95,7 @@ func TestMasksIdentifiersInPassages(t *testing.T) {
 		assert.Equal(t, []string{expected}, listTexts(extractText("Name: LOW MEI LING\nImpression: "+text).Impressions))
 	}
 }
+
+func TestQuotesTheOutcomeBesideAnExamination(t *testing.T) {
+	assert.Equal(t, []string{"Resting ECG Normal sinus rhythm"}, listTexts(extractText("Resting ECG    Normal sinus rhythm").Findings))
+}

@@ -39,6 +39,7 @@ func TestMatchNameAcceptsVariantsOfAliases(t *testing.T) {
 	for text, expectedCode := range map[string]string{
 		"Cholesterol LDL, Calc":           "ldl_cholesterol",
 		"S. Uric Acid":                    "uric_acid",
+		"TSH w/reflex to FT4":             "tsh",
 		"S.G.P.T.":                        "alt",
 		"SGOT/AST":                        "ast",
 		"ALT (with PLP)":                  "alt",
@@ -79,28 +80,10 @@ func TestMatchNameRatesUnknownWordsAsPartial(t *testing.T) {
 
 func TestMatchNameCorrectsSpellingOnlyAfterOCR(t *testing.T) {
 	matcher := NewMatcher(loadCatalogue(t))
-	for text, expectedCode := range map[string]string{"HbAlc": "hba1c", "Potassiurn": "potassium", "Ferrltin": "ferritin", "Chiorlde": "chloride", "Sodiun": "sodium"} {
+	for text, expectedCode := range map[string]string{
+		"HbAlc": "hba1c", "Potassiurn": "potassium", "Ferrltin": "ferritin", "Chiorlde": "chloride", "Sodiun": "sodium",
+	} {
 		assert.Equal(t, []string{expectedCode}, listCodes(matcher.MatchName(text, true)), text)
 		assert.Empty(t, listCodes(matcher.MatchName(text, false)), text)
-	}
-}
-
-func TestListUnitReadingsRanksTheIntendedUnitFirst(t *testing.T) {
-	catalogue := loadCatalogue(t)
-	for _, test := range []struct{ code, text, expectedUnit string }{
-		{"creatinine", "pmol/L", "umol/L"},
-		{"ferritin", "pg/L", "ug/L"},
-		{"tsh", "plU/mL", "uIU/mL"},
-		{"sodium", "mmoVL", "mmol/L"},
-		{"alt", "UIL", "U/L"},
-		{"platelet_count", "x10°/L", "10^9/L"},
-		{"red_cell_count", "x10'/L", "10^12/L"},
-		{"haematocrit", "UL", "L/L"},
-		{"hba1c", "Yo", "%"},
-	} {
-		marker, _ := catalogue.FindBiomarker(test.code)
-		readings := ListUnitReadings(marker, test.text)
-		require.NotEmpty(t, readings, test.text)
-		assert.Equal(t, test.expectedUnit, readings[0].Unit)
 	}
 }

@@ -63,6 +63,10 @@ func parseName(text string) name {
 	depth := 0
 	for _, part := range splitTerms(normalizeText(text)) {
 		switch term := normalizeTerm(part); {
+		case term == "reflex":
+			// "TSH w/reflex to FT4" reports only its first test.
+			parsed.numerator = nil
+			return parsed
 		case term == "(":
 			depth++
 		case term == ")":

@@ -6,6 +6,7 @@ synonyms:
   antibodies: antibody
   apo: apolipoprotein
   avg: average
+  basophiles: basophil
   bili: bilirubin
   calc: calculated
   casts: cast
@@ -20,6 +21,7 @@ synonyms:
   creat: creatinine
   dist: distribution
   distrib: distribution
+  eosinophiles: eosinophil
   est: estimated
   estim: estimated
   filt: filtration
@@ -32,6 +34,7 @@ synonyms:
   hrs: hour
   mins: min
   minutes: min
+  neutrophiles: neutrophil
   rbcs: rbc
   sat: saturation
   sens: sensitivity

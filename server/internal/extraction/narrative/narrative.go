@@ -17,6 +17,7 @@ var lexicon = vocabulary.MustDecode[struct {
 	Modalities         vocabulary.PhraseSet                 `yaml:"modalities"`
 	ExaminationLabels  vocabulary.PhraseSet                 `yaml:"examination_labels"`
 	ClinicalWords      vocabulary.PhraseSet                 `yaml:"clinical_words"`
+	FindingWords       vocabulary.PhraseSet                 `yaml:"finding_words"`
 	FollowUpWords      vocabulary.PhraseSet                 `yaml:"follow_up_words"`
 	NonFollowUpPhrases vocabulary.PhraseSet                 `yaml:"non_follow_up_phrases"`
 	Closings           vocabulary.PhraseSet                 `yaml:"closings"`
@@ -102,4 +103,10 @@ func asksForFollowUp(sentence string) bool {
 		words := vocabulary.SplitWords(clause)
 		return lexicon.FollowUpWords.OccursIn(words) && !lexicon.NonFollowUpPhrases.OccursIn(words)
 	})
+}
+
+// IsClinicalText reports whether text names a part of the body or a finding.
+func IsClinicalText(text string) bool {
+	words := vocabulary.SplitWords(text)
+	return lexicon.ClinicalWords.OccursIn(words) || lexicon.FindingWords.OccursIn(words)
 }

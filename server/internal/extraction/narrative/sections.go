@@ -100,6 +100,9 @@ func (r *sectionReader) readHeading(line layout.Line) (rest string, isHeading bo
 	case kind != "":
 	case r.isClosing(words, isTitle):
 		kind = sectionOther
+	case len(line.Cells) == 2 && lexicon.Modalities.OccursIn(line.Cells[0].Terms) && IsClinicalText(line.Cells[1].Text):
+		// A check-up lists each examination beside its outcome.
+		kind, rest = sectionFindings, text
 	case isTitle && namesModality && (r.kind != sectionFollowUp || text == strings.ToUpper(text)) && !asksForFollowUp(text):
 		kind, isImplied = sectionFindings, true
 	default:

@@ -33,11 +33,12 @@ clinical_words: [liver, kidney, kidneys, renal, hepatic, gallbladder, pancreas, 
   cyst, effusion, consolidation, stenosis, unremarkable, abnormality, abnormalities, sinus rhythm, blood pressure,
   cholesterol, glucose, blood sugar, bmi, anaemia, diabetes, malignancy, benign, osteopenia, osteoporosis, polyp,
   mucosa, abdomen, chest, artery, coronary, overweight, blood test, blood tests]
+finding_words: [normal, abnormal, seen, noted, detected, demonstrated, identified, measures, negative]
 
 follow_up_words: [recommend, recommended, recommends, advise, advised, advisable, suggest, suggested, follow up, followup,
   repeat, recheck, refer, referral, referred, consult, consultation, further evaluation, further assessment,
   further investigation, further imaging, clinical correlation, correlate clinically, surveillance, review in,
-  should be considered, consider, please see, see your doctor]
+  further action, should be considered, consider, please see, see your doctor]
 # Uses of those words that ask for nothing.
 non_follow_up_phrases: [no follow up, no further, no additional, no routine follow up, no imaging follow up, no need,
   not recommended, not required, not needed, not necessary, not indicated, does not require, do not require,

@@ -35,7 +35,9 @@ func TestParseDatePrefixRejectsOtherText(t *testing.T) {
 }
 
 func TestParsePeriodSuffixReadsYearsAndMonths(t *testing.T) {
-	for text, expectedMonth := range map[string]time.Month{"2024": time.January, "Result (Mar 2024)": time.March, "Mar-24": time.March, "03/2024": time.March} {
+	for text, expectedMonth := range map[string]time.Month{
+		"2024": time.January, "Result (Mar 2024)": time.March, "Mar-24": time.March, "03/2024": time.March,
+	} {
 		start, _ := ParsePeriodSuffix(text)
 		assert.Equal(t, calendar.NewDate(2024, expectedMonth, 1), start, text)
 	}

@@ -61,9 +61,9 @@ func listNameEnds(cellTokens layout.Tokens, nextCellStart *layout.Token) []int {
 			return append(ends, index)
 		}
 		next := cellTokens[index]
-		// Before a value, a word such as "Small" in "LDL Small" is part of the name.
-		isModifier := isValueInNextCell && next.Kind == notation.KindQualitative && analyte.HasModifier(next.Text)
-		if mayFollowName(next) && !isModifier {
+		// Before a value, the last word of "LDL Small" or "Haemoglobin A" is neither a result nor a flag.
+		isModifier := next.Text == "A" || (next.Kind == notation.KindQualitative && analyte.HasModifier(next.Text))
+		if mayFollowName(next) && (!isValueInNextCell || !isModifier) {
 			ends = append(ends, index)
 		}
 		if isMeasuredValue(next) && !isBracketed(next) {

@@ -3,7 +3,8 @@
   sentence_name: homocysteine
   specimen: serum_or_plasma
   loinc: 13965-9
-  aliases: [Homocysteine, Hcy, tHcy, Total Homocysteine, "Homocysteine, Total", Homocyst(e)ine]
+  aliases: [Homocysteine, Hcy, tHcy, Total Homocysteine, "Homocysteine, Total", Homocyst(e)ine,
+    "Homocysteine, Cardiovascular"]
   canonical_unit: umol/L
   other_units: [{unit: mg/L, factor: 7.397}]
   direction: lower_better

@@ -30,7 +30,8 @@
     Glomerular Filtration Rate, Estimated Glomerular Filtration Rate, Est. Glomerular Filtration Rate,
     "Glomerular Filtration Rate, Estimated", eGFR (CKD-EPI), eGFR (CKD-EPI 2021), eGFR (CKD-EPI 2009), CKD-EPI eGFR,
     eGFR (MDRD), eGFRcr, eGFRcreat, eGFR (Creatinine), eGFR Non-African American, eGFR Non-Afr. American,
-    eGFR If NonAfricn Am]
+    eGFR If NonAfricn Am,
+    eGFR using creatinine per 1.73 square metres]
   canonical_unit: mL/min/1.73m2
   other_units: [{unit: mL/s/1.73m2, factor: 60}]
   direction: higher_better

@@ -32,7 +32,8 @@
   aliases: [Neutrophils (%), Neutrophils, Neutrophil, Neut, Neu, Neuts, Polymorphs, Polys, Segmented Neutrophils,
     Neutrophils Percent, Neutrophils Percentage, Neutrophils Relative, Relative Neutrophils, Neutrophils Count,
     Neutrophil Percent, Neutrophil Percentage, Neutrophil Relative, Relative Neutrophil, Neutrophil Count, Segs,
-    "Neutrophils, Segmented", Polymorphonuclear Cells, PMN]
+    "Neutrophils, Segmented", Polymorphonuclear Cells, PMN,
+    Neutrophil Granulocytes]
   canonical_unit: "%"
   direction: range
   default_range: {low: 40, high: 75}
@@ -150,7 +151,8 @@
     Segmented Neutrophils, Absolute Segmented Neutrophils, Segmented Neutrophils Absolute,
     Abs Segmented Neutrophils, Segmented Neutrophils Abs, Neutrophils Count, Absolute Neutrophils Count,
     Abs Neutrophils Count, Neutrophils Absolute Count, Neutrophil Count, Absolute Neutrophil Count,
-    Abs Neutrophil Count, Neutrophil Absolute Count, ANC]
+    Abs Neutrophil Count, Neutrophil Absolute Count, ANC,
+    Neutrophil Granulocytes]
   canonical_unit: 10^9/L
   other_units: [{unit: 10^3/uL, factor: 1}, {unit: /uL, factor: 0.001}, {unit: G/L, factor: 1}]
   direction: range
