@@ -46,31 +46,45 @@ type baselineModel struct {
 // pointPair is two points that are expected to lie on one baseline.
 type pointPair [2]geometry.Point
 
-// fitBaselines finds the displacement that levels each run and aligns the runs of each table row.
-func fitBaselines(runs []Run, bounds geometry.Box, textHeight float64) *baselineModel {
+// fitBaselines finds the displacement that levels each run and rule, and aligns the runs of each
+// table row.
+func fitBaselines(runs []Run, rules [][]geometry.Point, bounds geometry.Box, textHeight float64) *baselineModel {
 	model := &baselineModel{bounds: bounds, textHeight: textHeight}
-	glyphPairs := pairGlyphs(runs)
+	var pairs []pointPair
+	for _, run := range runs {
+		pairs = append(pairs, pairPoints(listFeet(run))...)
+	}
+	for _, rule := range rules {
+		pairs = append(pairs, pairPoints(rule)...)
+	}
 	for _, gap := range linkGaps {
-		model.fitPairs(slices.Concat(glyphPairs, model.linkRuns(runs, gap*textHeight)))
+		model.fitPairs(slices.Concat(pairs, model.linkRuns(runs, gap*textHeight)))
 	}
 	return model
 }
 
-// pairGlyphs pairs each glyph with others of its run at doubling distances.
-func pairGlyphs(runs []Run) []pointPair {
+// pairPoints pairs each of points with others at doubling distances.
+func pairPoints(points []geometry.Point) []pointPair {
 	var pairs []pointPair
-	for _, run := range runs {
-		for distance := 2; distance < len(run.Glyphs); distance *= 2 {
-			for index := distance; index < len(run.Glyphs); index++ {
-				pairs = append(pairs, pointPair{findFoot(run.Glyphs[index-distance]), findFoot(run.Glyphs[index])})
-			}
+	for distance := 2; distance < len(points); distance *= 2 {
+		for index := distance; index < len(points); index++ {
+			pairs = append(pairs, pointPair{points[index-distance], points[index]})
 		}
 	}
 	return pairs
 }
 
-func findFoot(glyph geometry.Box) geometry.Point {
-	return geometry.Point{X: glyph.Center().X, Y: glyph.Bottom()}
+// listFeet returns the middle of each glyph's bottom edge.
+func listFeet(run Run) []geometry.Point {
+	feet := make([]geometry.Point, len(run.Glyphs))
+	for index, glyph := range run.Glyphs {
+		feet[index] = geometry.Point{X: glyph.Center().X, Y: glyph.Bottom()}
+	}
+	return feet
+}
+
+func compareY(a, b geometry.Point) int {
+	return cmp.Compare(a.Y, b.Y)
 }
 
 // linkRuns pairs each run with the nearest one to its right that is level with it under the model.
@@ -100,11 +114,11 @@ func (m *baselineModel) linkRuns(runs []Run, maxGap float64) []pointPair {
 
 // findAnchor returns a point on the baseline of run: the foot of the glyph at the median level.
 func (m *baselineModel) findAnchor(run Run) geometry.Point {
-	feet := make([]geometry.Point, len(run.Glyphs))
-	for index, glyph := range run.Glyphs {
-		feet[index] = m.straighten(findFoot(glyph))
+	feet := listFeet(run)
+	for index, foot := range feet {
+		feet[index] = m.straighten(foot)
 	}
-	slices.SortFunc(feet, func(a, b geometry.Point) int { return cmp.Compare(a.Y, b.Y) })
+	slices.SortFunc(feet, compareY)
 	return m.bend(feet[(len(feet)-1)/2])
 }
 

@@ -80,8 +80,12 @@ func (ink inkImage) isPrint(bounds image.Rectangle, strokeLevel int) bool {
 	if center := bounds.Min.Add(bounds.Max).Div(2); int(ink.background.GrayAt(center.X/2, center.Y/2).Y) < ink.dimLevel {
 		minContrast = minDimPrintContrast
 	}
-	return strokeLevel >= ink.interpolateLevel(minContrast) &&
-		strokeLevel >= minSurroundRatio*raster.BuildHistogram(ink.pixels, bounds.Inset(-surroundPixels)).FindQuantile(0.3)
+	return strokeLevel >= ink.interpolateLevel(minContrast) && strokeLevel >= minSurroundRatio*ink.measureSurround(bounds)
+}
+
+// measureSurround returns the level of the paper in and around bounds.
+func (ink inkImage) measureSurround(bounds image.Rectangle) int {
+	return raster.BuildHistogram(ink.pixels, bounds.Inset(-surroundPixels)).FindQuantile(0.3)
 }
 
 // binarize returns a mask of the pixels that are about half as dark as the stroke nearest to

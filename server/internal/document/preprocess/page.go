@@ -55,8 +55,9 @@ func (s *Sheet) Straighten(isFlipped bool) *Page {
 	if len(textRuns) == 0 || textHeight < minTextHeightPixels {
 		return page
 	}
+	rules := traceRules(s.longComponents, newRotation(-angle), encloseWords(textRuns), textHeight)
 	textBounds := encloseGlyphs(textRuns, func(point geometry.Point) geometry.Point { return point })
-	baselines := fitBaselines(textRuns, textBounds.Expand(textHeight, textHeight), textHeight)
+	baselines := fitBaselines(textRuns, rules, textBounds.Expand(textHeight, textHeight), textHeight)
 	columns := fitColumns(textRuns, baselines)
 	bounds := encloseGlyphs(runs, func(point geometry.Point) geometry.Point { return columns.straighten(baselines.straighten(point)) })
 	bounds = bounds.Expand(pageMargin*textHeight, pageMargin*textHeight)

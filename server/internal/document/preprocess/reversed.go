@@ -67,7 +67,7 @@ func maskDarkAreas(brightness *image.Gray, textHeight float64) *image.Gray {
 	light := raster.Threshold(brightness, maxPanelBrightnessPercent)
 	dark := raster.Invert(light)
 	for _, hole := range raster.FindComponents(light) {
-		if float64(hole.Area) <= maxStrokeWidth*textHeight*float64(len(hole.Spans)) {
+		if float64(hole.Area) <= maxStrokeWidth*textHeight*float64(max(len(hole.Spans), hole.Bounds.Dx())) {
 			hole.Fill(dark, 255)
 		}
 	}

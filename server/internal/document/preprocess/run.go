@@ -147,3 +147,18 @@ func (r *Run) setMetrics(pageTextHeight float64) {
 	}
 	r.TextHeight = max(r.TextHeight, minGlyphHeight*pageTextHeight)
 }
+
+// encloseWords returns the bounds of the runs that have too many glyphs to be anything but text.
+func encloseWords(runs []Run) geometry.Box {
+	const minWordGlyphCount = 5
+	var boxes []geometry.Box
+	for _, run := range runs {
+		if len(run.Glyphs) >= minWordGlyphCount {
+			boxes = append(boxes, run.Box)
+		}
+	}
+	if len(boxes) == 0 {
+		return geometry.Box{}
+	}
+	return geometry.EncloseBoxes(boxes)
+}

@@ -32,9 +32,7 @@ func (p *Page) segmentRuns() {
 			boxes = append(boxes, convertToBox(component.Bounds))
 		}
 	}
-	runs := slices.DeleteFunc(groupRuns(boxes, layoutTextHeight), func(run Run) bool {
-		return !p.ink.isPrint(convertToRectangle(p.mapBoxToSource(run.Box)), measureStrokeLevel(run, straight))
-	})
+	runs := p.selectPrint(groupRuns(boxes, layoutTextHeight), straight)
 	slices.SortStableFunc(runs, func(a, b Run) int { return cmp.Compare(len(b.Glyphs), len(a.Glyphs)) })
 	p.Runs = runs[:min(len(runs), maxRunCount)]
 	for index := range p.Runs {
@@ -61,6 +59,22 @@ func (p *Page) isRuleFragment(component raster.Component) bool {
 		}
 	}
 	return 5*adjacentCount > 4*component.Area
+}
+
+// selectPrint keeps the runs that are clearly print, and the pale ones among them. Those are on the
+// paper even where a shadow makes it as dark as a desk.
+func (p *Page) selectPrint(runs []Run, straight inkImage) []Run {
+	var printed, pale []Run
+	for _, run := range runs {
+		bounds, strokeLevel := convertToRectangle(p.mapBoxToSource(run.Box)), measureStrokeLevel(run, straight)
+		if p.ink.isPrint(bounds, strokeLevel) {
+			printed = append(printed, run)
+		} else if strokeLevel-p.ink.measureSurround(bounds) >= p.ink.interpolateLevel(minPrintContrast)-p.ink.paperLevel {
+			pale = append(pale, run)
+		}
+	}
+	textBounds := encloseWords(printed)
+	return append(printed, slices.DeleteFunc(pale, func(run Run) bool { return !textBounds.Contains(run.Box.Center()) })...)
 }
 
 func measureStrokeLevel(run Run, straight inkImage) int {

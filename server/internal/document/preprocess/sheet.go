@@ -26,6 +26,8 @@ const (
 type Sheet struct {
 	ink        inkImage
 	components []raster.Component
+	// longComponents may be rules or a table's grid.
+	longComponents []raster.Component
 	// textHeight is a first estimate, in pixels.
 	textHeight float64
 	// lineAngle is the direction of the text lines, clockwise in radians. The text may be upside down.
@@ -55,7 +57,8 @@ func AnalyzeImage(gray *image.Gray) (*Sheet, bool) {
 }
 
 func findGlyphs(ink inkImage) *Sheet {
-	components := slices.DeleteFunc(raster.FindComponents(ink.binarize()), func(component raster.Component) bool {
+	allComponents := raster.FindComponents(ink.binarize())
+	components := slices.DeleteFunc(slices.Clone(allComponents), func(component raster.Component) bool {
 		length := max(component.Bounds.Dx(), component.Bounds.Dy())
 		return length < minGlyphExtentPixels || length*length > maxGlyphAspectRatio*component.Area ||
 			!ink.isPrint(component.Bounds, component.FindPeak(ink.pixels))
@@ -67,7 +70,10 @@ func findGlyphs(ink inkImage) *Sheet {
 	components = slices.DeleteFunc(components, func(component raster.Component) bool {
 		return float64(measureShortEdge(component)) > maxGlyphHeight*textHeight
 	})
-	return &Sheet{ink: ink, components: components, textHeight: textHeight}
+	longComponents := slices.DeleteFunc(allComponents, func(component raster.Component) bool {
+		return float64(max(component.Bounds.Dx(), component.Bounds.Dy())) < (minTracePointCount-1)*traceStep*textHeight
+	})
+	return &Sheet{ink: ink, components: components, longComponents: longComponents, textHeight: textHeight}
 }
 
 // estimateTextHeight needs no orientation: a glyph's short edge is about two thirds of a text
