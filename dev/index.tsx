@@ -1,3 +1,5 @@
+import './browser/text-area.css';
+
 import { registerRootComponent } from 'expo';
 
 import { setApiBaseUrl } from '@/api/api-url';

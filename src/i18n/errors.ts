@@ -50,7 +50,7 @@ const byCode = {
 export const errors = {
   byCode,
   unexpected: 'Something went wrong. Please try again.',
-  offlineBanner: 'You’re offline. Changes are paused until you reconnect.',
+  offlineBanner: 'You’re offline. Reconnect to make changes.',
   unreachableBanner: 'Can’t reach Terang. We’ll reconnect automatically.',
   crash: {
     title: 'Something went wrong',

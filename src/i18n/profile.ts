@@ -19,8 +19,7 @@ export const profile = {
   personalDetails: {
     title: 'Personal details',
     subtitle: 'Date of birth, sex and height',
-    purpose:
-      'All optional. They help Terang choose the right range when a report doesn’t print one.',
+    purpose: 'All optional. Age and sex help choose a range when a report doesn’t print one.',
     saved: 'Personal details saved',
   },
   family: { title: 'Family history', subtitle: 'Conditions in your family' },
@@ -42,17 +41,17 @@ export const profile = {
   export: {
     title: 'Export your data',
     subtitle: 'Everything, in one ZIP file',
-    introduction: 'Take a complete copy with you, to keep or to give to a clinic.',
+    introduction: 'Take a complete copy with you, at any time.',
     contents: {
-      originals: { title: 'Original reports', subtitle: 'Every PDF and photo, as you uploaded it' },
-      spreadsheet: { title: 'Results spreadsheet', subtitle: 'Every result in one CSV table' },
+      originals: { title: 'Original reports', body: 'Every PDF and photo, as you uploaded it' },
+      spreadsheet: { title: 'Results spreadsheet', body: 'Every result in one CSV table' },
       clinical: {
-        title: 'Clinic-ready record',
-        subtitle: 'Your results in FHIR, the format health systems read',
+        title: 'Health record file',
+        body: 'Your results in FHIR, the format health systems read',
       },
       records: {
         title: 'Everything else',
-        subtitle: 'Profile, family history, wearable data, Sparks and chats as JSON',
+        body: 'Profile, family history, wearable data, Sparks and chats as JSON',
       },
     },
     caution: 'The ZIP file has no password. Save it somewhere only you can open.',
@@ -76,11 +75,11 @@ export const profile = {
     consequences: {
       access: {
         title: 'Access ends straight away',
-        subtitle: 'You’re signed out everywhere and your shared links stop working.',
+        body: 'You’re signed out everywhere and your shared links stop working.',
       },
       data: {
         title: 'Your data is erased',
-        subtitle: 'Reports, results, wearable data, family history and chats go within 30 days.',
+        body: 'Reports, results, wearable data, family history and chats go within 30 days.',
       },
     },
     exportFirst: 'Export your data first',

@@ -14,7 +14,7 @@ const text = strings.profile;
 
 function DetailTile({ label, value }: { label: string; value: string | null }): ReactElement {
   return (
-    <View accessible className="grow gap-0.5 rounded-field bg-neutral-tint px-3 py-2.5">
+    <View accessible className="grow gap-0.5 rounded-field bg-neutral-tint p-2.5">
       <Text variant="caption" color="secondary">
         {label}
       </Text>
@@ -44,7 +44,7 @@ export function AccountCard({ user }: { user: User }): ReactElement {
             </Text>
           </View>
         </View>
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap gap-1">
           <DetailTile
             label={text.facts.age}
             value={dob && String(differenceInYears(new Date(), parseDate(dob)))}

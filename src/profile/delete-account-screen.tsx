@@ -9,8 +9,8 @@ import { getErrorMessage } from '@/api/error-message';
 import { useDeleteAccountMutation } from '@/auth/account-hooks';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
-import { RowGroup } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
+import { Card, RowGroup } from '@/ui/card';
+import { FeatureRow } from '@/ui/feature-row';
 import { Notice } from '@/ui/notice';
 import { StackScreen } from '@/ui/screen';
 import { SettingsRow } from '@/ui/settings-row';
@@ -29,6 +29,15 @@ export function DeleteAccountScreen(): ReactElement {
       {deleteAccount.error && (
         <Notice tone="danger" message={getErrorMessage(deleteAccount.error)} />
       )}
+      <TextField
+        label={text.confirmationLabel}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <Button
         label={text.action}
         variant="destructive"
@@ -46,10 +55,10 @@ export function DeleteAccountScreen(): ReactElement {
       subtitle={text.introduction}
       footer={footer}
     >
-      <RowGroup>
-        <ListRow icon={Link2Off} tone="danger" {...text.consequences.access} />
-        <ListRow icon={Trash} tone="danger" {...text.consequences.data} />
-      </RowGroup>
+      <Card className="gap-5">
+        <FeatureRow icon={Link2Off} tone="danger" {...text.consequences.access} />
+        <FeatureRow icon={Trash} tone="danger" {...text.consequences.data} />
+      </Card>
       <RowGroup>
         <SettingsRow
           icon={Download}
@@ -57,15 +66,6 @@ export function DeleteAccountScreen(): ReactElement {
           onPress={() => router.navigate('/export')}
         />
       </RowGroup>
-      <TextField
-        label={text.confirmationLabel}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
     </StackScreen>
   );
 }

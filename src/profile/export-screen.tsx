@@ -11,8 +11,8 @@ import { getErrorMessage } from '@/api/error-message';
 import type { DownloadProgress } from '@/device/file-transfer';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
-import { RowGroup } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
+import { Card } from '@/ui/card';
+import { FeatureRow } from '@/ui/feature-row';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { StackScreen } from '@/ui/screen';
@@ -32,7 +32,7 @@ function ExportProgress({
   onCancel,
 }: ExportProgressProps): ReactElement {
   return (
-    <View className="gap-3">
+    <Card className="gap-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label">{text.preparing}</Text>
         <Text isNumeric variant="caption" color="secondary">
@@ -43,8 +43,8 @@ function ExportProgress({
         accessibilityLabel={text.preparing}
         progress={totalByteCount ? receivedByteCount / totalByteCount : undefined}
       />
-      <Button label={strings.common.cancel} variant="secondary" onPress={onCancel} />
-    </View>
+      <Button label={strings.common.cancel} variant="secondary" size="compact" onPress={onCancel} />
+    </Card>
   );
 }
 
@@ -73,12 +73,12 @@ export function ExportScreen(): ReactElement {
       subtitle={text.introduction}
       footer={<ExportControls />}
     >
-      <RowGroup>
-        <ListRow icon={FileText} {...text.contents.originals} />
-        <ListRow icon={Table2} tone="info" {...text.contents.spreadsheet} />
-        <ListRow icon={Hospital} tone="pattern" {...text.contents.clinical} />
-        <ListRow icon={Braces} tone="neutral" {...text.contents.records} />
-      </RowGroup>
+      <Card className="gap-5">
+        <FeatureRow icon={FileText} {...text.contents.originals} />
+        <FeatureRow icon={Table2} tone="info" {...text.contents.spreadsheet} />
+        <FeatureRow icon={Hospital} tone="pattern" {...text.contents.clinical} />
+        <FeatureRow icon={Braces} tone="neutral" {...text.contents.records} />
+      </Card>
       <Notice tone="warning" message={text.caution} />
     </StackScreen>
   );
