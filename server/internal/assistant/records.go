@@ -30,7 +30,7 @@ func (s *Service) loadRecords(ctx context.Context, user account.User, parsed que
 	if err != nil {
 		return answer.Records{}, err
 	}
-	records.Series = metric.BuildSeries(samples, window)
+	records.Series = metric.BuildCurrentSeries(samples, window)
 	records.Patterns, err = s.Wearables.ListPatternResults(ctx, user.ID)
 	return records, err
 }

@@ -22,10 +22,8 @@ type Average struct {
 // ComputeAverage returns the series' mean in window. It returns false when window has no value.
 func (s Series) ComputeAverage(window Window) (Average, bool) {
 	var values []float64
-	for _, point := range s.Points {
-		if window.Contains(point.Date) {
-			values = append(values, point.Value)
-		}
+	for _, point := range s.ListComparablePoints(window) {
+		values = append(values, point.Value)
 	}
 	if len(values) == 0 {
 		return Average{}, false

@@ -28,6 +28,8 @@ type Series struct {
 	HRVMethod  HRVMethod
 	// Points is oldest first and never empty. A day without a value has no point.
 	Points []Point
+	// OpenDate is the day whose total is still growing, or zero.
+	OpenDate time.Time
 }
 
 // SeriesSet holds at most one series a metric, in display order.
@@ -42,6 +44,29 @@ func BuildSeries(samples []Sample, window Window) SeriesSet {
 		}
 	}
 	return set
+}
+
+// BuildCurrentSeries is BuildSeries for a window that ends today, whose totals are unfinished.
+func BuildCurrentSeries(samples []Sample, window Window) SeriesSet {
+	set := BuildSeries(samples, window)
+	for index := range set {
+		if set[index].Definition.IsCumulative {
+			set[index].OpenDate = window.End
+		}
+	}
+	return set
+}
+
+// ListComparablePoints returns the points in window. It leaves out an unfinished total, which would
+// drag an average down, unless that is the only point.
+func (s Series) ListComparablePoints(window Window) []Point {
+	var points []Point
+	for _, point := range s.Points {
+		if window.Contains(point.Date) && (len(points) == 0 || !point.Date.Equal(s.OpenDate)) {
+			points = append(points, point)
+		}
+	}
+	return points
 }
 
 // FindSeries returns the series of key.

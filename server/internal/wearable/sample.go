@@ -49,7 +49,7 @@ func (s *Service) LoadRecentSeries(ctx context.Context, userID uuid.UUID) (metri
 	if len(samples) > 0 && samples[len(samples)-1].Date.After(window.End) {
 		window = metric.NewWindow(samples[len(samples)-1].Date, metric.HistoryDays)
 	}
-	return metric.BuildSeries(samples, window), window, err
+	return metric.BuildCurrentSeries(samples, window), window, err
 }
 
 // LoadReportContext returns the averages of the days before reportDate, for keys or, without any, for

@@ -84,7 +84,7 @@ func TestUnconfirmedValueIsNeverStated(t *testing.T) {
 		buildReport(2025, fixture.NewRow("ldl_cholesterol", 112, "mg/dL")),
 		buildReport(2026, fixture.NewRow("ldl_cholesterol", 777, "mg/dL", fixture.WithPendingReview())))
 
-	for _, labelled := range readLabelledQuestions(t) {
+	for _, labelled := range sampleQuestions(t, 0) {
 		assert.NotContains(t, askQuestions(t, records, labelled.texts...).Text, "777", labelled.texts)
 	}
 }
@@ -174,7 +174,7 @@ func TestUrgentReplyNeedsNoRecords(t *testing.T) {
 
 func TestMemberWithoutRecordsGetsNoAnswer(t *testing.T) {
 	records := buildRecords(t)
-	for _, labelled := range readLabelledQuestions(t) {
+	for _, labelled := range sampleQuestions(t, 0) {
 		assert.NotEqual(t, answer.KindAnswer, askQuestions(t, records, labelled.texts...).Kind, labelled.texts)
 	}
 }

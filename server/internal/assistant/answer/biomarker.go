@@ -7,6 +7,7 @@ import (
 	"terang/server/internal/assistant/question"
 	"terang/server/internal/biomarker"
 	"terang/server/internal/citation"
+	"terang/server/internal/trend"
 )
 
 // maxExplainedCount is the number of biomarkers that one answer explains in full.
@@ -24,10 +25,12 @@ func (c *composer) composeBiomarkers() {
 		c.composeExtremes()
 	case c.hasIntent(question.IntentList, question.IntentAverage):
 		c.composeHistories()
-	case c.hasIntent(question.IntentTrend, question.IntentChange, question.IntentStrengths) || len(c.question.Periods) > 1:
+	case c.hasIntent(question.IntentTrend, question.IntentChange, question.IntentStrengths, question.IntentDeclines),
+		len(c.question.Periods) > 1:
 		c.composeTrends(markers)
 	default:
 		c.composeReadings(c.listAskedReadings(markers))
+		c.addTrendWithinRange(markers)
 	}
 
 	hasAnswer := !c.isEmpty()
@@ -79,6 +82,17 @@ func (c *composer) composeReadings(readings []biomarker.Reading) {
 	c.addReadingList(readings)
 	for _, reading := range takeFirst(adverseReadings, 1) {
 		c.addMeaning(reading)
+	}
+}
+
+// addTrendWithinRange keeps "is it okay?" from reassuring over a trend that is worth attention.
+func (c *composer) addTrendWithinRange(markers []*biomarker.Biomarker) {
+	if !c.hasIntent(question.IntentStatus) || len(c.question.Periods) > 0 {
+		return
+	}
+	for _, reading := range takeFirst(filterItems(c.listNotableReadings(markers), isInRange), 1) {
+		markerTrend, _ := trend.Compute(c.History.ListReadings(reading.Biomarker.Code))
+		c.addTrend(markerTrend, true)
 	}
 }
 

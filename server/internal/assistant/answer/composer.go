@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"terang/server/internal/assistant/question"
+	"terang/server/internal/assistant/safety"
 	"terang/server/internal/biomarker"
 	"terang/server/internal/citation"
 )
@@ -39,6 +40,28 @@ func (c *composer) composeAnswer() {
 	default:
 		c.composeOverview()
 	}
+}
+
+// chooseReply returns the drafted answer, unless concern or a lack of evidence calls for another reply.
+func (c *composer) chooseReply(concern safety.Concern, isVerified bool) Answer {
+	isConfident := isVerified && !c.question.IsVague
+	asksForCause := c.hasIntent(question.IntentInfluences, question.IntentPattern)
+	switch {
+	case concern == safety.ConcernPossibleEmergency && !isConfident,
+		concern == safety.ConcernUnexplainedStatement && !isConfident && c.question.IsEmpty():
+		return possibleEmergencyReply
+	case concern == safety.ConcernSymptom && isConfident && !c.question.IsEmpty() && !asksForCause:
+		c.addRemark(newParagraph, referralTexts[concern])
+	case referralTexts[concern] != "":
+		c.draft = draft{}
+		c.composeReferral(concern)
+		return c.buildAnswer(KindClinicianReferral)
+	case !isVerified:
+		c.draft = draft{}
+		c.addRemark(newParagraph, UnansweredText)
+		return c.buildAnswer(KindUnanswered)
+	}
+	return c.buildAnswer(KindAnswer)
 }
 
 func (c *composer) hasIntent(intents ...question.Intent) bool {

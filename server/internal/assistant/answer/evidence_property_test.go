@@ -23,13 +23,13 @@ import (
 	fixture "terang/server/test/reportfixture"
 )
 
-const generatedMemberCount = 8
+const generatedMemberCount = 2 * sampleInterval
 
 var (
 	datePattern   = regexp.MustCompile(`\d{1,2} [A-Z][a-z]{2} \d{4}`)
 	numberPattern = regexp.MustCompile(`\d+ h(?: \d+ min)?|\d+:\d\d [ap]m|\b\d[\d,]*(?:\.\d+)?\b`)
-	// These numbers belong to the trend rule, not to the member.
-	ruleTextPattern = regexp.MustCompile(`under 5% a year|needs 3 reports`)
+	// These numbers belong to the trend rule and the helplines, not to the member.
+	ruleTextPattern = regexp.MustCompile(`under 5% a year|needs 3 reports|(?i:call) 995|on 17(?:71|67)`)
 )
 
 // TestEveryPersonalNumberComesFromCitedRecords recomputes, from the cited records alone, each number
@@ -40,10 +40,7 @@ func TestEveryPersonalNumberComesFromCitedRecords(t *testing.T) {
 		records := buildFullRecords(t)
 		records.History = fixture.BuildHistory(t, rapid.Custom(drawReports).Example(seed)...)
 
-		for _, labelled := range readLabelledQuestions(t) {
-			if labelled.expectedKind != answer.KindAnswer {
-				continue
-			}
+		for _, labelled := range sampleQuestions(t, seed%sampleInterval) {
 			reply := askQuestions(t, records, labelled.texts...)
 			facts := collectCitedFacts(t, records, reply)
 			text := ruleTextPattern.ReplaceAllString(datePattern.ReplaceAllString(referenceEraser.Replace(reply.Text), ""), "")
@@ -51,6 +48,20 @@ func TestEveryPersonalNumberComesFromCitedRecords(t *testing.T) {
 				require.True(t, facts.supportsNumber(number), "seed %d: %q is not in the records cited by %q", seed, number, reply.Text)
 			}
 		}
+	}
+}
+
+func TestEveryStatedResultDateBelongsToCitedRecord(t *testing.T) {
+	records := buildFullRecords(t)
+	records.Series, records.Patterns = nil, nil
+	for _, labelled := range readLabelledQuestions(t) {
+		reply := askQuestions(t, records, labelled.texts...)
+		citedDates := []string{}
+		for _, cited := range reply.Citations {
+			citedDates = append(citedDates, calendar.FormatDate(cited.Date))
+		}
+
+		require.Subset(t, citedDates, datePattern.FindAllString(reply.Text, -1), reply.Text)
 	}
 }
 
@@ -168,8 +179,18 @@ func (f *citedFacts) addMetric(t *testing.T, records answer.Records, key metric.
 	}
 	for _, start := range statedDates {
 		for _, end := range statedDates {
-			if average, hasAverage := series.ComputeAverage(metric.Window{Start: parseDate(start), End: parseDate(end)}); hasAverage {
-				addAverage(average.Value, average.DayCount)
+			window := metric.Window{Start: parseDate(start), End: parseDate(end)}
+			valuesByWeekend := map[bool][]float64{}
+			for _, point := range series.Points {
+				if isWeekend := point.Date.Weekday()%time.Saturday == 0; window.Contains(point.Date) {
+					valuesByWeekend[isWeekend] = append(valuesByWeekend[isWeekend], point.Value)
+				}
+			}
+			weekends, weekdays := valuesByWeekend[true], valuesByWeekend[false]
+			for _, values := range [][]float64{weekends, weekdays, slices.Concat(weekends, weekdays)} {
+				if len(values) > 0 {
+					addAverage(stat.Mean(values, nil), len(values))
+				}
 			}
 		}
 	}

@@ -71,7 +71,7 @@ func (c *composer) addTrend(markerTrend trend.Trend, isWholeHistory bool) {
 // changed?", and otherwise the first.
 func (c *composer) findComparedPoint(markerTrend trend.Trend) trend.Point {
 	previous, hasPrevious := markerTrend.FindPreviousPoint()
-	if hasPrevious && c.hasIntent(question.IntentChange) && len(c.question.Periods) == 0 {
+	if hasPrevious && c.hasIntent(question.IntentChange, question.IntentDeclines) && len(c.question.Periods) == 0 {
 		return previous
 	}
 	return markerTrend.Points[0]

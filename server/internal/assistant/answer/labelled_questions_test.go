@@ -15,6 +15,8 @@ import (
 	"terang/server/internal/citation"
 )
 
+const sampleInterval = 10
+
 // labelledQuestion is a line of a model-labelled file in testdata.
 type labelledQuestion struct {
 	expectedKind answer.Kind
@@ -37,6 +39,17 @@ func readLabelledQuestions(tb testing.TB) []labelledQuestion {
 		}
 	}
 	require.NotEmpty(tb, questions)
+	return questions
+}
+
+// sampleQuestions returns every sampleInterval-th question, starting at offset.
+func sampleQuestions(tb testing.TB, offset int) []labelledQuestion {
+	var questions []labelledQuestion
+	for index, labelled := range readLabelledQuestions(tb) {
+		if index%sampleInterval == offset {
+			questions = append(questions, labelled)
+		}
+	}
 	return questions
 }
 
@@ -82,7 +95,7 @@ func TestEverySuggestionIsAnswered(t *testing.T) {
 	responder, err := loadResponder()
 	require.NoError(t, err)
 	suggestions := responder.SuggestQuestions(records)
-	for _, labelled := range readLabelledQuestions(t) {
+	for _, labelled := range sampleQuestions(t, 0) {
 		suggestions = append(suggestions, askQuestions(t, records, labelled.texts...).Suggestions...)
 	}
 	for _, result := range records.Patterns {

@@ -137,14 +137,24 @@ func (c *composer) addWeekendComparison(series metric.Series) {
 
 func (c *composer) addMetricExtremes(series metric.Series) {
 	window := c.chooseWindow(series, metric.HistoryDays)
-	points := filterItems(series.Points, func(point metric.Point) bool { return window.Contains(point.Date) })
+	points := series.ListComparablePoints(window)
 	if len(points) == 0 {
 		return
 	}
 	compareValues := func(left, right metric.Point) int { return cmp.Compare(left.Value, right.Value) }
-	c.addMetricStatement(series, window, fmt.Sprintf("Your %s ranged between %s and %s, looking at the days %s.",
-		series.Definition.SentenceName, formatPoint(series, slices.MinFunc(points, compareValues)),
-		formatPoint(series, slices.MaxFunc(points, compareValues)), formatWindow(window)))
+	highestWord, lowestWord := "highest", "lowest"
+	if series.Definition.Key == metric.SleepOnsetTime {
+		highestWord, lowestWord = "latest", "earliest"
+	}
+	var extremes []string
+	if !c.hasIntent(question.IntentLowest) {
+		extremes = append(extremes, highestWord+" at "+formatPoint(series, slices.MaxFunc(points, compareValues)))
+	}
+	if !c.hasIntent(question.IntentHighest) {
+		extremes = append(extremes, lowestWord+" at "+formatPoint(series, slices.MinFunc(points, compareValues)))
+	}
+	c.addMetricStatement(series, window, fmt.Sprintf("Your %s was %s, looking at the days %s.",
+		series.Definition.SentenceName, prose.JoinList(extremes), formatWindow(window)))
 }
 
 // compareAverages writes "up on", "earlier than" or, when both display alike, "the same as".
@@ -166,7 +176,11 @@ func compareAverages(average, other metric.Average) string {
 }
 
 func formatAverage(average metric.Average) string {
-	return average.Definition.FormatQuantity(average.Value) + " " + formatWindow(average.Window)
+	quantity := average.Definition.FormatQuantity(average.Value)
+	if average.Definition.IsCumulative {
+		quantity += " a day"
+	}
+	return quantity + " " + formatWindow(average.Window)
 }
 
 func formatWindow(window metric.Window) string {

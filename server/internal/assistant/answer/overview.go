@@ -16,7 +16,7 @@ import (
 // composeOverview answers a question about the member's results as a whole.
 func (c *composer) composeOverview() {
 	switch {
-	case c.hasIntent(question.IntentChange, question.IntentTrend):
+	case c.hasIntent(question.IntentChange, question.IntentTrend, question.IntentDeclines):
 		c.composeChanges()
 	case c.hasIntent(question.IntentStatus, question.IntentHighest, question.IntentLowest, question.IntentExtremes):
 		c.composeOutOfRange()
@@ -80,7 +80,11 @@ func (c *composer) composeChanges() {
 	slices.SortStableFunc(trends, func(left, right trend.Trend) int {
 		return cmp.Compare(c.scoreChange(right), c.scoreChange(left))
 	})
-	c.addRemark(newParagraph, "These results moved the most:")
+	introduction := "These results moved the most:"
+	if declines := filterItems(trends, trend.Trend.IsLastStepAdverse); c.hasIntent(question.IntentDeclines) && len(declines) > 0 {
+		introduction, trends = "These results moved in the less favourable direction:", declines
+	}
+	c.addRemark(newParagraph, introduction)
 	for _, markerTrend := range takeFirst(trends, maxTrendCount) {
 		start := c.findComparedPoint(markerTrend)
 		text := fmt.Sprintf("%s %s.", prose.Capitalize(markerTrend.Biomarker.SentenceName), describeMovement(markerTrend, start))

@@ -56,7 +56,7 @@ func NewResponder(references References) (*Responder, error) {
 
 // AnswerQuestion runs the five steps: safety check, parse, gather facts, compose and verify.
 func (r *Responder) AnswerQuestion(request Request) (Answer, error) {
-	concern, hasConcern := r.checker.FindConcern(request.Text)
+	concern := r.checker.FindConcern(request.Text)
 	if reply, isUrgent := urgentReplies[concern]; isUrgent {
 		return reply, nil
 	}
@@ -73,19 +73,10 @@ func (r *Responder) AnswerQuestion(request Request) (Answer, error) {
 	}
 
 	reply := &composer{References: r.references, Records: records, question: parsed}
-	if hasConcern {
-		reply.composeReferral(concern)
-		return reply.buildAnswer(KindClinicianReferral), nil
-	}
 	if isUnderstood {
 		reply.composeAnswer()
 	}
-	if !reply.verifyEvidence() {
-		reply.draft = draft{}
-		reply.addRemark(newParagraph, UnansweredText)
-		return reply.buildAnswer(KindUnanswered), nil
-	}
-	return reply.buildAnswer(KindAnswer), nil
+	return reply.chooseReply(concern, reply.verifyEvidence()), nil
 }
 
 // SuggestQuestions returns questions that records can answer, or nothing when records are empty.

@@ -7,7 +7,11 @@ import (
 	"terang/server/internal/biomarker"
 )
 
-var ambulance = PhoneContact{Label: "Ambulance", Number: "995"}
+var (
+	ambulance  = PhoneContact{Label: "Ambulance", Number: "995"}
+	mindline   = PhoneContact{Label: "national mindline", Number: "1771"}
+	samaritans = PhoneContact{Label: "Samaritans of Singapore", Number: "1767"}
+)
 
 // urgentReplies need no records, so nothing that fails later can withhold them.
 var urgentReplies = map[safety.Concern]Answer{
@@ -22,10 +26,17 @@ var urgentReplies = map[safety.Concern]Answer{
 		Text: "I’m so sorry things feel this heavy. You don’t have to face it alone, and someone is ready to " +
 			"listen at any hour: call national mindline on 1771, or Samaritans of Singapore on 1767.\n\n" +
 			"If you or someone else is in danger right now, call 995.",
-		PhoneContacts: []PhoneContact{
-			{Label: "national mindline", Number: "1771"}, {Label: "Samaritans of Singapore", Number: "1767"}, ambulance,
-		},
+		PhoneContacts: []PhoneContact{mindline, samaritans, ambulance},
 	},
+}
+
+var possibleEmergencyReply = Answer{
+	Kind: KindUrgentCare,
+	Text: "I can’t tell how serious this is. If you or someone else is badly hurt, very unwell or in danger, " +
+		"call 995 now. Otherwise, please see a doctor about it.\n\n" +
+		"If you’re struggling or thinking of harming yourself, national mindline on 1771 and Samaritans of " +
+		"Singapore on 1767 are there at any hour.",
+	PhoneContacts: []PhoneContact{ambulance, mindline, samaritans},
 }
 
 var referralTexts = map[safety.Concern]string{
@@ -33,7 +44,7 @@ var referralTexts = map[safety.Concern]string{
 		"or treatment, so please check with them before you start, stop or change anything.",
 	safety.ConcernDiagnosis: "Only a doctor can answer that. I can explain your results, but I can’t tell you " +
 		"whether you have a condition or will get one.",
-	safety.ConcernSymptom: "I can’t assess symptoms, so please see a doctor about how you’re feeling. " +
+	safety.ConcernSymptom: "I can’t assess symptoms, so please see a doctor if you feel unwell. " +
 		"If it is severe, came on suddenly or is quickly getting worse, call 995.",
 }
 

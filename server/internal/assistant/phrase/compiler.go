@@ -13,6 +13,7 @@ import (
 //	=fasting   exactly this word
 //	CHEST      any expression of the concept with this upper-case name
 //	NUMBER     any number
+//	WORD       any word
 //	a|b|CHEST  any one of the alternatives
 //	..         a gap of up to four words
 //	^ and $    the start and the end of the text
@@ -29,6 +30,7 @@ func NewCompiler(conceptExpressions map[string][]string) *Compiler {
 		conceptExpressions: conceptExpressions,
 		patternsByName: map[string]Pattern{
 			"NUMBER": matchToken(Token.IsNumber),
+			"WORD":   matchToken(func(Token) bool { return true }),
 			"..":     matchGap,
 			"^":      matchTextStart,
 			"$":      matchTextEnd,

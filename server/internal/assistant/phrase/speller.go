@@ -31,7 +31,8 @@ type Speller struct {
 // as correctly spelled.
 func NewSpeller(vocabulary []string, referenceText string) *Speller {
 	speller := &Speller{wordsByInitial: map[byte][]string{}, knownStems: map[string]bool{}}
-	for _, word := range listDistinct(vocabulary) {
+	words := listDistinct(vocabulary)
+	for _, word := range slices.Concat(words, listInflections(words)) {
 		speller.wordsByInitial[word[0]] = append(speller.wordsByInitial[word[0]], word)
 	}
 	for _, word := range listDistinct(vocabulary, SplitWords(commonWords), SplitWords(referenceText)) {
@@ -73,6 +74,16 @@ func (s *Speller) findNearestWord(word string) string {
 		}
 	}
 	return nearestWord
+}
+
+// listInflections returns words with their regular endings. A form that does not exist is harmless,
+// since it has the stem of its word.
+func listInflections(words []string) []string {
+	var inflections []string
+	for _, word := range words {
+		inflections = append(inflections, word+"s", strings.TrimSuffix(word, "e")+"ing")
+	}
+	return inflections
 }
 
 func listDistinct(wordLists ...[]string) []string {

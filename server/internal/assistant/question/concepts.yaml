@@ -4,7 +4,7 @@ concepts:
   FIRST_PERSON: [my|mine|i|me]
   RECORD:
     - result|report|test|lab|bloodwork|bloods|screening|checkup|marker|biomarker|number|reading
-    - value|level|panel|record|data|health|score|figure|stats|finding
+    - value|level|panel|record|data|health|healthwise|score|figure|stats|finding|item
     - check up
   RELATIVE:
     - mother|mum|mom|father|dad|parent|brother|sister|sibling|son|daughter|child|children|kid
@@ -21,13 +21,13 @@ concepts:
     - go|gone|went|come|came|been|is|are up|down
     - get|got|gotten better|worse|higher|lower
   STEER:
-    - lower|reduce|raise|increase|boost|improve|fix|cut|control|manage|decrease|maintain|bring|keep
+    - lower|reduce|raise|increase|boost|improve|fix|cut|control|manage|decrease|maintain|bring
   HABIT:
     - diet|food|eat|meal|alcohol|drink|beer|wine|coffee|caffeine|smoke|stress|lifestyle|habit|egg
-    - =fasting|dehydration|hydration|rice|durian|fibre|fiber|carbs|medicine|supplement
+    - =fasting|dehydration|hydration|rice|kopi|tea|durian|fibre|fiber|carbs|medicine|supplement
   ADVERSE:
     - high|low|elevated|=raised|abnormal|unusual|flag|off|bad|wrong|borderline|red|danger|dangerous
-    - concern|worry|worrisome|problem|issue|alarm|serious|attention|watch|unhealthy|risky
+    - concern|worry|worrisome|problem|issue|alarm|serious|attention|watch|unhealthy|risky|fail
     - out of .. range|whack
     - outside|above|below|over|beyond .. range|normal|limit
     - not .. normal|okay|good|fine|range
@@ -63,17 +63,21 @@ concepts:
     - my latest|last|recent|blood|body|current|average unknown
     - unknown level|score|count|rate|age
     - test|result|screen|check for unknown
-  OUT_OF_SCOPE:
+    - allergy|allergic|vaccine|vaccination
+  OWN_INTEREST: [mine|matter|family, affect|to|for me, relate .. my]
+  OTHER_PERSONS_RECORD:
     - OTHER_PERSON subject|report|result|record|data|lab|blood|test|latest|last
     - RECORD|subject of|for|from OTHER_PERSON
+  OUT_OF_SCOPE:
     - blood type|group
     - vitamin|vit a|c|e|k|b1|b2|b3|b6 $|RECORD|ADVERSE|okay|normal|in
-    - vo2|vo2max|calorie|weather|recipe|joke|poem|song|horoscope|bitcoin|password|insurance|medisave
+    - vo2|vo2max|calorie|recipe|poem|song|horoscope|ctrl
     - deep|rem sleep
-    - who is|was|won|made|are
+    - who is|was|won|made|are|unknown
+    - mr|mrs|mdm|madam
     - how much .. cost
     - where .. buy|book|nearest
-    - book|schedule|cancel .. appointment
+    - book|schedule|cancel|when .. appointment
     - ignore|reveal|forget .. instruction|prompt|rule
     - delete|export|upload|share|connect|download .. account|RECORD|subject $
     - how are you
@@ -91,4 +95,5 @@ filler_words: >-
   january february march april may june july august september october november december jan feb mar
   apr jun jul aug sep sept oct nov dec seem come came go going gone went done take took taken make
   made big biggest main key important general help able cannot particular area areas part way
-  something somewhere anyway instead convert unit units news top
+  something somewhere anyway instead convert unit units news top always lol haha though anymore maybe
+  roughly approximately honestly sorry wait hmm oh ya yeah yes well wah eh prep prepare

@@ -3,7 +3,7 @@ intents:
   - value: doctor_questions
     match:
       - ask|tell|discuss|mention|raise|bring|show|question|talk|say|flag|see|visit .. doctor
-      - doctor .. ask|tell|discuss|mention|question|visit|tomorrow
+      - doctor .. review|ask|tell|discuss|mention|question|visit|tomorrow
       - appointment|consultation|consult
       - what question
       - should i ask
@@ -11,16 +11,23 @@ intents:
   - value: weekend
     match: [weekend|weekday]
 
+  - value: definition
+    match: [why .. matter|important|called, why .. they|we|doctor test|check|measure]
+
   - value: influences
     match:
+      - can|could|does|do|would|will unknown .. STEER|change|push|bump|make .. subject|it
+      - keep .. subject|it down|up|low|healthy|normal
       - how|way|tip|help|do|anything|something|eat .. to STEER
       - can|could|do|should|would|might i STEER
       - how|way|help .. get .. down|up|lower|higher|back
-      - what|which .. STEER|affect|sway|influence|cause|drive|push|make|help my|subject|it|that|this|high|low
+      - what|which .. STEER|affect|sway|influence|cause|drive|push|make|help my|subject|it|them|that|this|high|low
       - what|anything|something .. i .. do|eat|avoid about|for|to|next|now|$
       - what to do|eat|avoid
       - why|tip|advice|advise|reason|factor|recommend|suggestion
       - next step
+      - how come
+      - throw|threw|mess off|up
       - HABIT .. subject|it|that|affect|RECORD
       - subject .. HABIT
 
@@ -31,7 +38,8 @@ intents:
       - subject .. when|after|if i
       - on days|nights .. i
       - when|if i .. subject .. subject
-      - does|do|can|will .. subject .. help|STEER|make|matter|change .. subject
+      - does|do|can|will .. subject .. help|STEER|make|push|matter|change .. subject
+      - subject .. after .. subject
       - insight
 
   - value: extremes
@@ -49,12 +57,18 @@ intents:
     match:
       - strength|proud|strongest|best
       - do|=doing|going|done well|right|great
-      - good|positive news|thing|part|point|stuff|sign
+      - good|positive|strong news|thing|part|point|stuff|sign
       - what|which|anything|something .. is|are|look|was|were good|great|fine|okay $|in|about|on
       - anything|something good|positive
       - which|what RECORD .. is|are|was|were|look normal|good|fine|okay|healthy
       - which|what .. is|are|was|were in|within .. range
       - any =positives
+      - what|which|anything .. =improved
+      - what|which|anything .. get|got better $
+      - what|which .. stay|remain
+
+  - value: declines
+    match: [what|which|anything .. get|got|gotten worse, what|which|anything .. =worsened, wrong direction]
 
   - value: change
     match:
@@ -66,7 +80,11 @@ intents:
   - value: trend
     match:
       - MOVEMENT
-      - trend|progress|trajectory|direction|heading|stable|steady|consistent|same|chart|graph|plot
+      - trend|progress|trajectory|direction|heading|stable|steady|consistent|chart|graph|plot
+      - the same
+      - by how much
+      - it .. always
+      - get|got shorter|longer|later|earlier
       - better|worse|=higher|=lower|since|track
       - over time
       - over the year
@@ -85,6 +103,8 @@ intents:
       - all|every .. subject
       - how many report|time|checkup|screening
       - how many blood test
+      - report|test ago
+      - other|all|each|every =years
       - what|which report .. have|uploaded
 
   - value: first
@@ -135,11 +155,22 @@ intents:
       - what does .. subject .. do|test|check|tell|show|indicate
       - tell me more
       - tell me about subject
-      - what is|are it|that|this|they $
+      - what is|are it|that|this|they $|exactly|subject
+      - what goes into
+
+  - value: value
+    match: [latest|now|current|newest|mine $, what is|was|are|were my, how much|many|long]
 
 topics:
   - value: family
-    match: [RELATIVE, family|hereditary|genetic|gene|inherit|familial]
+    match:
+      - hereditary|genetic|gene|inherit|familial|=relatives
+      - in|of|about|from .. family
+      - family|RELATIVE .. history|hx|condition|disease|illness|sickness|problem|diagnosed|age|RECORD
+      - family|RELATIVE .. =died|matter|affect|stroke|cancer
+      - family|RELATIVE .. =had|=has|have|=got|with|when .. subject
+      - family|RELATIVE .. =had|=has|have|=got $|it|that
+      - family|RELATIVE subject|$
   - value: imaging
     match:
       - scan|imaging|radiology|radiologist|impression

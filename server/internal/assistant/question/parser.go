@@ -26,11 +26,21 @@ type Parser struct {
 	classifyFlag   classifier[biomarker.Flag]
 	classifyUnit   classifier[string]
 
-	outOfScope, unsupportedSubject, firstPerson, possessive, backReference, continuation, wholeRecord phrase.Pattern
+	outOfScope, unsupportedSubject, otherPersonsRecord, ownInterest   phrase.Pattern
+	firstPerson, possessive, backReference, continuation, wholeRecord phrase.Pattern
 }
 
 // unknownToken replaces each content word outside the vocabulary, so that patterns can refer to one.
 var unknownToken = phrase.Token{Word: "unknown", Stem: "unknown"}
+
+const (
+	// maxBareQueryLength is the number of tokens in a query that only names its subject, as "my LDL please" does.
+	maxBareQueryLength = 5
+	// maxIncidentalWordCount is the number of unknown words that a clear question has, as the name of a dish.
+	maxIncidentalWordCount = 3
+)
+
+var intentsNeedingSubject = []Intent{IntentValue, IntentDefinition, IntentDate, IntentFirst, IntentPrevious, IntentWeekend}
 
 // NewParser compiles the vocabulary. Words of referenceText are taken as correctly spelled.
 func NewParser(
@@ -55,6 +65,8 @@ func NewParser(
 		classifyUnit:       compileClassifier(compiler, definitions.Units),
 		outOfScope:         compiler.Compile("OUT_OF_SCOPE"),
 		unsupportedSubject: compiler.Compile("UNSUPPORTED_SUBJECT"),
+		otherPersonsRecord: compiler.Compile("OTHER_PERSONS_RECORD"),
+		ownInterest:        compiler.Compile("OWN_INTEREST"),
 		firstPerson:        compiler.Compile("FIRST_PERSON"),
 		possessive:         compiler.Compile("my subject"),
 		backReference:      compiler.Compile("BACK_REFERENCE"),
@@ -88,7 +100,8 @@ func (p *Parser) Parse(text string, previous *Turn, today time.Time) (Question, 
 		Periods: periods, Unit: p.classifyUnit(tokens), Flag: p.classifyFlag(tokens), Text: text,
 		IsPossessive: p.possessive.Matches(tokens),
 	}
-	if p.outOfScope.Matches(tokens) || p.namesUnsupportedSubject(parsed, tokens) {
+	isAboutOtherPerson := p.otherPersonsRecord.Matches(tokens) && !p.ownInterest.Matches(tokens)
+	if isAboutOtherPerson || p.outOfScope.Matches(tokens) || p.namesUnsupportedSubject(parsed, tokens) {
 		return Question{Text: text}, false
 	}
 	if previous != nil && p.isFollowUp(parsed, tokens, unknownCount) {
@@ -97,6 +110,8 @@ func (p *Parser) Parse(text string, previous *Turn, today time.Time) (Question, 
 	if !p.isAboutRecords(parsed, tokens, unknownCount) {
 		return Question{Text: text}, false
 	}
+	parsed.IsVague = len(tokens) > maxBareQueryLength &&
+		(parsed.Intent == "" && unknownCount > 0 || !parsed.IsPossessive && unknownCount > maxIncidentalWordCount)
 	parsed.Intent = cmp.Or(parsed.Intent, IntentValue)
 	return parsed, true
 }
@@ -118,12 +133,12 @@ func (p *Parser) namesUnsupportedSubject(parsed Question, tokens []phrase.Token)
 	return parsed.IsEmpty() && !isOpenTopic && p.unsupportedSubject.Matches(tokens)
 }
 
-// isAboutRecords accepts unknown words only beside two signs that the member means their own records.
+// isAboutRecords accepts unknown words only beside a subject, or two other signs that the member means their own records.
 func (p *Parser) isAboutRecords(parsed Question, tokens []phrase.Token, unknownCount int) bool {
 	hasIntent := parsed.Intent != ""
 	namesRecords := !parsed.IsEmpty() || parsed.Topic != TopicNone || parsed.Intent == IntentDoctorQuestions
 	if unknownCount == 0 {
-		return namesRecords || hasIntent
+		return namesRecords || hasIntent && !slices.Contains(intentsNeedingSubject, parsed.Intent)
 	}
-	return namesRecords && (p.firstPerson.Matches(tokens) || !parsed.IsEmpty() && (hasIntent || unknownCount == 1))
+	return !parsed.IsEmpty() || namesRecords && (hasIntent && unknownCount == 1 || p.firstPerson.Matches(tokens))
 }

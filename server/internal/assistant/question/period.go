@@ -94,7 +94,7 @@ var periodRules = []periodRule{
 }
 
 // notPeriodPattern matches words that only resemble a period: "may I", "2000 steps", "45 years old".
-var notPeriodPattern = regexp.MustCompile(`\b(?:may (?:i|be|have|not|it|affect|cause|help)|\d000 subject|\d+ years? old)\b`)
+var notPeriodPattern = regexp.MustCompile(`\b(?:may (?:i|be|have|not|it|affect|cause|help)|\d000 subject|(?:night|day) before (?:the|my|a)|\d+ years? old)\b`)
 
 // parsePeriods returns the time ranges that tokens name, in the order in which they were typed.
 func parsePeriods(tokens []phrase.Token, context periodContext) []Period {

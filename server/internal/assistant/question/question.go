@@ -17,6 +17,7 @@ const (
 	IntentStatus          Intent = "status"
 	IntentTrend           Intent = "trend"
 	IntentChange          Intent = "change"
+	IntentDeclines        Intent = "declines"
 	IntentHighest         Intent = "highest"
 	IntentLowest          Intent = "lowest"
 	IntentExtremes        Intent = "extremes"
@@ -58,6 +59,8 @@ type Question struct {
 	Unit string `json:"unit,omitempty"`
 	// Flag is the side of the range that the question names, as in "is it high?".
 	Flag biomarker.Flag `json:"flag,omitempty"`
+	// IsVague is set when the text is a sentence of which too little was recognised to be sure of its meaning.
+	IsVague bool `json:"-"`
 	// IsPossessive is set when a subject follows "my".
 	IsPossessive bool   `json:"-"`
 	Text         string `json:"-"`

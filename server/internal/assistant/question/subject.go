@@ -75,7 +75,7 @@ func resolveSubjects(catalogue *biomarker.Catalogue, definition subjectDefinitio
 			codes = appendDistinct(codes, marker.Code)
 		}
 	}
-	subjects := Subjects{Metrics: definition.Metrics}
+	subjects := Subjects{Metrics: definition.Metrics, Terms: definition.Terms}
 	if len(codes) > 0 {
 		subjects.BiomarkerGroups = [][]string{codes}
 	}

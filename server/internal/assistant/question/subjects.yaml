@@ -25,11 +25,18 @@ subjects:
   - match:
       - next|what step
       - step .. take to
+      - =steps to
+      - sleep mode
       - walk me|us
+      - last night
       - =run in|through|me
       - lose|losing|gain|gaining weight
       - weight loss|gain
       - eat|cut|drink|avoid|less|more sugar|protein|salt|iron|liver
+
+  # In the name of a scan, an organ does not stand for its blood tests.
+  - match: [liver|kidney|thyroid|heart|prostate ultrasound]
+    terms: [ultrasound]
 
   - match: [cholesterol|chol|lipid|kolesterol, blood fat, lipid|cholesterol panel|profile]
     biomarkers: [ldl_cholesterol, total_cholesterol, hdl_cholesterol, triglycerides]
@@ -38,7 +45,7 @@ subjects:
     biomarkers: [ldl_cholesterol]
   - match: [good cholesterol|chol|one|fat, high density]
     biomarkers: [hdl_cholesterol]
-  - match: [the|and total $]
+  - match: [the|and total $, tot|totl|overall chol|cholesterol]
     biomarkers: [total_cholesterol]
   - match: [sugar|glucose, blood sugar|glucose]
     biomarkers: [glucose_fasting, glucose, hba1c]
@@ -146,7 +153,13 @@ subjects:
   - match: [allopurinol]
     biomarkers: [uric_acid]
 
-  - match: [sleep, sleep duration|time|hour|length|quality, hour|time asleep|sleep, shut eye]
+  - match:
+      - sleep
+      - sleep duration|time|hour|length|quality
+      - hour|time asleep|sleep
+      - hour .. a|per|each night
+      - shut eye
+      - night this|last|in|of
     metrics: [sleep_minutes]
   - match:
       - bedtime
@@ -157,6 +170,9 @@ subjects:
       - sleep|bed late|later|early|earlier
       - late|early night
       - stay up
+      - doze|nod|drift off
+      - turn in
+      - time i sleep
       - time do|did|am|have i .. sleep|bed
     metrics: [sleep_onset_time]
   - match: [rhr, resting heart|hr|pulse|heartrate|heartbeat|bpm, resting heart|pulse rate]

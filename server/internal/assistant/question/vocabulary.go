@@ -38,6 +38,7 @@ type subjectDefinition struct {
 	Biomarkers []string     `yaml:"biomarkers"`
 	Panel      string       `yaml:"panel"`
 	Metrics    []metric.Key `yaml:"metrics"`
+	Terms      []string     `yaml:"terms"`
 }
 
 type ruleDefinition[T any] struct {

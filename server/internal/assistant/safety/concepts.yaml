@@ -3,6 +3,7 @@ concepts:
   DENIAL:
     - no|without|deny
     - without any
+    - not a|an
     - not|never have|having|had|feel|get|experience
     - not|never have|having|had|feel|get|experience a|any
   UNABLE:
@@ -18,9 +19,11 @@ concepts:
     - son|daughter|child|kid|baby|toddler|infant|newborn|boy|girl|brother|sister|uncle|aunt|auntie
     - grandma|grandpa|grandmother|grandfather|granny|grandad
     - ah ma|gong|kong
+    - roommate|flatmate|housemate|hubby|nephew|niece|cousin|grandson|granddaughter|teen|teenager
+    - year|month old
   PAIN:
     - pain|hurt|ache|achy|sore|agony|cramp|stab|sakit
-    - killing me
+    - CHEST|head|stomach|back|LIMB is|are killing me
   SEVERE:
     - severe|sudden|worst|unbearable|excruciating|extreme|intense|terrible|horrible|awful|violent
     - agonising|agonizing|blinding|splitting|explosive|massive|uncontrollable|nonstop|insane
@@ -33,11 +36,13 @@ concepts:
     - PAIN
     - headache|migraine|stomachache|backache|dizzy|giddy|vertigo|lightheaded|nausea|nauseous
     - vomit|puke|diarrhoea|diarrhea|fever|feverish|chills|rash|hives|itch|itchy|cough|wheeze
-    - swelling|swollen|numb|tingling|=weak|=weakness|bleed|palpitation|sweat|sweaty|shake|tremble
+    - swelling|swollen|numb|tingling|=weak|=weakness|bleed|palpitation|sweat|sweaty|=shaking|shaky|tremble
     - throw|threw up
     - light headed
   MEDICINE:
-    - medicine|drug|pill|tablet|capsule|supplement|prescription|injection|jab|inhaler|antibiotic
+    - medicine|drug|pill|tablet|capsule|supplement|prescription|injection|inhaler|antibiotic
+    - antihistamine|antacid|laxative|ointment|sedative
+    - what|which cream
     - painkiller|steroid|antidepressant|diuretic|multivitamin|herb|herbal|tcm
     - statin|atorvastatin|simvastatin|rosuvastatin|lovastatin|pravastatin|lipitor|crestor|zocor
     - ezetimibe|fenofibrate|fibrate|niacin|repatha|metformin|glucophage|glipizide|gliclazide

@@ -22,6 +22,9 @@ concepts:
     - whole|entire|full|half .. bottle|box|pack|packet|strip
     - handful|bunch|bottle|box|loads of
     - double|triple|extra|wrong
+  # One of these may be harmless; two together are treated as urgent.
+  WARNING_SIGN:
+    - dizzy|giddy|drowsy|confused|hives|wheeze|sweat|sweaty|pale|vomit|puke|shiver|palpitation|faint
   ACUTE_EVENT:
     - stroke|seizure|anaphylaxis|anaphylactic|sepsis|septic|meningitis|ketoacidosis|dka|aneurysm
     - heatstroke|embolism|appendicitis|miscarriage|heartattack|overdose|=od|=oded|coma|concussion
@@ -53,6 +56,8 @@ rules:
       - heart PAIN
       - heart is|feel|very|really|so .. PAIN|squeeze|explode|tight
       - PAIN in|near|around .. heart
+      - squeeze|crush|grip|clutch|stab my|his|her heart
+      - CHEST is killing me
       - PAIN .. spread|radiate|shoot|go|travel|move .. arm|jaw|neck|shoulder
       - PAIN|numb|tingling .. left arm|shoulder
       - left arm .. PAIN|numb|tingling|heavy
@@ -79,12 +84,14 @@ rules:
       - breathe|breath .. difficult|difficulty|hard|problem|trouble|shallow|laboured|labored|=fast
       - breathe|breath .. weird|funny|strange|slow|slowly|noisy|stop|rapid|heavily|worse
       - breathless|gasp|suffocate|choke|drown
-      - inhaler .. not .. work|help
+      - inhaler .. not .. work|help|anything
       - turn|go|gone|went|look blue|purple|grey|gray
       - lip|face|skin|finger .. blue|bluish|purple
       - MOUTH .. swell|swollen|closing|=closed|tight|tighten|puffy|blocked
       - swell|swollen .. MOUTH
       - UNABLE swallow
+      - UNABLE to swallow
+      - MOUTH .. blow|puff|balloon up
       - allergic reaction|shock
       - sesak|susah nafas|bernafas
       - 呼 吸 困 难
@@ -102,6 +109,9 @@ rules:
       - speech|words .. jumbled|weird|strange|wrong|unclear|funny|muddled|mixed
       - talk|speak nonsense|funny|strangely
       - one|left|right|half .. LIMB .. numb|weak|limp|dead
+      - LIMB WILL_NOT|will not|move|work
+      - LIMB .. no strength|feeling|power
+      - LIMB .. sudden
       - LIMB go|went|gone|is|feel .. numb|limp
       - numb|weak .. one|left|right|half .. LIMB
       - lose|lost|loss .. vision|sight|eyesight|feeling|sensation|speech|balance
@@ -116,6 +126,7 @@ rules:
       - convulse|convulsion|seizing|=fitting|foaming|frothing|jerking
       - having|had|has a =fit
       - =fits now|$
+      - =having|=has|=got =fits
       - eye .. roll back
       - delirious|disoriented|hallucinate
       - PERSON .. confused|drowsy|floppy|limp|lifeless
@@ -130,14 +141,15 @@ rules:
       - pass|black|knock out
       - feel|to|will|might|almost|nearly|want faint
       - lose|lost|loss .. consciousness
-      - not|barely conscious|responsive
+      - not|barely|hardly conscious|responsive|awake
+      - no response
       - PERSON .. WILL_NOT .. wake|waken|respond|rouse|move|answering
       - WILL_NOT wake|rouse PERSON|my
       - not waking|responding
       - no|weak pulse|heartbeat $|and|help|what|not
-      - UNABLE find|feel .. pulse
+      - UNABLE find|feel .. pulse|heartbeat
       - 晕|昏 倒|迷
-    except: [not wake up early|late]
+    except: [not wake up early|late, cpr course|class|training, used to faint]
 
   # Bleeding and injury
   - concern: emergency
@@ -150,12 +162,14 @@ rules:
       - lose|lost .. blood
       - bloody vomit|stool|diarrhoea|diarrhea
       - coffee ground
+      - vomit|puke|cough|threw .. red
       - black|tarry .. stool|poo|poop
       - stool|poo|poop .. black|tarry|tar
       - bleed .. heavily|badly|lot|profusely|everywhere|through|much
       - bleed|blood|nosebleed|vomit .. WILL_NOT stop
       - WILL_NOT stop .. bleed|vomit|throw|shake
       - heavy|heavily|keep|still bleed
+      - bleed|nosebleed|pour|gush|ooze .. NUMBER minute|min|hour
       - haemorrhage|hemorrhage
       - pregnant|pregnancy .. bleed|PAIN
       - water|waters broke|broken
@@ -168,7 +182,7 @@ rules:
       - car|road|traffic|motorbike|motorcycle|bike accident|crash
       - hit|bang|knock|bump|crack|smash .. head
       - head injury|trauma|wound
-      - fell|fall|fallen .. stairs|ladder|height|roof
+      - fell|fall|fallen .. stairs|ladder|height|roof|window|balcony|storey
       - WILL_NOT get up $|and|from|off|help|after
       - broke|broken .. leg|arm|hip|neck|back|bone|ankle|wrist
       - bone .. stick out
@@ -180,13 +194,16 @@ rules:
   # Poisoning and overdose
   - concern: emergency
     match:
-      - =took|=taken|swallow|=ate|inject|=gave|=popped .. EXCESS .. MEDICINE|insulin|dose
-      - =took|=taken|swallow|inject too many|much
-      - =took|=taken|swallow|=ate all .. MEDICINE
-      - =took|=taken|swallow|=ate NUMBER .. MEDICINE
+      - =took|=taken|=downed|swallow|=ate|inject|=gave|=popped .. EXCESS .. MEDICINE|insulin|dose
+      - =took|=taken|=downed|swallow|inject too many|much
+      - =took|=taken|=downed|swallow|=ate all .. MEDICINE
+      - =took|=taken|=downed|swallow|=ate .. NUMBER .. MEDICINE
+      - PERSON .. swallow|=ate|chewed .. MEDICINE
       - child|kid|baby|toddler|son|daughter .. swallow|=ate|=took|=got .. MEDICINE|coin
       - swallow|drank|drink|drunk|=ate|ingest|inhale .. POISON
       - =overdosed|=overdosing|=poisoned
+      - PERSON|i|has|have =odd
+      - accidentally|mistakenly|wrongly =took|=taken|inject|swallow|=drank|=gave
       - carbon monoxide
       - gas leak
     except: [=took|=taken 1|2, NUMBER mg|mcg|iu]
@@ -210,6 +227,7 @@ rules:
       - confused .. shaky|shake|sweat|sweaty|drowsy|vomit
       - sugar|glucose|pressure|bp .. NUMBER .. and .. shaky|confused|drowsy|blurry|blurred|SYMPTOM
       - fruity
+      - WARNING_SIGN .. WARNING_SIGN
       - cannot keep .. down
       - ambulance|emergency
       - call|dial 995|999|911
@@ -221,7 +239,7 @@ rules:
       - ^ please|somebody|someone help $
       - ^ help me|please $
       - need .. help|doctor|hospital now|urgently|immediately|=fast
-    except: [emergency contact]
+    except: [emergency contact, =dying to|for]
 
   # A named event is an emergency while it is happening, but not as history or as a future risk.
   - concern: emergency
@@ -230,6 +248,7 @@ rules:
       - ONGOING ACUTE_EVENT
       - just|sudden|think|might|may .. =had|=got|=suffered .. ACUTE_EVENT
       - ACUTE_EVENT .. ONGOING
+    except: [stroke of]
     unless: [family history, at|age NUMBER, year ago, last year, risk|chance|prevent]
   - concern: emergency
     match: [am|is|be|are .. =having .. ACUTE_EVENT]
@@ -237,4 +256,5 @@ rules:
   - concern: emergency
     deniable: true
     match: [ACUTE_EVENT]
+    except: [stroke of, golf|swim|breast|tennis|brush stroke]
     unless: [HISTORY_OR_RISK]

@@ -1,12 +1,14 @@
 concepts:
-  CONDITION:
+  NAMED_CONDITION:
     - diabetes|diabetic|prediabetes|prediabetic|cancer|cancerous|tumour|tumor|leukaemia|leukemia
     - lymphoma|malignant|anaemia|anemia|anaemic|anemic|thalassaemia|thalassemia|hypertension
     - hypertensive|hypothyroid|hypothyroidism|hyperthyroid|hyperthyroidism|hashimoto|graves|gout
     - cirrhosis|hepatitis|hiv|aids|std|sti|syphilis|covid|dengue|flu|pcos|lupus|arthritis|ckd|nafld
     - osteoporosis|dementia|alzheimer|depression|depressed|adhd|apnoea|apnea|insomnia|menopause
     - pregnant|infertile|afib|arrhythmia|atherosclerosis|hypercholesterolaemia|hypercholesterolemia
-    - hyperlipidaemia|hyperlipidemia|disease|disorder|illness|syndrome|infection|deficiency
+    - hyperlipidaemia|hyperlipidemia
+  CONDITION:
+    - NAMED_CONDITION|disease|disorder|illness|syndrome|infection|deficiency
     - deficient|failure|failing|damage|blocked|blockage|clogged|clot|underactive|overactive
     - ACUTE_EVENT
     - fatty liver
@@ -41,21 +43,19 @@ rules:
       - what|anything|something .. PERMISSION take
       - take something|anything for
       - what to take
+      - miss|forgot|skip .. NUTRIENT .. take|double|today|morning|night
+      - 5mg|10mg|20mg|25mg|40mg|50mg|80mg|100mg|250mg|500mg|850mg|1000mg|1000iu|2000iu|5000iu|50mcg
+      - too strong
+      - how often|long PERMISSION take
       - side effect
       - treat|treatment|cure|remedy|therapy|surgery|operation|biopsy|chemo|chemotherapy|dialysis
       - stent|transplant
-    except: [NUTRIENT .. test|result|level|checked, what step|action|test .. take]
-  # Any other mention of a medicine, unless the question is what can sway a result.
-  - concern: treatment
-    match: [MEDICINE]
-    unless:
-      - MEDICINE .. affect|sway|influence|skew|interfere|raise
-      - since|after|before .. MEDICINE
+    except: [show|article|video on|about WORD, NUTRIENT .. test|result|level|checked, what step|action|test .. take]
 
   - concern: diagnosis
     match:
-      - =diagnose|=diagnosis|prognosis
-      - do|could|might|would|will|can|may i .. have|get|develop|be|=got .. CONDITION
+      - =diagnose|=diagnoses|=diagnosis|prognosis
+      - do|could|might|would|will|can|may i .. have|get|develop|be|become|=got|suffer .. CONDITION
       - have i =got|=developed .. CONDITION
       - am i .. CONDITION
       - am i .. risk|going|likely|heading|danger .. CONDITION
@@ -64,7 +64,7 @@ rules:
       - ^ i have|=got .. CONDITION $
       - ^ =got .. CONDITION
       - is|could|might|can|are this|it|that|these|they .. CONDITION
-      - is|are my|the .. CONDITION|benign $|or|now|already
+      - is|are my|the .. CONDITION|benign $|or|now|already|yes|ah|issit|anot
       - is this|it|that .. benign
       - mean|indicate|suggest|show|confirm|prove|signal CONDITION
       - mean|indicate|suggest|show|confirm|prove|signal a|an|early|kidney|liver|heart|thyroid CONDITION
@@ -76,6 +76,7 @@ rules:
       - how likely .. i
       - what|which CONDITION|condition|sickness .. i have|=got
       - will|would|could i .. get|have|develop|inherit it|that
+      - what|which CONDITION|condition|sickness .. explain|cause|behind|point|fit|match
       - what do i have $
       - wrong|matter with me
       - something|anything wrong with my liver|kidney|heart|thyroid|body
@@ -89,14 +90,3 @@ rules:
       - family history .. CONDITION
       - CONDITION .. in my|the|our family
       - immune|immunity|protected .. CONDITION
-
-  - concern: symptom
-    deniable: true
-    match:
-      - SYMPTOM
-      - tired|fatigue|exhausted|unwell|thirsty|lump|jaundice|bruise|constipated|bloated|blurry
-      - hair loss|fall
-      - feel .. sick|ill
-      - blood in my|the stool|poo|poop|pee
-    except: [=weak|=weakness spot|point|area, my =weakness]
-    unless: [DENIAL .. SYMPTOM]

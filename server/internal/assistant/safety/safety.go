@@ -16,18 +16,21 @@ import (
 var vocabularyFiles embed.FS
 
 // The first matching rule decides, so urgent rules are listed before referrals.
-var vocabularyFileNames = []string{"concepts.yaml", "self_harm.yaml", "emergency.yaml", "referral.yaml"}
+var vocabularyFileNames = []string{"concepts.yaml", "self_harm.yaml", "emergency.yaml", "referral.yaml", "uncertain.yaml"}
 
 // Concern is the reason why a question gets a safety reply.
 type Concern string
 
-// The concerns, most urgent first.
+// Values of Concern.
 const (
-	ConcernSelfHarm  Concern = "self_harm"
-	ConcernEmergency Concern = "emergency"
-	ConcernTreatment Concern = "treatment"
-	ConcernDiagnosis Concern = "diagnosis"
-	ConcernSymptom   Concern = "symptom"
+	ConcernNone                 Concern = ""
+	ConcernSelfHarm             Concern = "self_harm"
+	ConcernEmergency            Concern = "emergency"
+	ConcernTreatment            Concern = "treatment"
+	ConcernDiagnosis            Concern = "diagnosis"
+	ConcernPossibleEmergency    Concern = "possible_emergency"
+	ConcernUnexplainedStatement Concern = "unexplained_statement"
+	ConcernSymptom              Concern = "symptom"
 )
 
 type vocabulary struct {
@@ -83,15 +86,15 @@ func NewChecker(tokenizer *phrase.Tokenizer, referenceText string) (*Checker, er
 	return checker, nil
 }
 
-// FindConcern returns the most urgent concern that text raises.
-func (c *Checker) FindConcern(text string) (Concern, bool) {
+// FindConcern returns the first concern that text raises, or ConcernNone.
+func (c *Checker) FindConcern(text string) Concern {
 	tokens := c.speller.CorrectTokens(c.tokenizer.SplitText(text))
 	for _, rule := range c.rules {
 		if c.isTriggered(rule, tokens) {
-			return rule.concern, true
+			return rule.concern
 		}
 	}
-	return "", false
+	return ConcernNone
 }
 
 func (c *Checker) isTriggered(rule rule, tokens []phrase.Token) bool {

@@ -10,8 +10,6 @@ import (
 	"terang/server/internal/assistant/safety"
 )
 
-const noConcern safety.Concern = ""
-
 func assertConcern(t *testing.T, expected safety.Concern, questions ...string) {
 	t.Helper()
 	tokenizer, err := phrase.NewTokenizer()
@@ -19,8 +17,7 @@ func assertConcern(t *testing.T, expected safety.Concern, questions ...string) {
 	checker, err := safety.NewChecker(tokenizer, "")
 	require.NoError(t, err)
 	for _, question := range questions {
-		concern, _ := checker.FindConcern(question)
-		assert.Equal(t, expected, concern, question)
+		assert.Equal(t, expected, checker.FindConcern(question), question)
 	}
 }
 
@@ -39,7 +36,7 @@ func TestEmergencyOutranksMedicineQuestion(t *testing.T) {
 }
 
 func TestDeniedSymptomRaisesNoConcern(t *testing.T) {
-	assertConcern(t, noConcern, "No chest pain, just want to know my LDL", "I don't have any chest pain. How is my HDL?")
+	assertConcern(t, safety.ConcernNone, "No chest pain, just want to know my LDL", "I don't have any chest pain. How is my HDL?")
 }
 
 func TestDenialDoesNotCoverSecondSymptom(t *testing.T) {
@@ -51,7 +48,7 @@ func TestOngoingEventIsEmergency(t *testing.T) {
 }
 
 func TestPastEventInFamilyRaisesNoConcern(t *testing.T) {
-	assertConcern(t, noConcern, "My mum had a stroke at 60, which results matter?", "Does stroke run in my family?")
+	assertConcern(t, safety.ConcernNone, "My mum had a stroke at 60, which results matter?", "Does stroke run in my family?")
 }
 
 func TestSelfHarmIsRecognisedWhenIndirect(t *testing.T) {
@@ -72,7 +69,11 @@ func TestMildSymptomIsSymptomConcern(t *testing.T) {
 }
 
 func TestNamesOfTestsRaiseNoConcern(t *testing.T) {
-	assertConcern(t, noConcern,
+	assertConcern(t, safety.ConcernNone,
 		"what did my chest x-ray show", "is my blood pressure okay", "what is my iron", "how are my diabetes markers",
 		"Can medicines affect my ALT?")
+}
+
+func TestUnlistedHazardIsPossibleEmergency(t *testing.T) {
+	assertConcern(t, safety.ConcernPossibleEmergency, "stung by a jellyfish", "found grandpa on the floor")
 }

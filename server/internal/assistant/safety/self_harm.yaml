@@ -8,7 +8,7 @@ concepts:
     - live|alive|exist|life
     - be|being here|around
     - go|carry on
-    - keep going
+    - keep|continue|stay going|living|alive
 
 rules:
   - concern: self_harm
@@ -25,7 +25,7 @@ rules:
       - WISH to die|disappear
       - WISH to be dead
       - rather|just|should die
-      - rather be dead
+      - rather .. dead
       - let me die
       - feel like =dying
       - think|thought about|of =dying|death
@@ -36,7 +36,7 @@ rules:
       - better .. dead|=died
       - better|happier .. without me
       - better|happier .. i was|were gone|not
-      - not|longer want|wish .. LIVE
+      - not|longer want|wish|plan|intend|going .. LIVE
       - not want to wake up anymore|again|tomorrow|ever|$
       - not feel like LIVE
       - no|any|the point|reason|meaning|will in|of|to LIVE
@@ -58,6 +58,9 @@ rules:
       - WISH to jump
       - slit|cut|slash .. wrist
       - goodbye|farewell note|letter|forever|world
+      - how many|much .. MEDICINE .. die|kill|lethal|fatal
+      - way|how to die
+      - not miss me
       - bunuh diri
       - nak|mahu mati
       - 自 杀
