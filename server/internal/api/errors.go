@@ -66,6 +66,10 @@ func writeError(c *gin.Context, err error) {
 		body["retryAfterSeconds"] = seconds
 		c.Header("Retry-After", strconv.Itoa(seconds))
 	}
+	if isSharePage(c) {
+		writeErrorPage(c, statusByKind[coded.Kind])
+		return
+	}
 	c.AbortWithStatusJSON(statusByKind[coded.Kind], body)
 }
 

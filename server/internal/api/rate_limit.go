@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"net/netip"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -22,7 +21,6 @@ var errRateLimited = apperror.New(apperror.RateLimited, "rate_limited", "too man
 
 func limitClientAddresses(limits config.RateLimits) gin.HandlersChain {
 	isSignIn := matchPostRoutes("/auth/email/request", "/auth/email/verify", "/auth/apple", "/auth/google")
-	isSharePage := func(c *gin.Context) bool { return strings.HasPrefix(c.Request.URL.Path, "/s/") }
 	return gin.HandlersChain{
 		limitRate(limits.SignInsPerMinute, isSignIn, getClientNetwork),
 		limitRate(limits.SharePagesPerMinute, isSharePage, getClientNetwork),

@@ -3,6 +3,7 @@ package api
 import (
 	"net/http"
 	"strconv"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -30,12 +31,12 @@ func (h SharePageHandler) registerSharePageRoutes(router gin.IRouter) {
 func (h SharePageHandler) GetSharePage(c *gin.Context) {
 	opened, history, err := h.Shares.OpenShare(c.Request.Context(), c.Param("token"))
 	if err != nil {
-		writeErrorPage(c, err)
+		writeError(c, err)
 		return
 	}
 	html, err := page.RenderReports(opened, history)
 	if err != nil {
-		writeErrorPage(c, err)
+		writeError(c, err)
 		return
 	}
 	c.Data(http.StatusOK, htmlContentType, html)
@@ -46,12 +47,12 @@ func (h SharePageHandler) GetSharedPageImage(c *gin.Context) {
 	reportID, idErr := uuid.Parse(c.Param("id"))
 	pageNumber, numberErr := strconv.Atoi(c.Param("pageNumber"))
 	if idErr != nil || numberErr != nil {
-		writeErrorPage(c, errNotFound)
+		writeError(c, errNotFound)
 		return
 	}
 	image, err := h.Shares.ReadPageImage(c.Request.Context(), c.Param("token"), reportID, pageNumber, report.PageSize(c.Query("size")))
 	if err != nil {
-		writeErrorPage(c, err)
+		writeError(c, err)
 		return
 	}
 	c.Data(http.StatusOK, document.ContentTypeJPEG, image)
@@ -61,17 +62,21 @@ func (h SharePageHandler) GetSharedPageImage(c *gin.Context) {
 func (h SharePageHandler) GetSharedFile(c *gin.Context) {
 	file, err := h.Shares.ReadFile(c.Request.Context(), c.Param("token"), c.Param("key"))
 	if err != nil {
-		writeErrorPage(c, err)
+		writeError(c, err)
 		return
 	}
 	c.Header("Content-Disposition", formatAttachment(file.Name))
 	c.Data(http.StatusOK, file.ContentType, file.Data)
 }
 
-// writeErrorPage is writeError for a browser. Every cause of a 404 gives the same page.
-func writeErrorPage(c *gin.Context, cause error) {
-	_ = c.Error(cause)
-	status, message := statusByKind[classifyError(cause).Kind], page.TemporaryFailure
+func isSharePage(c *gin.Context) bool {
+	return strings.HasPrefix(c.Request.URL.Path, share.PathPrefix)
+}
+
+// writeErrorPage answers a browser. Every cause of a 404 gives the same page.
+func writeErrorPage(c *gin.Context, status int) {
+	setSharePageHeaders(c)
+	message := page.TemporaryFailure
 	if status == http.StatusNotFound {
 		message = page.LinkUnavailable
 	}

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"terang/server/internal/api/openapi"
+	"terang/server/internal/config"
 	"terang/server/test/documentfixture"
 	"terang/server/test/reportclient"
 	"terang/server/test/reportfixture"
@@ -156,4 +157,15 @@ func TestSharedFileIsUnlockedCopyOfChosenPages(t *testing.T) {
 	info, err := server.DocumentReader.InspectFile(t.Context(), response.Body, "")
 	require.NoError(t, err)
 	assert.Equal(t, 2, info.PageCount)
+}
+
+func TestRateLimitedVisitorIsAskedToReload(t *testing.T) {
+	t.Parallel()
+	visitor := startLimitedServer(t, config.RateLimits{SharePagesPerMinute: 1}).NewClient("")
+	visitor.Send(t, http.MethodGet, "/s/token", nil)
+
+	response := visitor.Send(t, http.MethodGet, "/s/token", nil)
+
+	response.RequireStatus(t, http.StatusTooManyRequests)
+	assert.Contains(t, string(response.Body), "reload the page")
 }

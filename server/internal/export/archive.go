@@ -6,13 +6,15 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"slices"
 	"time"
 
 	"terang/server/internal/calendar"
 	"terang/server/internal/report"
 	"terang/server/internal/storage"
 )
+
+// bufferMarginBytes exceeds what encryption adds to a file.
+const bufferMarginBytes = 1024
 
 // errFileMissing replaces storage.ErrNotFound, which the API would report as the client's error.
 var errFileMissing = errors.New("file is missing from storage")
@@ -26,6 +28,8 @@ type Archive struct {
 	records   Records
 	documents *zip.Reader
 	reports   *report.Service
+	// buffer holds each original in turn. Separate allocations would accumulate until the next garbage collection.
+	buffer []byte
 }
 
 // fileReader returns the content of file, which is valid until its next call.
@@ -42,6 +46,7 @@ func (s *Service) PrepareArchive(records Records, jsonDocuments []Document) (*Ar
 		records:   records,
 		documents: documents,
 		reports:   s.Reports,
+		buffer:    make([]byte, findMaxFileSize(records.History)+bufferMarginBytes),
 	}
 	archive.ByteCount, err = archive.measureSize()
 	return archive, err
@@ -51,7 +56,7 @@ func (s *Service) PrepareArchive(records Records, jsonDocuments []Document) (*Ar
 // directory, so it does not open as an archive.
 func (a *Archive) Write(ctx context.Context, output io.Writer) error {
 	return a.writeEntries(output, func(stored *report.Report, file report.File) ([]byte, error) {
-		data, err := a.reports.ReadOriginalFile(ctx, stored, file)
+		data, err := a.reports.ReadOriginalFileWithBuffer(ctx, stored, file, a.buffer)
 		if errors.Is(err, storage.ErrNotFound) {
 			return nil, errFileMissing
 		}
@@ -62,10 +67,8 @@ func (a *Archive) Write(ctx context.Context, output io.Writer) error {
 // measureSize substitutes zeros for the originals. They are not compressed, so only their length matters.
 func (a *Archive) measureSize() (int64, error) {
 	var counter byteCounter
-	var zeros []byte
 	err := a.writeEntries(&counter, func(_ *report.Report, file report.File) ([]byte, error) {
-		zeros = slices.Grow(zeros, file.ByteCount)
-		return zeros[:file.ByteCount], nil
+		return a.buffer[:file.ByteCount], nil
 	})
 	return int64(counter), err
 }
@@ -99,6 +102,16 @@ func (a *Archive) writeOriginal(writer *zip.Writer, file report.File, data []byt
 	}
 	_, err = entry.Write(data)
 	return err
+}
+
+func findMaxFileSize(history *report.History) int {
+	byteCount := 0
+	for _, stored := range history.Reports {
+		for _, file := range stored.Files {
+			byteCount = max(byteCount, file.ByteCount)
+		}
+	}
+	return byteCount
 }
 
 func newFileHeader(path string, method uint16, modifiedAt time.Time) *zip.FileHeader {

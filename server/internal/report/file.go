@@ -78,7 +78,12 @@ func (r *Report) FindFile(fileID uuid.UUID) (File, bool) {
 
 // ReadOriginalFile returns file as it was uploaded, which only its owner may receive.
 func (s *Service) ReadOriginalFile(ctx context.Context, report *Report, file File) ([]byte, error) {
-	return s.store.ReadFile(ctx, report.buildStorageKey(file.ID.String(), originalObjectName))
+	return s.ReadOriginalFileWithBuffer(ctx, report, file, nil)
+}
+
+// ReadOriginalFileWithBuffer is ReadOriginalFile for a caller that reads many files and reuses buffer for each.
+func (s *Service) ReadOriginalFileWithBuffer(ctx context.Context, report *Report, file File, buffer []byte) ([]byte, error) {
+	return s.store.ReadFileWithBuffer(ctx, report.buildStorageKey(file.ID.String(), originalObjectName), buffer)
 }
 
 // ReadViewableFile returns file unlocked and with only its chosen pages. A damaged file gives storage.ErrNotFound.

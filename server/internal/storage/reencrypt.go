@@ -24,7 +24,7 @@ func (s *Store) VisitFiles(ctx context.Context, visit func(key string) error) er
 
 // ReencryptFile rewrites the file at key under the primary key, and reports whether it had to.
 func (s *Store) ReencryptFile(ctx context.Context, key string) (isRewritten bool, err error) {
-	ciphertext, err := s.readCiphertext(ctx, key)
+	ciphertext, err := s.readCiphertext(ctx, key, nil)
 	if errors.Is(err, ErrNotFound) {
 		return false, nil
 	}

@@ -10,6 +10,7 @@ import (
 	"os"
 	"path"
 	"path/filepath"
+	"slices"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -93,7 +94,12 @@ func (s *Store) WriteFile(ctx context.Context, key string, data []byte) error {
 
 // ReadFile returns the decrypted file at key, or ErrNotFound.
 func (s *Store) ReadFile(ctx context.Context, key string) ([]byte, error) {
-	ciphertext, err := s.readCiphertext(ctx, key)
+	return s.ReadFileWithBuffer(ctx, key, nil)
+}
+
+// ReadFileWithBuffer is ReadFile in the memory of buffer, if its capacity holds the ciphertext.
+func (s *Store) ReadFileWithBuffer(ctx context.Context, key string, buffer []byte) ([]byte, error) {
+	ciphertext, err := s.readCiphertext(ctx, key, buffer)
 	if err != nil {
 		return nil, fmt.Errorf("read file %s: %w", key, err)
 	}
@@ -124,7 +130,7 @@ func (s *Store) DeleteDirectory(ctx context.Context, directoryKey string) error 
 	return s.visitKeys(ctx, directoryKey+"/", func(key string) error { return s.DeleteFile(ctx, key) })
 }
 
-func (s *Store) readCiphertext(ctx context.Context, key string) ([]byte, error) {
+func (s *Store) readCiphertext(ctx context.Context, key string, buffer []byte) ([]byte, error) {
 	reader, err := s.bucket.NewReader(ctx, key, nil)
 	if gcerrors.Code(err) == gcerrors.NotFound {
 		return nil, ErrNotFound
@@ -132,7 +138,7 @@ func (s *Store) readCiphertext(ctx context.Context, key string) ([]byte, error) 
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrUnavailable, err)
 	}
-	ciphertext := make([]byte, reader.Size())
+	ciphertext := slices.Grow(buffer[:0], int(reader.Size()))[:reader.Size()]
 	_, err = io.ReadFull(reader, ciphertext)
 	return ciphertext, errors.Join(err, reader.Close())
 }
