@@ -14,6 +14,8 @@ type cellResult struct {
 	UnitNote string
 	// RangeNote is the result's own range, when the row's range does not explain its flag.
 	RangeNote string
+	// PlainValue is Value when nothing accompanies it. Most cells are plain, and skip the slower template.
+	PlainValue string
 }
 
 func (b builder) buildCellResult(result, reference *report.Result) cellResult {
@@ -34,6 +36,9 @@ func (b builder) buildCellResult(result, reference *report.Result) cellResult {
 			cell.RangeNote = formatRangeWithUnit(result)
 		}
 	}
+	if cell.Flag.Label+cell.UnitNote+cell.RangeNote+cell.EditLabel == "" && !cell.IsUnconfirmed {
+		cell.PlainValue = cell.Value
+	}
 	return cell
 }
 
@@ -48,14 +53,12 @@ func convertValue(result *report.Result, unit string) *float64 {
 }
 
 func needsOwnRange(result, reference *report.Result, converted *float64) bool {
-	if formatRangeWithUnit(result) == formatRangeWithUnit(reference) && hasGeneralRange(result) == hasGeneralRange(reference) {
+	isOutsideOwnRange := isNumeric(result) && result.Interpretation.Flag.IsOutOfRange()
+	isOutsideRowRange := converted != nil && reference.Interpretation.Range.ClassifyValue(*converted).IsOutOfRange()
+	if !isOutsideOwnRange && !isOutsideRowRange {
 		return false
 	}
-	flag := result.Interpretation.Flag
-	if flag.IsOutOfRange() {
-		return isNumeric(result)
-	}
-	return converted != nil && reference.Interpretation.Range.ClassifyValue(*converted).IsOutOfRange()
+	return formatRangeWithUnit(result) != formatRangeWithUnit(reference) || hasGeneralRange(result) != hasGeneralRange(reference)
 }
 
 func formatRangeWithUnit(result *report.Result) string {

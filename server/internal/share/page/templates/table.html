@@ -42,6 +42,10 @@
 {{end}}
 
 {{define "cell" -}}
+{{with .PlainValue}}<div><span class="value">{{.}}</span></div>{{else}}{{template "annotated-cell" .}}{{end}}
+{{- end}}
+
+{{define "annotated-cell" -}}
 <div>{{template "value" .}}
 {{- with .UnitNote}} <small>{{.}}</small>{{end}}
 {{- if .RangeNote}} <small>range {{.RangeNote}}{{template "general-range" .}}</small>{{end}}
