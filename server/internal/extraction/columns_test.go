@@ -88,8 +88,9 @@ func TestCombinesHeaderLines(t *testing.T) {
 
 func TestDoesNotTakeLabelledDatesForAHeader(t *testing.T) {
 	assertRows(t, `
-		Name      EXAMPLE    Date    12/03/25
-		Sodium               140     mmol/L    135-145`,
+		Ref by    Dr Example    Date      12/03/25
+		Test      Result        Unit      Range
+		Sodium    140           mmol/L    135-145`,
 		"sodium 140 mmol/L [135,145]")
 }
 

@@ -81,3 +81,32 @@ func TestIgnoresNoiseBesideThePage(t *testing.T) {
 		pa¿       Transferase`,
 		"ggt 30 IU/L [8,61]")
 }
+
+func TestReviewsACumulativeTableWithAnUnreadableDate(t *testing.T) {
+	assertRecognizedRows(t, `
+		Date         17/02/23    30/04/24    oBRzr¿    Reference    Units
+		Sodium       139         136         144       (135-145)    mmol/L
+		Potassium    3.9         4.0         4.2       (3.5-5.1)    mmol/L`,
+		"sodium 136 mmol/L [135,145] !multiple_values",
+		"potassium 4 mmol/L [3.5,5.1] !multiple_values")
+}
+
+func TestPrefersTheLegiblePrintingOfAUnit(t *testing.T) {
+	assertRecognizedRows(t, `
+		Ferritin
+		187 jig¿
+		(ref30-400) ug/L`,
+		"ferritin 187 ug/L [30,400]")
+}
+
+func TestDoesNotGiveAnUnreadableValueTheNextRowsValue(t *testing.T) {
+	assertRecognizedRows(t, `
+		Monocytes    s¿    2-10    %
+		€0S¿         2     1-6     %`)
+}
+
+func TestSkipsAnArrowThatIsReadAsADigit(t *testing.T) {
+	assertRecognizedRows(t, `
+		Platelets    1.3¿ 1    lakh/ cumm    1.5-4.1`,
+		"platelet_count 1.3 lakh/cumm [1.5,4.1] !uncertain_reading")
+}

@@ -20,7 +20,7 @@ var editLimits = []struct {
 }
 
 // confusedCapitals maps a misread capital, in lower case, to the ones that it may stand for in an abbreviation.
-var confusedCapitals = map[rune]string{'o': "dc", 'e': "b", 'm': "h", 'b': "h", 'r': "h", 'n': "h", 'g': "c", 'c': "g"}
+var confusedCapitals = map[rune]string{'o': "dc", 'e': "bh", 'm': "h", 'b': "h", 'r': "h", 'n': "h", 'g': "c", 'c': "g"}
 
 var (
 	wordPattern = regexp.MustCompile(`[a-z\d!|]+`)

@@ -38,7 +38,7 @@ func removeMarginNoise(cells []*Cell) []*Cell {
 // isLegible relies on noise being read as lower-case or uncertain words.
 func isLegible(cell *Cell) bool {
 	if !cell.Tokens.Contains(notation.KindWord) {
-		return len(cell.Text) >= minLegibleLength
+		return len(cell.Tokens[0].Text) >= minLegibleLength || cell.Tokens.Contains(notation.KindInterval, notation.KindBound)
 	}
 	return startsWithCapital(cell) && !hasUncertainToken(cell) && len(cell.Text) >= minLegibleLength
 }

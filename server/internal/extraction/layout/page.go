@@ -55,7 +55,7 @@ func ArrangePage(source document.Page) Page {
 	var cells []*Cell
 	for _, cellWords := range chainItems(words, func(word document.Word) document.Box { return word.LayoutBox }, areWordsAdjacent) {
 		if source.IsRecognized {
-			cellWords = joinSplitDecimals(cellWords)
+			cellWords = joinSplitWords(cellWords)
 		}
 		cells = append(cells, newCell(cellWords))
 	}

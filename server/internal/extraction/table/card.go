@@ -43,7 +43,7 @@ func (p *page) listCardCells(title *entry) []*layout.Cell {
 	upper := title.line
 	for range maxDetailLineCount {
 		source := upper.below
-		if source == nil || startsOtherResult(title, source) || startsOtherCard(title, source) ||
+		if source == nil || startsOtherResult(title, source) || startsOtherCard(title, source) || isNextRow(title, source) ||
 			source.Box.Y-upper.Box.Bottom() > maxCardGap*title.getNameBox().Height {
 			break
 		}
@@ -81,6 +81,13 @@ func startsOtherCard(title *entry, source *line) bool {
 			len(other.name) == len(other.getNameCell().Tokens) && isTestName(other) &&
 			allLabels.MeasurePrefix(other.getNameCell().Terms) == 0
 	})
+}
+
+// isNextRow reports whether source is a table row with an unreadable name: it has a value, and a
+// range under the range of title.
+func isNextRow(title *entry, source *line) bool {
+	ownRange, otherRange := title.fields.Filter(rangeKinds...).GetFirst(), source.Tokens.Filter(rangeKinds...).GetFirst()
+	return ownRange != nil && otherRange != nil && areInSameColumn(ownRange, otherRange) && source.Tokens.Contains(plainValueKinds...)
 }
 
 // listValueCellsAbove returns a value that no earlier title has claimed and that stands directly

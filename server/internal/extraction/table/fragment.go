@@ -138,7 +138,7 @@ func findAnnotatedName(source *line) *entry {
 			return nil
 		}
 		if name := getFragment(upper); name != nil && !isAnnotation(name) {
-			if slices.ContainsFunc(source.Cells, name.isAnnotatedBy) {
+			if slices.ContainsFunc(source.Cells, name.isAnnotatedBy) && !isNextRow(name, source) {
 				return name
 			}
 			return nil

@@ -39,17 +39,21 @@ func (p *page) parseHeader(source *line) *header {
 	return parsed
 }
 
-// isLineOfFields recognises labelled dates, as in "Collected  12/03/25  Lab No  ...", which head no column.
+// isLineOfFields recognises labelled dates, as in "Ref by  Dr Tan  Date  12/03/25", which head no column.
 func (h *header) isLineOfFields() bool {
-	hasDataColumn := slices.ContainsFunc(h.columns, func(current *column) bool {
-		return !current.isDated && current.hasRole(roleResult, rolePrevious, roleUnit, roleRange)
-	})
 	firstIndex := slices.IndexFunc(h.columns, func(current *column) bool { return current.isDated })
-	if hasDataColumn || firstIndex < 0 {
+	hasValueColumn := slices.ContainsFunc(h.columns, func(current *column) bool {
+		return !current.isDated && current.hasRole(roleResult, rolePrevious, roleUnit)
+	})
+	if firstIndex < 0 || hasValueColumn {
 		return false
 	}
 	following := h.columns[firstIndex+1:]
-	return len(following) == 0 || (!following[0].isDated && following[0].role != roleFlag)
+	if len(following) == 0 {
+		return true
+	}
+	isLabelled := firstIndex > 0 && h.columns[firstIndex-1].hasRole(roleIgnored, roleUnknown)
+	return !following[0].isDated && following[0].role != roleFlag && (isLabelled || following[0].role != roleRange)
 }
 
 // resolveBandColumns settles "Low", "Normal" and "High". They hold the result itself when no other

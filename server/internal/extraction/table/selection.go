@@ -48,7 +48,7 @@ func (p *page) selectValues(owner *entry) []value {
 		}
 		if other.unit = p.findOwnUnit(owner, other, candidates); other.unit != "" && !areUnitsEqual(other.unit, best.unit) {
 			values = append(values, other)
-		} else if best.score-other.score < minDecisiveMargin && other.Text != best.Text && !hasSiteCodeShape(other.Token) {
+		} else if p.isRival(owner, other, best) {
 			best.hasRival = true
 		}
 	}
@@ -59,6 +59,15 @@ func (p *page) selectValues(owner *entry) []value {
 	values = append(values, best)
 	slices.SortFunc(values, func(first, second value) int { return cmp.Compare(first.fieldIndex, second.fieldIndex) })
 	return values
+}
+
+// isRival also holds for a column of numbers in a cumulative table whose date is missing or unreadable.
+func (p *page) isRival(owner *entry, other, best value) bool {
+	if other.Text == best.Text || hasSiteCodeShape(other.Token) {
+		return false
+	}
+	isUndatedColumn := p.findColumn(best.Token).isDated && owner.measureColumnShare(other.Token, plainValueKinds...) >= minColumnShare
+	return isUndatedColumn || best.score-other.score < minDecisiveMargin
 }
 
 // isComparatorInOtherUnit reports whether other repeats best, as in "<0.6 mg/L  <0.06 mg/dL". Any
@@ -134,7 +143,7 @@ func findSharedUnit(owner *entry) string {
 
 // chooseUnit returns the first of units, skipping words such as "in" and "M" unless the biomarker has that unit.
 func chooseUnit(owner *entry, units layout.Tokens) string {
-	if len(units) > 1 && !strings.ContainsAny(units[0].Text, "/%") && !owner.acceptsUnit(units[0].Text) {
+	if len(units) > 1 && !notation.IsLaboratoryUnit(units[0].Text) && !owner.acceptsUnit(units[0].Text) {
 		return chooseUnit(owner, units[1:])
 	}
 	for _, token := range units {

@@ -66,6 +66,7 @@ func (p *page) isExcluded(owner *entry, index int) bool {
 	case token.Kind == notation.KindInterval && !mayHaveIntervalValue(owner),
 		token.Kind == notation.KindQualitative && isLabelPart(token) && index > 0,
 		token.Kind == notation.KindQualitative && isInReferenceColumn(owner, token),
+		p.IsRecognized && isMisreadArrow(token),
 		owner.isMatched() && owner.match.IsPair != (token.Kind == notation.KindPair),
 		p.isOutsideResultColumns(owner, token):
 		return true
@@ -76,6 +77,12 @@ func (p *page) isExcluded(owner *entry, index int) bool {
 		return true
 	}
 	return isPartOfPhrase(owner, token)
+}
+
+// isMisreadArrow recognises the "1" that OCR makes of an arrow after an uncertain value, as in "1.3 1".
+func isMisreadArrow(token *layout.Token) bool {
+	previous := token.GetPrevious()
+	return len(token.Text) == 1 && previous.HasKind(notation.KindNumber) && previous.IsUncertain
 }
 
 func mayHaveIntervalValue(owner *entry) bool {
@@ -89,7 +96,8 @@ func (p *page) isOutsideResultColumns(owner *entry, token *layout.Token) bool {
 		return false
 	}
 	found := p.findColumn(token)
-	return found.role == rolePrevious || (found.isOver(token) && found.hasRole(roleIgnored, roleLow, roleHigh))
+	isMisreadUnit := found.role == roleUnit && token.IsUncertain && token != owner.getFirstValue()
+	return found.role == rolePrevious || (found.isOver(token) && (isMisreadUnit || found.hasRole(roleIgnored, roleLow, roleHigh)))
 }
 
 // isPartOfPhrase reports whether the words around token make it something else: "See note 2", "8 hours".
