@@ -8,7 +8,7 @@ test('adds a relative from Profile with a suggested condition', async ({ app, pa
   await app.pressButton(/^Family history/);
   await app.pressButton('Add relative');
   await page.getByRole('radio', { name: 'Parent', exact: true }).click();
-  await page.getByLabel('Condition').fill('diab');
+  await page.getByRole('textbox', { name: 'Condition' }).fill('diab');
   await app.pressButton('Diabetes');
   await page.getByLabel('Age at onset').fill('52');
   await app.pressButton('Save');

@@ -96,6 +96,12 @@ defineScene('metric-report-context', async ({ app }) => {
   await app.findText('The 30 days before').evaluate((title) => title.scrollIntoView());
 });
 
+defineScene('metric-rows', async ({ app, page }) => {
+  await app.openScreen('/trends', await signInDemoMember());
+  await page.getByRole('radio', { name: 'Wearables' }).click();
+  await app.findText('30-day average').waitFor();
+});
+
 defineScene('metric-empty', async ({ app }) => {
   await app.openScreen('/metrics/hrv_ms', await createMember());
   await app.findText('Open Connections').waitFor();

@@ -37,7 +37,7 @@ function IntroductionCard({ title, message, children }: IntroductionCardProps): 
         <Text role="heading" variant="title" className="pr-14">
           {title}
         </Text>
-        <Text color="secondary">{message}</Text>
+        <Text>{message}</Text>
       </View>
       {children}
     </BrandBackground>

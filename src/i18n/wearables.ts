@@ -41,10 +41,10 @@ export const wearables = {
     subtitle: 'New days have stopped coming through.',
   }),
   reportContext: {
-    dayCount: (dayCount: number) => `${formatCount(dayCount, 'day')} recorded`,
     title: 'The 30 days before this report',
     datedTitle: (date: string) => `The 30 days before ${date}`,
-    note: 'Daily averages from your wearable. They set the scene for a result and don’t show what caused it.',
+    note: (minDayCount: number, maxDayCount: number) =>
+      `Your wearable’s averages over ${minDayCount < maxDayCount ? `${minDayCount} to ` : ''}${maxDayCount} recorded days. They set the scene for a result and don’t show what caused it.`,
   },
   patternProgress: {
     title: 'Patterns are on their way',

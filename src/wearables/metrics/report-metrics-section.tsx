@@ -19,11 +19,6 @@ function AverageCell({ average }: { average: MetricAverage }): ReactElement {
     <View accessible className="min-w-[50%] gap-1 pr-2">
       <MetricLabel metric={average.metric} />
       <MetricValue value={average.displayAverage} unit={average.displayUnit} variant="heading" />
-      {average.dayCount < average.windowDays && (
-        <Text variant="caption" color="tertiary">
-          {text.dayCount(average.dayCount)}
-        </Text>
-      )}
     </View>
   );
 }
@@ -41,6 +36,7 @@ export function ReportMetricsSection({
 }: ReportMetricsSectionProps): ReactElement | null {
   const averages = useReportMetricsQuery(reportId).data;
   if (!averages?.length) return null;
+  const dayCounts = averages.map((average) => average.dayCount);
   return (
     <View className="gap-card-gap">
       <SectionLabel title={reportDate ? text.datedTitle(formatDate(reportDate)) : text.title} />
@@ -52,7 +48,7 @@ export function ReportMetricsSection({
         </View>
         <Divider />
         <Text variant="caption" color="tertiary">
-          {text.note}
+          {text.note(Math.min(...dayCounts), Math.max(...dayCounts))}
         </Text>
       </Card>
     </View>
