@@ -15,7 +15,7 @@ type Word struct {
 	LayoutBox Box
 	// ImageBox is in fractions of the image that RenderPage returns for Page.RotationDegrees.
 	ImageBox Box
-	// IsUncertain is set when two OCR readings disagree or the print is too small to trust.
+	// IsUncertain is set when the word may be misread, for example because two OCR readings disagree.
 	IsUncertain bool
 	// AlternateText is the other OCR reading of an uncertain word, if there is one.
 	AlternateText string

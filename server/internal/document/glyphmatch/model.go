@@ -141,7 +141,8 @@ func (m *Model) newWord(sample Sample) *word {
 		}
 		width := m.countColumns(character)
 		column := marginColumnCount + int(math.Round(offset*digitRowCount/sample.TextHeight-float64(width)/2))
-		created.cells = append(created.cells, cell{shape: &template{character: character}, column: min(max(column, 1), created.strip.countColumns()-width-1)})
+		column = min(max(column, 1), created.strip.countColumns()-width-1)
+		created.cells = append(created.cells, cell{shape: &template{character: character}, column: column})
 	}
 	return created
 }

@@ -18,8 +18,8 @@ func matchNumbers(page *preprocess.Page, lines []*line) map[*token]*glyphmatch.M
 	var samples []glyphmatch.Sample
 	for _, current := range lines {
 		for index, word := range current.readings[0] {
-			if isNumberLike(word.text) && len(word.text) <= maxNumberLength && len(word.shapes) > 0 &&
-				word.right-word.left <= maxNumberLength*current.run.TextHeight {
+			isShort := len(word.text) <= maxNumberLength && word.right-word.left <= maxNumberLength*current.run.TextHeight
+			if isShort && isNumberLike(word.text) && len(word.shapes) > 0 {
 				numbers, samples = append(numbers, &current.readings[0][index]), append(samples, cropSample(page, current.run, word))
 			}
 		}
@@ -42,7 +42,10 @@ func cropSample(page *preprocess.Page, run preprocess.Run, word token) glyphmatc
 	scale := sampleStyle.TextHeightPixels / run.TextHeight
 	shapes := make([]geometry.Box, len(word.shapes))
 	for index, shape := range word.shapes {
-		shapes[index] = geometry.Box{X: scale * (shape.X - crop.Box.X), Y: scale * (shape.Y - crop.Box.Y), Width: scale * shape.Width, Height: scale * shape.Height}
+		shapes[index] = geometry.Box{
+			X: scale * (shape.X - crop.Box.X), Y: scale * (shape.Y - crop.Box.Y),
+			Width: scale * shape.Width, Height: scale * shape.Height,
+		}
 	}
 	return glyphmatch.Sample{
 		Text:       word.text,

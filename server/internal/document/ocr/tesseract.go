@@ -19,16 +19,21 @@ var (
 	ErrTimeout     = errors.New("tesseract exceeded its timeout")
 )
 
-var (
-	// niceness lets the API's threads take the CPU from Tesseract.
-	niceness           = 10
-	tesseractArguments = []string{"-", "-", "-l", "eng", "--psm", singleLineMode, "--dpi", "300", "-c", "tessedit_do_invert=0", "-c", "tessedit_create_tsv=1"}
+const (
+	// niceness gives the API's threads three times Tesseract's share of a contended core. A higher
+	// value starves Tesseract into its timeout on a busy machine.
+	niceness = 5
+	// pipeCloseTimeout bounds the wait for the pipes of a killed process.
+	pipeCloseTimeout = time.Second
+	singleLineMode   = "7"
 )
 
-const singleLineMode = "7"
-
-// pipeCloseTimeout bounds the wait for the pipes of a killed process.
-const pipeCloseTimeout = time.Second
+var tesseractArguments = []string{
+	"stdin", "stdout", "-l", "eng", "--psm", singleLineMode, "--dpi", "300",
+	"-c", "tessedit_create_tsv=1",
+	// Crops are always black on white, so retrying a doubtful one in negative only costs time.
+	"-c", "tessedit_do_invert=0",
+}
 
 // The columns of Tesseract's TSV output.
 const (

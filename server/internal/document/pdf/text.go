@@ -46,7 +46,7 @@ func (d *Document) ReadText(pageIndex int) (PageText, error) {
 	if err != nil {
 		return PageText{}, err
 	}
-	size := view.displaySize()
+	size := view.measureDisplay()
 	characters = removeHiddenText(characters, size)
 	rotationDegrees := findTextRotation(characters)
 	glyphs := removeOverprints(convertToGlyphs(characters, rotationDegrees, size))

@@ -41,17 +41,17 @@ func (d *Document) ReadPageSize(pageIndex int) (geometry.Size, error) {
 	return geometry.Size{Width: size.Width, Height: size.Height}, nil
 }
 
-func (v viewport) cropSize() geometry.Size {
+func (v viewport) measureCrop() geometry.Size {
 	return geometry.Size{Width: float64(v.cropBox.Right - v.cropBox.Left), Height: float64(v.cropBox.Top - v.cropBox.Bottom)}
 }
 
-func (v viewport) displaySize() geometry.Size {
-	return v.cropSize().Rotate(v.rotationDegrees)
+func (v viewport) measureDisplay() geometry.Size {
+	return v.measureCrop().Rotate(v.rotationDegrees)
 }
 
 func (v viewport) mapPoint(x, y float64) geometry.Point {
 	point := geometry.Point{X: x - float64(v.cropBox.Left), Y: float64(v.cropBox.Top) - y}
-	return point.Rotate(v.rotationDegrees, v.cropSize())
+	return point.Rotate(v.rotationDegrees, v.measureCrop())
 }
 
 func (v viewport) mapRectangle(rectangle structs.FPDF_FS_RECTF) geometry.Box {

@@ -34,7 +34,7 @@ func countCoveredGlyphs(cover *phrase, glyphs []glyph) int {
 	box.Y = cover.base.baseline - box.Height
 	count := 0
 	for _, other := range glyphs {
-		if minWatermarkScale*other.fontSize <= cover.base.fontSize && box.Contains(other.toWord().Box.Center()) {
+		if minWatermarkScale*other.fontSize <= cover.base.fontSize && box.Contains(other.convertToWord().Box.Center()) {
 			count++
 		}
 	}

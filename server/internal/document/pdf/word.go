@@ -117,14 +117,14 @@ func resolveSuperscripts(glyphs []glyph) []Word {
 }
 
 func buildWord(glyphs []glyph) Word {
-	word := glyphs[0].toWord()
+	word := glyphs[0].convertToWord()
 	for _, next := range glyphs[1:] {
-		word.appendWord(next.toWord())
+		word.appendWord(next.convertToWord())
 	}
 	return word
 }
 
-func (g glyph) toWord() Word {
+func (g glyph) convertToWord() Word {
 	box := geometry.Box{X: g.left, Y: g.baseline - ascentEms*g.fontSize, Width: g.right - g.left, Height: g.fontSize}
 	return Word{Text: g.text, Box: box, HasUnmappedCharacter: g.isUnmapped}
 }
