@@ -58,6 +58,13 @@ func TestReviewsANameWithAnUnknownWord(t *testing.T) {
 		"ferritin 70 ug/L [30,400] !uncertain_name")
 }
 
+func TestReviewsANameWithAModifierOnTheNextLine(t *testing.T) {
+	assertRows(t, `
+		Calcium    1.2    mmol/L
+		(Ionised)`,
+		"calcium 1.2 mmol/L !uncertain_name")
+}
+
 func TestReviewsAValueInASentence(t *testing.T) {
 	assertRows(t, `
 		We found that your HbA1c was 6.1 % at your clinic visit today.`,

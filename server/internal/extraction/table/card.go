@@ -24,7 +24,7 @@ func (p *page) attachCard(title *entry) {
 	cells := p.listCardCells(title)
 	if above := p.listValueCellsAbove(title, cells); len(above) > 0 {
 		cells = slices.Concat(above, slices.DeleteFunc(cells, func(cell *layout.Cell) bool {
-			return !cell.Tokens.Contains(rangeKinds...) || cell.Tokens.Contains(plainValueKinds...)
+			return title.fields.Contains(rangeKinds...) || !cell.Tokens.Contains(rangeKinds...) || cell.Tokens.Contains(plainValueKinds...)
 		}))
 	}
 	if len(cells) == 0 {
@@ -160,7 +160,8 @@ func (p *page) dropEarlierValues(candidates []value) []value {
 // isCloserToNextName reports whether the value of card may belong to the name under it instead.
 func (p *page) isCloserToNextName(card *entry, selected value) bool {
 	below := p.linesByCell[selected.Cell].below
-	if below == nil || len(below.entries) == 0 || !below.entries[0].isMatched() || selected.Box.X < card.getNameCell().Box.Right() {
+	if below == nil || len(below.entries) == 0 || !isTestName(below.entries[0]) || isAnnotation(below.entries[0]) ||
+		selected.Box.X < card.getNameCell().Box.Right() {
 		return false
 	}
 	next := below.entries[0]

@@ -113,6 +113,10 @@ func (p *page) attachLinesBelow(owner *entry) {
 			owner.fields = append(owner.fields, p.claimCells(cells)...)
 			continue
 		}
+		// A number alone under the value starts the next row.
+		if first := cells[0].Tokens[0]; first.Kind == notation.KindNumber && areInSameColumn(first, owner.getFirstValue()) {
+			return
+		}
 		details := p.selectDetailCells(owner, cells)
 		if len(details) == 0 && !isNameAnnotation(source, cells) {
 			return

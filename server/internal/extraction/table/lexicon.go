@@ -32,6 +32,7 @@ var lexicon = vocabulary.MustDecode[struct {
 	MethodLabels        vocabulary.PhraseSet `yaml:"method_labels"`
 	NameEndings         vocabulary.PhraseSet `yaml:"name_endings"`
 	Placeholders        vocabulary.PhraseSet `yaml:"placeholders"`
+	MethodModifiers     vocabulary.PhraseSet `yaml:"method_modifiers"`
 	NoteLabels          vocabulary.PhraseSet `yaml:"note_labels"`
 	StatusWords         vocabulary.PhraseSet `yaml:"status_words"`
 	GuidanceWords       vocabulary.PhraseSet `yaml:"guidance_words"`

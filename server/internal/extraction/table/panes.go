@@ -47,7 +47,10 @@ func (p *page) splitPanes(lines []*line, above *line) []*line {
 		appendLines(lines[:start])
 		left, right := p.cutLines(lines[start:end], strip)
 		left, right = p.splitPanes(left, above), p.splitPanes(right, above)
-		ordered, above, lines = slices.Concat(ordered, left, right), left[len(left)-1], lines[end:]
+		ordered, lines = append(append(ordered, left...), right...), lines[end:]
+		if len(left) > 0 {
+			above = left[len(left)-1]
+		}
 	}
 }
 

@@ -60,7 +60,7 @@ sections:
   stool: [stool, stools, faeces, feces, faecal, fecal]
   urine: [urine, urinalysis, urinary, ufeme, feme, dipstick, microalbumin, microalbuminuria]
   other: [saliva, salivary, blood spot, bloodspot, dried blood, dried urine, csf, cerebrospinal, semen, seminal,
-    sputum, pleural fluid, synovial, ascitic, body fluid, hair]
+    sputum, pleural fluid, synovial, ascitic, body fluid, hair analysis]
   blood: [serum, plasma, blood, edta]
   blood_panels: [haematology, hematology, haemogram, hemogram, fbc, cbc, differential, biochemistry, lipid, lipids,
     liver, renal, kidney, electrolytes, thyroid, diabetes, diabetic, metabolic, endocrinology, hormone, hormones,
@@ -74,6 +74,8 @@ guidance_words: [target, targets, goal, goals, aim, should, may, might, can, if,
   exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means]
 # Words that may be all that a wrapped name leaves on its last line.
 name_endings: [ratio, index, b, c, d, i, t]
+# Modifiers of some names that, under other names, state the method.
+method_modifiers: [direct, indirect, ratio, index, electrophoresis]
 method_labels: [method, methodology, technique, calculated, derived, by, sample, specimen, photometry, photometric,
   spectrophotometry, colorimetric, enzymatic, immunoassay, immunoturbidimetry, electrical impedance, flow cytometry,
   hplc, clia, cmia, eclia, elisa, ise]

@@ -31,6 +31,23 @@ func (p *page) joinWrappedNames() {
 			p.extendName(title, nil)
 		}
 	}
+	for _, current := range p.lines {
+		if len(current.entries) > 0 && p.hasLeftoverModifier(current.entries[0]) {
+			current.entries[0].match.Quality = analyte.QualityPartial
+		}
+	}
+}
+
+// hasLeftoverModifier reports whether a single word under the name, such as "(Ionised)" under
+// "Calcium", may make it a test outside the catalogue.
+func (p *page) hasLeftoverModifier(owner *entry) bool {
+	fragments := p.listFragments(owner, getBelow)
+	if !owner.isMatched() || !owner.hasOwnValue() || len(fragments) == 0 || len(fragments[0].fields) > 0 {
+		return false
+	}
+	words := fragments[0].name.SplitWords()
+	return len(words) == 1 && analyte.HasModifier(words[0]) && !lexicon.MethodModifiers.Matches(words) &&
+		(fragments[0].isParenthesised() || !startsSection(fragments[0].getNameCell()))
 }
 
 // extendName joins the most adjacent lines with which the name still matches as well as before.
@@ -77,7 +94,7 @@ func isSeparateName(fragment, owner *entry, joined analyte.Match) bool {
 
 // endsOpen reports whether name ends in a separator, so that the next line must continue it.
 func endsOpen(name layout.Tokens) bool {
-	return slices.Contains([]string{",", "-", "/", "("}, name[len(name)-1].Text)
+	return name.GetLast().HasText(",", "-", "/", "(")
 }
 
 // losesUnit reports whether the printed unit fits the entry's own name but not the longer one.
