@@ -18,7 +18,9 @@ var newKey = encryption.Key{ID: 2, Secret: encryption.GenerateSecret()}
 
 func startWithKeys(t *testing.T, server *testserver.Server, keys ...encryption.Key) *testserver.Server {
 	t.Helper()
-	return server.StartPeer(t, testserver.WithoutWorkers, func(options *app.Options) { options.Config.EncryptionKeys = keys })
+	return server.StartPeer(t, testserver.WithoutWorkers, func(options *app.Options) {
+		options.Config.EncryptionKeys, options.Config.PublicURL = keys, server.Config.PublicURL
+	})
 }
 
 func prepareRotation(t *testing.T, server *testserver.Server) keyrotation.Rotation {
