@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import type { TrendDetail } from '@/api/schema';
@@ -70,6 +70,19 @@ it.each([
   });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('asks the assistant about the trend', async () => {
+  const { server } = await renderBiomarker();
+  server.stallRoute('POST /chat');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Ask about this' }));
+
+  await waitFor(() =>
+    expect(server.listRequests('POST /chat')).toMatchObject([
+      { body: { text: 'How has my LDL cholesterol changed?' } },
+    ]),
+  );
 });
 
 it('links the explanation to its source', async () => {

@@ -67,6 +67,16 @@ it('resets a search that matches nothing', async () => {
   expect(await findRow('LDL cholesterol')).toBeOnTheScreen();
 });
 
+it('replaces lab results with the state of the wearable metrics', async () => {
+  const { server } = await renderTrends(ldl);
+  server.failRoute('GET /metrics/overview');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Wearables' }));
+
+  expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+  expect(screen.queryByText('LDL cholesterol')).toBeNull();
+});
+
 it('opens a biomarker from its row', async () => {
   const { getPathname } = await renderTrends(ldl);
 

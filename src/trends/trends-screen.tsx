@@ -20,6 +20,7 @@ import { ScreenList } from '@/ui/screen-list';
 import { SearchField } from '@/ui/search-field';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { TrendMetricsSection } from '@/wearables/metrics/metric-sections';
+import { metricOverviewQuery } from '@/wearables/wearable-queries';
 
 import { EMPTY_FILTER, filterTrends, listPanelOptions, type TrendFilter } from './trend-filter';
 import { TrendOverview } from './trend-overview';
@@ -87,6 +88,11 @@ function NoMatchesState({ onReset }: { onReset: () => void }): ReactElement {
   );
 }
 
+function WearableTrends(): ReactElement {
+  const overview = useQuery(metricOverviewQuery);
+  return <QueryView query={overview}>{() => <TrendMetricsSection />}</QueryView>;
+}
+
 export function TrendsScreen(): ReactElement {
   const query = useQuery(trendListQuery);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -117,9 +123,7 @@ export function TrendsScreen(): ReactElement {
         }
         ListEmptyComponent={
           source === 'wearables' ? (
-            <View className="gap-card-gap">
-              <TrendMetricsSection />
-            </View>
+            <WearableTrends />
           ) : (
             <QueryView query={query} empty={<NoTrendsState />}>
               {() => <NoMatchesState onReset={() => setFilter(EMPTY_FILTER)} />}
