@@ -27,6 +27,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles use this name for placeholder text.
+      gray: { 400: 'var(--color-tertiary)' },
       ...mapTokens(palettes.light, (_color, name) => `var(--color-${name})`),
     },
     borderRadius: mapTokens(radii, formatPixels),

@@ -30,24 +30,11 @@ export function ConsentStep({ details, onBack }: ConsentStepProps): ReactElement
   const [isAgreed, setIsAgreed] = useState(false);
   const update = useUpdateAccountMutation();
 
-  const footer = (
-    <View className="gap-3">
-      {update.error && <Notice tone="danger" message={getErrorMessage(update.error)} />}
-      <Button
-        label={text.accept}
-        isDisabled={!isAgreed}
-        isLoading={update.isPending}
-        onPress={() => update.mutate({ ...details, acceptedDisclaimerVersion: DISCLAIMER_VERSION })}
-      />
-    </View>
-  );
-
   return (
     <PanelScreen
       overline={strings.onboarding.step(2)}
       title={text.title}
       navigation={<PreviousStepButton onPress={onBack} />}
-      footer={footer}
     >
       <View className="gap-4">
         <FeatureRow icon={BookOpenText} {...text.education} />
@@ -59,6 +46,13 @@ export function ConsentStep({ details, onBack }: ConsentStepProps): ReactElement
         <Divider />
         <Checkbox label={text.agreement} isChecked={isAgreed} onChange={setIsAgreed} />
       </View>
+      {update.error && <Notice tone="danger" message={getErrorMessage(update.error)} />}
+      <Button
+        label={text.accept}
+        isDisabled={!isAgreed}
+        isLoading={update.isPending}
+        onPress={() => update.mutate({ ...details, acceptedDisclaimerVersion: DISCLAIMER_VERSION })}
+      />
     </PanelScreen>
   );
 }

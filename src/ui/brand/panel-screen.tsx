@@ -14,7 +14,7 @@ interface PanelScreenProps extends Omit<ScreenHeaderProps, 'actions'> {
   navigation: ReactNode;
   children: ReactNode;
   /** Stays visible below the scrolling content. */
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
 /** A bottom panel over the brand artwork, for the steps between Welcome and Home. */
@@ -35,7 +35,10 @@ export function PanelScreen({
       >
         <BrandScreenHeader>{navigation}</BrandScreenHeader>
         <View className="grow">
-          <SunriseArtwork size={800} className="bottom-0 left-1/2" />
+          {/* The minimum height lowers the sun behind a tall panel, clear of the header. */}
+          <View className="absolute h-full min-h-14 w-full">
+            <SunriseArtwork size={800} className="bottom-0 left-1/2" />
+          </View>
         </View>
         <ThemeScope scheme={scheme} className="shrink">
           <View
@@ -49,7 +52,7 @@ export function PanelScreen({
               <ScreenHeader {...header} />
               {children}
             </ScrollView>
-            <View className="gap-1 px-gutter py-3">{footer}</View>
+            {footer ? <View className="gap-1 px-gutter py-3">{footer}</View> : null}
           </View>
         </ThemeScope>
       </KeyboardAvoidingView>
