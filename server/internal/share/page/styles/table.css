@@ -124,7 +124,7 @@ td div + div {
   font-variant-numeric: tabular-nums;
 }
 
-td:first-of-type .value:not(.unconfirmed) {
+.panel > .scroller td:first-of-type .value:not(.unconfirmed) {
   font-weight: 800;
 }
 
@@ -158,7 +158,7 @@ details .scroller {
 
 .legend div {
   display: grid;
-  grid-template-columns: 6.75rem 1fr;
+  grid-template-columns: 7.25rem 1fr;
   align-items: baseline;
 }
 
