@@ -14,6 +14,8 @@ const (
 	fineStripWidth   = 10.0
 	profileBinHeight = 0.5
 	maxSampleCount   = 30_000
+	// maxProfileSize bounds memory for a very long image, whose distant strips then share bins.
+	maxProfileSize = 1 << 20
 	// Neighbouring glyphs are aligned if their edges differ by less than alignmentTolerance.
 	alignmentTolerance = 0.14
 )
@@ -73,11 +75,11 @@ func measureProfileSharpness(points []geometry.Point, angle, stripWidth, binHeig
 		reach = max(reach, point.X+point.Y)
 	}
 	binCount := int(2*reach/binHeight) + 1
-	counts := make([]int32, binCount*(int(2*reach/stripWidth)+1))
+	counts := make([]int32, min(binCount*(int(2*reach/stripWidth)+1), maxProfileSize))
 	turn, pairCount := newRotation(-angle), 0
 	for _, point := range points {
 		point = turn.apply(point)
-		index := int((point.X+reach)/stripWidth)*binCount + int((point.Y+reach)/binHeight)
+		index := (int((point.X+reach)/stripWidth)*binCount + int((point.Y+reach)/binHeight)) % len(counts)
 		pairCount += int(counts[index])
 		counts[index]++
 	}

@@ -14,6 +14,8 @@ const (
 	minMarkArea = 3
 	// maxDashLength in layout pixels tells a dash or a bracket from the remains of a rule.
 	maxDashLength = 3 * layoutTextHeight / 2
+	// maxRunWidth, in text heights, exceeds any printed line and keeps a crop within Tesseract's limit.
+	maxRunWidth = 400
 	// maxRunCount bounds the OCR time of a page. A dense cumulative report has about 600 runs.
 	maxRunCount = 1000
 )
@@ -39,6 +41,7 @@ func (p *Page) segmentRuns() {
 		p.Runs[index].setMetrics(layoutTextHeight)
 		p.Runs[index].HasAdjacentInk = hasAdjacentInk(p.Runs[index], straight)
 	}
+	p.Runs = slices.DeleteFunc(p.Runs, func(run Run) bool { return run.Box.Width > maxRunWidth*run.TextHeight })
 	slices.SortStableFunc(p.Runs, func(a, b Run) int { return cmp.Compare(a.Baseline, b.Baseline) })
 }
 

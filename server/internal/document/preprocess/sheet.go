@@ -20,6 +20,8 @@ const (
 	// maxGlyphAspectRatio admits a word whose letters touch, and excludes rule lines.
 	maxGlyphAspectRatio = 25
 	minGlyphCount       = 8
+	// maxGlyphCount is twice what a page of 6 pt prose holds. It bounds the time spent on a pattern.
+	maxGlyphCount = 30_000
 )
 
 // Sheet is an evenly lit image of a page, with the components that may be glyphs.
@@ -49,7 +51,7 @@ func AnalyzeImage(gray *image.Gray) (*Sheet, bool) {
 	if restoreReversedPrint(sheet.ink, gray, sheet.textHeight) {
 		sheet = findGlyphs(sheet.ink)
 	}
-	if len(sheet.components) < minGlyphCount {
+	if len(sheet.components) < minGlyphCount || len(sheet.components) > maxGlyphCount {
 		return nil, false
 	}
 	sheet.lineAngle = findLineAngle(sheet.components, sheet.textHeight)
