@@ -2,6 +2,7 @@ import { formatCount } from './plural';
 
 export const wearables = {
   title: 'Wearables',
+  averagesTitle: 'Daily averages',
   providers: {
     apple_health: 'Apple Health',
     google_health: 'Google Health',

@@ -24,25 +24,26 @@ function ReconnectPrompt(): ReactElement | null {
   return <ListRow icon={Unplug} tone="warning" {...prompt} onPress={openConnections} />;
 }
 
-/** Supplements another screen, so it has no loading or error state of its own. */
-function MetricSection({
-  children,
-}: {
+interface MetricSectionProps {
+  title: string;
   children: (seriesList: MetricSeries[]) => ReactNode;
-}): ReactElement | null {
+}
+
+/** Supplements another screen, so it has no loading or error state of its own. */
+function MetricSection({ title, children }: MetricSectionProps): ReactElement | null {
   const overview = useQuery(metricOverviewQuery).data;
   if (!overview) return null;
   if (overview.items.length === 0) {
     return (
       <View className="gap-card-gap">
-        <SectionLabel title={text.title} />
+        <SectionLabel title={title} />
         <ListRow icon={Watch} tone="pattern" {...text.prompt} onPress={openConnections} />
       </View>
     );
   }
   return (
     <View className="gap-card-gap">
-      <SectionLabel title={text.title} action={{ label: text.manage, onPress: openConnections }} />
+      <SectionLabel title={title} action={{ label: text.manage, onPress: openConnections }} />
       <ReconnectPrompt />
       {children(overview.items)}
       <PatternProgress overview={overview} />
@@ -52,7 +53,7 @@ function MetricSection({
 
 export function HomeMetricsSection(): ReactElement {
   return (
-    <MetricSection>
+    <MetricSection title={text.title}>
       {(seriesList) => (
         <ScrollView
           horizontal
@@ -71,7 +72,7 @@ export function HomeMetricsSection(): ReactElement {
 
 export function TrendMetricsSection(): ReactElement {
   return (
-    <MetricSection>
+    <MetricSection title={text.averagesTitle}>
       {(seriesList) =>
         seriesList.map((series) => <MetricRow key={series.metric} series={series} />)
       }
