@@ -58,6 +58,7 @@ func (r *Recognizer) readLines(ctx context.Context, page *preprocess.Page) ([]*l
 	if err := r.addReadings(ctx, page, selected, secondStyle); err != nil {
 		return nil, err
 	}
+	lines = slices.DeleteFunc(lines, (*line).isIdeographic)
 	if float64(len(selectLines(lines, (*line).isDisputed))) <= maxDisputedFraction*float64(len(selectLines(lines, (*line).hasDigit))) {
 		return lines, nil
 	}

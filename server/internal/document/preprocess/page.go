@@ -11,8 +11,8 @@ import (
 )
 
 const (
-	// layoutTextHeight is the text height in pixels to which a page is scaled when it is straightened.
-	layoutTextHeight = 18
+	// LayoutTextHeight is the text height in pixels to which a page is scaled when it is straightened.
+	LayoutTextHeight = 18
 	// pageMargin, in text heights, keeps the short runs at the edge of the text.
 	pageMargin = 3.0
 	// maxLayoutPixelCount is several times the area of an A4 page of 6 pt print.
@@ -62,7 +62,7 @@ func (s *Sheet) Straighten(isFlipped bool) *Page {
 	bounds := encloseGlyphs(runs, func(point geometry.Point) geometry.Point { return columns.straighten(baselines.straighten(point)) })
 	bounds = bounds.Expand(pageMargin*textHeight, pageMargin*textHeight)
 
-	scale, turn := layoutTextHeight/textHeight, newRotation(angle)
+	scale, turn := LayoutTextHeight/textHeight, newRotation(angle)
 	page.Size = geometry.Size{Width: math.Ceil(scale * bounds.Width), Height: math.Ceil(scale * bounds.Height)}
 	page.mapToSource = func(point geometry.Point) geometry.Point {
 		return turn.apply(baselines.bend(columns.bend(geometry.Point{X: bounds.X + point.X/scale, Y: bounds.Y + point.Y/scale})))

@@ -10,11 +10,11 @@ import (
 // Lengths are in pixels of the straightened page.
 const (
 	// minRuleLength exceeds a dash and the stem of a heading's letter.
-	minRuleLength = 7 * layoutTextHeight / 2
+	minRuleLength = 7 * LayoutTextHeight / 2
 	// minCellBorderLength applies to a vertical line that meets a horizontal rule.
-	minCellBorderLength = 8 * layoutTextHeight / 5
+	minCellBorderLength = 8 * LayoutTextHeight / 5
 	// ruleClearance is the distance at which there is bare paper on both sides of a rule.
-	ruleClearance = layoutTextHeight / 3
+	ruleClearance = LayoutTextHeight / 3
 	// ruleMargin takes in a rule's blurred edge.
 	ruleMargin = 1
 	// faintRuleFraction of the print's contrast is low enough that a hairline stays unbroken.

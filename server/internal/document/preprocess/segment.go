@@ -13,7 +13,7 @@ const (
 	// minMarkArea in layout pixels is below that of a decimal point in a light font.
 	minMarkArea = 3
 	// maxDashLength in layout pixels tells a dash or a bracket from the remains of a rule.
-	maxDashLength = 3 * layoutTextHeight / 2
+	maxDashLength = 3 * LayoutTextHeight / 2
 	// maxRunWidth, in text heights, exceeds any printed line and keeps a crop within Tesseract's limit.
 	maxRunWidth = 400
 	// maxRunCount bounds the OCR time of a page. A dense cumulative report has about 600 runs.
@@ -34,11 +34,11 @@ func (p *Page) segmentRuns() {
 			boxes = append(boxes, convertToBox(component.Bounds))
 		}
 	}
-	runs := p.selectPrint(groupRuns(boxes, layoutTextHeight), straight)
+	runs := p.selectPrint(groupRuns(boxes, LayoutTextHeight), straight)
 	slices.SortStableFunc(runs, func(a, b Run) int { return cmp.Compare(len(b.Glyphs), len(a.Glyphs)) })
 	p.Runs = runs[:min(len(runs), maxRunCount)]
 	for index := range p.Runs {
-		p.Runs[index].setMetrics(layoutTextHeight)
+		p.Runs[index].setMetrics(LayoutTextHeight)
 		p.Runs[index].HasAdjacentInk = hasAdjacentInk(p.Runs[index], straight)
 	}
 	p.Runs = slices.DeleteFunc(p.Runs, func(run Run) bool { return run.Box.Width > maxRunWidth*run.TextHeight })
@@ -49,7 +49,7 @@ func (p *Page) segmentRuns() {
 func (p *Page) isRuleFragment(component raster.Component) bool {
 	const reach = 2
 	width, height := component.Bounds.Dx(), component.Bounds.Dy()
-	if max(width, height) > maxDashLength && component.Area < max(width, height)*layoutTextHeight/6 {
+	if max(width, height) > maxDashLength && component.Area < max(width, height)*LayoutTextHeight/6 {
 		return true
 	}
 	adjacentCount := 0
