@@ -1063,7 +1063,12 @@ components:
         errorCode:
           type: string
           nullable: true
-          enum: [unreadable_document, unreadable_photo, not_a_report, processing_failed]
+          enum:
+            - unreadable_document
+            - unreadable_photo
+            - not_a_report
+            - processing_failed
+            - damaged_record
         summary: { type: string, nullable: true }
         headline:
           description: At most two sentences, for Home. It names no sensitive result.
