@@ -1,7 +1,7 @@
 import { formatCount } from './plural';
 
 export const locker = {
-  title: 'Health Locker',
+  title: 'Locker',
   subtitle: (count: number): string => `${formatCount(count, 'report')}, encrypted and private`,
   search: 'Search by title',
   typeFilter: 'Filter by type',
@@ -12,7 +12,7 @@ export const locker = {
   share: 'Share',
   selection: {
     title: 'Share reports',
-    subtitle: 'Choose what your doctor or family can see.',
+    subtitle: 'Choose the ones to put in a link.',
     cancel: 'Cancel sharing',
     existingLinks: 'See your shared links',
     submit: (count: number): string =>

@@ -10,7 +10,6 @@ import { useIsOnline } from '@/api/connectivity';
 import type { Report, Share } from '@/api/schema';
 import { strings } from '@/i18n';
 import { formatDateTime } from '@/i18n/dates';
-import { BrandBackground } from '@/ui/brand/brand-background';
 import { Card, Divider } from '@/ui/card';
 import { DestructiveDialog } from '@/ui/destructive-dialog';
 import { Icon, type IconComponent } from '@/ui/icon';
@@ -44,7 +43,7 @@ function RevokeButton({ shareId }: { shareId: string }): ReactElement {
       <TextButton
         label={text.revoke}
         color="danger"
-        className="justify-end"
+        className="-my-3 justify-end"
         isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
@@ -70,28 +69,30 @@ export function ActiveShareCard({ share, reports, isNew }: ActiveShareCardProps)
   return (
     <Card hasPadding={false}>
       {isNew && (
-        <BrandBackground className="flex-row items-center gap-2.5 px-card py-3.5">
-          <Icon icon={CircleCheck} color="accent" />
-          <Text variant="label" className="flex-1">
+        <View className="flex-row items-center gap-2.5 bg-accent px-card py-3.5">
+          <Icon icon={CircleCheck} color="inverse" />
+          <Text variant="label" color="inverse" className="flex-1">
             {text.ready}
           </Text>
-        </BrandBackground>
+        </View>
       )}
       <View className="gap-3.5 p-card">
         <View className="flex-row items-start gap-3.5">
           <IconTile icon={Link} />
           <View className="min-h-touch flex-1 justify-center gap-0.5">
-            <Text role="heading" variant="label">
-              {title}
-            </Text>
+            <View className="flex-row items-center gap-2">
+              <Text role="heading" variant="label" className="flex-1">
+                {title}
+              </Text>
+              {/* The key discards the dialog's state when the list recycles this card. */}
+              <RevokeButton key={share.id} shareId={share.id} />
+            </View>
             {details.map((detail, index) => (
               <Text key={index} variant="caption" color="secondary">
                 {detail}
               </Text>
             ))}
           </View>
-          {/* The key discards the dialog's state when the list recycles this card for another share. */}
-          <RevokeButton key={share.id} shareId={share.id} />
         </View>
         <Divider />
         <View className="gap-2">

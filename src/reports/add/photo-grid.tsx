@@ -10,6 +10,7 @@ import { Field } from '@/ui/field';
 import { Icon } from '@/ui/icon';
 import { OptionSheet, type SheetOption } from '@/ui/option-sheet';
 import { Text } from '@/ui/text';
+import { ThemeScope } from '@/ui/theme-scope';
 
 import { PhotoSheet } from './photo-sheet';
 import { MAX_PAGE_COUNT } from './upload-limits';
@@ -50,11 +51,14 @@ function PhotoThumbnail({ uri, pageNumber }: { uri: string; pageNumber: number }
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}
       />
-      <View className="min-w-6 items-center rounded-full bg-button px-1.5 py-1">
+      <ThemeScope
+        scheme="light"
+        className="min-w-6 items-center rounded-full bg-button px-1.5 py-1"
+      >
         <Text variant="badge" color="inverse" isNumeric>
           {pageNumber}
         </Text>
-      </View>
+      </ThemeScope>
     </View>
   );
 }
