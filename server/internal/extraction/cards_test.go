@@ -43,6 +43,13 @@ func TestReadsComparatorAndWordValuesOnCards(t *testing.T) {
 		"hbsag Reactive")
 }
 
+func TestReadsALabelledComparatorOnACard(t *testing.T) {
+	assertRows(t, `
+		eGFR
+		Result: >90 mL/min    Ref: >60`,
+		"egfr >90 mL/min [60,]")
+}
+
 func TestSkipsTheAxisOfAGauge(t *testing.T) {
 	assertRows(t, `
 		Sodium

@@ -110,3 +110,11 @@ func TestSkipsAnArrowThatIsReadAsADigit(t *testing.T) {
 		Platelets    1.3¿ 1    lakh/ cumm    1.5-4.1`,
 		"platelet_count 1.3 lakh/cumm [1.5,4.1] !uncertain_reading")
 }
+
+func TestIgnoresChineseThatIsReadAsANumberOrAName(t *testing.T) {
+	assertRecognizedRows(t, `
+		HDL Cholesterol    785¿ SE BB    1.56 mmol/L    (>1.00)
+		Triglycerides      Homa¿         1.6 mmol/L     (<1.7)`,
+		"hdl_cholesterol 1.56 mmol/L [1,]",
+		"triglycerides 1.6 mmol/L [,1.7]")
+}

@@ -145,7 +145,7 @@ func (p *page) selectDetailCells(owner *entry, cells []*layout.Cell) []*layout.C
 	if len(cells) > 1 && areLeftAligned(owner.getNameBox(), cells[0].Box) && !lexicon.RangeLabels.OccursIn(cells[0].Terms) &&
 		!cells[0].Tokens.Contains(rangeKinds...) {
 		// The name column holds a method or the label of an interpretation table.
-		mayHaveRangeUnderValue := !owner.fields.Contains(notation.KindInterval) && allLabels.MeasurePrefix(cells[0].Terms) == 0 &&
+		mayHaveRangeUnderValue := !owner.fields.Contains(notation.KindInterval) && owner.isAnnotatedBy(cells[0]) &&
 			isNameAnnotation(p.linesByCell[cells[0]], cells[:1])
 		return slices.DeleteFunc(cells[1:], func(cell *layout.Cell) bool {
 			isUnderValue := layout.OverlapsHorizontally(cell.Box, owner.getFirstValue().Box) && countProseWords(cell.Tokens) == 0

@@ -60,7 +60,8 @@ func containsOwnValue(tokens layout.Tokens) bool {
 		case notation.KindQualitative:
 			return !isLabelPart(token)
 		case notation.KindBound, notation.KindInterval:
-			return !isBracketed(token) && !allLabels.OccursIn(listNearbyTokens(token).Filter(textKinds...).SplitWords())
+			isLabelledAsValue := lexicon.ValueLabels.Matches(findLabel(token.Cell.Tokens, token.Index))
+			return isLabelledAsValue || (!isBracketed(token) && !allLabels.OccursIn(listNearbyTokens(token).Filter(textKinds...).SplitWords()))
 		default:
 			return false
 		}

@@ -30,6 +30,9 @@ func (p *page) segmentLine(source *line) []*entry {
 	var current *entry
 	var leading layout.Tokens
 	for tokens := source.Tokens; len(tokens) > 0; {
+		if p.IsRecognized && isMisreadTranslation(tokens, current) {
+			tokens = tokens[len(tokens[0].Cell.Tokens):]
+		}
 		next := p.startEntry(tokens, current)
 		if next == nil {
 			if current == nil && len(leading) < maxFieldCount {
@@ -50,6 +53,18 @@ func (p *page) segmentLine(source *line) []*entry {
 		current, entries, tokens = next, append(entries, next), tokens[len(next.name):]
 	}
 	return entries
+}
+
+// isMisreadTranslation reports whether tokens start with a cell of uncertain letters and digits
+// between a name and a number, which is what OCR makes of a column of Chinese.
+func isMisreadTranslation(tokens layout.Tokens, current *entry) bool {
+	if current == nil || !current.match.IsConfident() || len(current.fields) > 0 || tokens[0].Index > 0 {
+		return false
+	}
+	cell := tokens[0].Cell
+	isUncertain := slices.ContainsFunc(cell.Tokens, func(token *layout.Token) bool { return token.IsUncertain })
+	return isUncertain && cell.Tokens.CountLetters() >= maxNoiseLetterCount && !strings.ContainsAny(cell.Text, "./%") &&
+		cell.Tokens.Contains(notation.KindWord) && tokens[len(cell.Tokens):].GetFirst().HasKind(notation.KindNumber)
 }
 
 // startEntry returns the entry whose name starts tokens, or nil when tokens[0] is a field of current.
