@@ -85,6 +85,11 @@ const detail = {
       message:
         'This doesn’t look like a health report. If it is one, you can add its results yourself.',
     },
+    damaged_record: {
+      title: 'This report can’t be opened',
+      message:
+        'Its stored copy didn’t pass our integrity check, so we show none of it. Your other reports aren’t affected. If you still have the original, delete this report and add it again.',
+    },
     processing_failed: {
       title: 'We couldn’t finish reading this',
       message: 'Something went wrong on our side. Trying again usually works.',

@@ -1,17 +1,19 @@
 import Camera from 'lucide-react-native/icons/camera';
+import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import type { ReportDetail } from '@/api/schema';
 import { strings } from '@/i18n';
+import { EmptyState } from '@/ui/empty-state';
 import { Entrance } from '@/ui/entrance';
 import { Notice } from '@/ui/notice';
 import { ScreenHeader } from '@/ui/screen-header';
 
 import { OriginalCard } from '../pages/original-card';
 import { openAddReport } from '../report-navigation';
-import { isExtracted } from '../report-status';
+import { isDamaged, isExtracted } from '../report-status';
 import { describeReport } from '../report-text';
 import { FailureCard } from './failure-card';
 import { NarrativeQuotes } from './narrative-sections';
@@ -56,17 +58,43 @@ function ExtractedOverview({ report, onOpenResult, onDelete }: ReportOverviewPro
   );
 }
 
-/** Everything above the list of results. */
-export function ReportOverview(props: ReportOverviewProps): ReactElement {
-  const { report } = props;
+function DamagedReportState({ onDelete }: Pick<ReportOverviewProps, 'onDelete'>): ReactElement {
+  const isOnline = useIsOnline();
   return (
-    <View className="gap-card-gap pb-card-gap">
-      <ScreenHeader overline={describeReport(report)} title={report.title} />
+    <EmptyState
+      icon={FileX}
+      tone="danger"
+      {...text.failures.damaged_record}
+      action={{
+        ...text.menu.delete,
+        variant: 'destructive',
+        isDisabled: !isOnline,
+        onPress: onDelete,
+      }}
+    />
+  );
+}
+
+function OverviewContent(props: ReportOverviewProps): ReactElement {
+  const { report, onDelete } = props;
+  if (isDamaged(report)) return <DamagedReportState onDelete={onDelete} />;
+  return (
+    <>
       {report.status === 'processing' && <ProcessingCard />}
       {report.status === 'failed' && <FailureCard report={report} />}
       {isExtracted(report) && <ExtractedOverview {...props} />}
       <OriginalCard report={report} />
       {report.narrative && <NarrativeQuotes reportId={report.id} narrative={report.narrative} />}
+    </>
+  );
+}
+
+/** Everything above the list of results. */
+export function ReportOverview(props: ReportOverviewProps): ReactElement {
+  return (
+    <View className="gap-card-gap pb-card-gap">
+      <ScreenHeader overline={describeReport(props.report)} title={props.report.title} />
+      <OverviewContent {...props} />
     </View>
   );
 }

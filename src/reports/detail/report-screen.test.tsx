@@ -50,6 +50,15 @@ describe('status', () => {
     expect(screen.getByText('Reading your report')).toBeOnTheScreen();
   });
 
+  it('offers only deletion for a damaged report', async () => {
+    await renderReport({ status: 'failed', errorCode: 'damaged_record' });
+
+    const buttonLabels = screen
+      .getAllByRole('button')
+      .map((button) => button.props.accessibilityLabel);
+    expect(buttonLabels).toEqual(['Back', 'Delete report']);
+  });
+
   it('says that a missing report was deleted', async () => {
     await renderApp({ url: `/reports/${buildReport().id}` });
 

@@ -13,7 +13,7 @@ import { useTitleCollapse } from '@/ui/use-title-collapse';
 
 import { ReportFallback } from '../report-fallback';
 import { removeDeletedReport, useDeleteReportMutation, useReportQuery } from '../report-queries';
-import { isExtracted } from '../report-status';
+import { isDamaged, isExtracted } from '../report-status';
 import { describeReport } from '../report-text';
 import { ResultSheet } from '../results/result-sheet';
 import { ReportFooter } from './report-footer';
@@ -46,7 +46,7 @@ function ReportView({ report, highlightedRowId }: ReportViewProps): ReactElement
     <FixedScreen>
       <NavigationBar
         title={isTitleCollapsed ? report.title : undefined}
-        actions={<ReportMenu report={report} onDelete={requestDeletion} />}
+        actions={!isDamaged(report) && <ReportMenu report={report} onDelete={requestDeletion} />}
       />
       <ResultList
         report={report}
