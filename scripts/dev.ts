@@ -8,11 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const DEFAULT_API_PORT = '8080';
 const READINESS_POLL_INTERVAL_MS = 250;
 
-const INSTRUCTIONS = `
-To sign in:
-  Google       opens the demo member, who has five years of reports
-  Apple        opens a second member, who starts empty
-  Email code   takes any address; the code is printed here
+const INSTRUCTIONS = `The Google button opens the demo member, and the Apple button an empty one.
 Press w to open the app in a browser.
 `;
 

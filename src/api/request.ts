@@ -2,7 +2,7 @@ import { ApiError, createResponseError } from './api-error';
 import { useConnectivityStore } from './connectivity';
 import { getCredentials } from './credentials';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface TransportOptions {
   headers: Record<string, string>;

@@ -34,10 +34,3 @@ export function useSessionStatus(): SessionStatus {
 export function useUser(): User | undefined {
   return useSessionStore(({ session }) => session?.user);
 }
-
-/** Calls `listener` when a session ends, so that a module-level store can drop the member's data. */
-export function subscribeToSessionEnd(listener: () => void): () => void {
-  return useSessionStore.subscribe((state, previousState) => {
-    if (previousState.session && !state.session) listener();
-  });
-}

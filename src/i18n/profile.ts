@@ -13,8 +13,7 @@ export const profile = {
     about: 'About Terang',
     account: 'Account',
   },
-  facts: { age: 'Age', sexAtBirth: 'Sex at birth', height: 'Height', notSet: 'Not set' },
-  sexes: { female: 'Female', male: 'Male' },
+  detailLabels: { age: 'Age', sexAtBirth: 'Sex at birth', height: 'Height', notSet: 'Not set' },
   formatHeight: (heightCm: number): string => `${heightCm} cm`,
   personalDetails: {
     title: 'Personal details',

@@ -19,7 +19,7 @@ function DetailTile({ label, value }: { label: string; value: string | null }): 
         {label}
       </Text>
       <Text isNumeric variant="label" color={value ? 'primary' : 'secondary'}>
-        {value ?? text.facts.notSet}
+        {value ?? text.detailLabels.notSet}
       </Text>
     </View>
   );
@@ -46,15 +46,17 @@ export function AccountCard({ user }: { user: User }): ReactElement {
         </View>
         <View className="flex-row flex-wrap gap-1">
           <DetailTile
-            label={text.facts.age}
+            label={text.detailLabels.age}
             value={dob && String(differenceInYears(new Date(), parseDate(dob)))}
           />
           <DetailTile
-            label={text.facts.sexAtBirth}
-            value={sexAtBirth === 'unspecified' ? null : text.sexes[sexAtBirth]}
+            label={text.detailLabels.sexAtBirth}
+            value={
+              sexAtBirth === 'unspecified' ? null : strings.onboarding.details.sexes[sexAtBirth]
+            }
           />
           <DetailTile
-            label={text.facts.height}
+            label={text.detailLabels.height}
             value={heightCm === null ? null : text.formatHeight(heightCm)}
           />
         </View>
