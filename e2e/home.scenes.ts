@@ -1,4 +1,4 @@
-import { createMember, signInDemoMember } from './harness/member';
+import { createMember, seedReport, signInDemoMember } from './harness/member';
 import { defineScene } from './harness/scene';
 import { createMemberWithSeries, RISING_LDL } from './harness/yearly-reports';
 
@@ -10,6 +10,13 @@ defineScene('home', async ({ app }) => {
 defineScene('home-empty', async ({ app }) => {
   await app.openScreen('/', await createMember());
   await app.findText('Upload your first report').waitFor();
+});
+
+defineScene('home-failed-report', async ({ app }) => {
+  const member = await createMember();
+  await seedReport(member, { date: null, pages: [[]] });
+  await app.openScreen('/', member);
+  await app.findText('couldn’t read this report').waitFor();
 });
 
 defineScene('home-loading', async ({ app, page }) => {

@@ -39,7 +39,7 @@ export const trends = {
     printedAs: (quantity: string): string => `Printed as ${quantity}`,
     edited: 'Edited',
     noDate: 'No date',
-    selectedRange: 'Reference range for the reading below',
+    selectedRange: 'Range for the reading below',
     since: (date: string): string => `since ${date}`,
     question: (name: string): string => `How has my ${name} changed?`,
     readingsTitle: 'Readings',

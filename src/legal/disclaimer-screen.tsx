@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import Phone from 'lucide-react-native/icons/phone';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -6,6 +7,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 
 import { strings } from '@/i18n';
+import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { StackScreen } from '@/ui/screen';
 
@@ -25,6 +27,11 @@ export function DisclaimerScreen(): ReactElement {
       <LegalSection icon={Ruler} {...text.sections.ranges} />
       <LegalSection icon={FileSearch} {...text.sections.accuracy} />
       <LegalSection icon={Waypoints} {...text.sections.patterns} />
+      <Button
+        label={strings.legal.privacy.title}
+        variant="plain"
+        onPress={() => router.push('/privacy')}
+      />
     </StackScreen>
   );
 }

@@ -42,7 +42,7 @@ export function PersonalDetailsFields({ form }: { form: PersonalDetailsForm }): 
             label={text.clear}
             accessibilityLabel={text.clearDateOfBirth}
             onPress={() => dob.onChange(null)}
-            className="absolute bottom-[3px] right-11"
+            className="absolute -top-3 right-0 justify-end"
           />
         )}
       </View>

@@ -9,6 +9,7 @@ import { strings } from '@/i18n';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryView } from '@/ui/query-view';
 import { StackScreen } from '@/ui/screen';
+import { SectionLabel } from '@/ui/section-label';
 import { CardSkeleton } from '@/ui/skeleton';
 
 import { BiomarkerDetail } from './biomarker-detail';
@@ -28,7 +29,12 @@ export function BiomarkerScreen(): ReactElement {
       title={query.data?.name ?? cachedTrend?.name ?? text.fallbackTitle}
       onRefresh={invalidateHealthData}
     >
-      {query.data === undefined && cachedTrend && <CachedTrendCard trend={cachedTrend} />}
+      {query.data === undefined && cachedTrend && (
+        <>
+          <CachedTrendCard trend={cachedTrend} />
+          <SectionLabel title={text.readingsTitle} />
+        </>
+      )}
       <QueryView query={query} skeleton={<CardSkeleton />}>
         {(detail) =>
           detail ? (

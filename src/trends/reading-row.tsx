@@ -90,9 +90,7 @@ export function ExcludedReadingRow({ reading }: { reading: ExcludedReading }): R
       captions={[reading.reportTitle, text.exclusionReasons[reading.reason]]}
       valueSummary={reading.printedQuantity}
     >
-      <Text color="secondary" isNumeric>
-        {reading.printedQuantity}
-      </Text>
+      <Text color="secondary">{reading.printedQuantity}</Text>
     </ReportRowLink>
   );
 }

@@ -7,11 +7,11 @@ import { brandColors } from '../tokens';
 
 /** Concentric rings around the sun. Each has one dot, at an angle in degrees clockwise from the top. */
 const RINGS = [
-  { radius: 112, opacity: 0.45, dotAngle: -52, dotColor: brandColors.cream },
-  { radius: 156, opacity: 0.3, dotAngle: 44, dotColor: brandColors.mint },
-  { radius: 208, opacity: 0.2, dotAngle: -24, dotColor: brandColors.mint },
-  { radius: 268, opacity: 0.13, dotAngle: 21, dotColor: brandColors.gold },
-  { radius: 336, opacity: 0.08, dotAngle: -6, dotColor: brandColors.mint },
+  { radius: 112, opacity: 0.45, dotAngle: 52, dotColor: brandColors.cream },
+  { radius: 156, opacity: 0.3, dotAngle: -24, dotColor: brandColors.mint },
+  { radius: 208, opacity: 0.2, dotAngle: 32, dotColor: brandColors.mint },
+  { radius: 268, opacity: 0.13, dotAngle: -12, dotColor: brandColors.gold },
+  { radius: 336, opacity: 0.08, dotAngle: 14, dotColor: brandColors.mint },
 ];
 
 interface SunriseArtworkProps {
