@@ -31,7 +31,7 @@ defineScene('ask-urgent', (fixtures) =>
 );
 
 defineScene('ask-referral', (fixtures) =>
-  openAnswer(fixtures, 'Should I start a statin?', 'One for your doctor'),
+  openAnswer(fixtures, 'Should I start a statin?', 'Check with a clinician'),
 );
 
 defineScene('ask-unanswered', (fixtures) =>

@@ -25,7 +25,7 @@ export const assistant = {
     answer: 'Terang',
     unanswered: 'Not in your records',
     urgent_care: 'Get help now',
-    clinician_referral: 'One for your doctor',
+    clinician_referral: 'Check with a clinician',
   },
   call: (number: string) => `Call ${number}`,
   callFailed: (number: string) => `This device can’t make calls. Dial ${number} from a phone.`,

@@ -90,6 +90,7 @@ export const wearables = {
     unavailableTitle: 'Not on this phone',
     privacyNote:
       'Terang only reads, and keeps one figure a day for each measure. It never contacts these services or writes to them.',
+    openPrivacyNotice: 'Read the privacy notice',
     connect: 'Connect',
     reconnect: 'Reconnect',
     disconnect: 'Disconnect',

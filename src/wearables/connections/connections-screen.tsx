@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
@@ -63,7 +64,11 @@ function ProviderList({ connections }: { connections: Connection[] }): ReactElem
         title={text.unavailableTitle}
         states={otherStates.filter((state) => state.unavailableReason)}
       />
-      <Notice icon={ShieldCheck} message={text.privacyNote} />
+      <Notice
+        icon={ShieldCheck}
+        message={text.privacyNote}
+        action={{ label: text.openPrivacyNotice, onPress: () => router.push('/privacy') }}
+      />
     </>
   );
 }
