@@ -50,6 +50,14 @@ func TestReadsALabelledComparatorOnACard(t *testing.T) {
 		"egfr >90 mL/min [60,]")
 }
 
+func TestReadsAComparatorCentredOnItsTitleAndRange(t *testing.T) {
+	assertRows(t, `
+		eGFR<half>
+		                           >90 mL/min<half>
+		Reference range: > 60`,
+		"egfr >90 mL/min [60,]")
+}
+
 func TestSkipsTheAxisOfAGauge(t *testing.T) {
 	assertRows(t, `
 		Sodium

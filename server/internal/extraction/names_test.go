@@ -42,6 +42,13 @@ func TestDoesNotJoinAHeadingToTheFirstName(t *testing.T) {
 		"urine_albumin 13.1 mg/L [,20]")
 }
 
+func TestDoesNotJoinANoteToTheNameAbove(t *testing.T) {
+	assertRows(t, `
+		Chol/HDL Ratio    3.4    (<5.0)
+		LDL: Optimal <2.6`,
+		"cholesterol_hdl_ratio 3.4 [,5]")
+}
+
 func TestCompletesNamesFromTheirParent(t *testing.T) {
 	assertRows(t, `
 		Bilirubin

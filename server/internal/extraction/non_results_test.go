@@ -38,6 +38,11 @@ func TestSkipsFootnotes(t *testing.T) {
 		"sodium 140 mmol/L [135,145]")
 }
 
+func TestSkipsAThresholdInAShortSentence(t *testing.T) {
+	assertRows(t, `
+		HbA1c of 48 mmol/mol or above is diabetes.`)
+}
+
 func TestSkipsChartAxes(t *testing.T) {
 	assertRows(t, `
 		HbA1c

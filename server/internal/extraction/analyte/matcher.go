@@ -94,6 +94,9 @@ func (m *Matcher) addProfile(markers []*biomarker.Biomarker, aliases []string) {
 // MatchName matches a printed name. With isRecognized it also corrects OCR errors.
 func (m *Matcher) MatchName(text string, isRecognized bool) Match {
 	match := m.matchParsedName(parseName(text))
+	if expanded := expandSpecimenPrefix(text); expanded != text && match.Quality < QualityExact {
+		text, match = expanded, m.matchParsedName(parseName(expanded))
+	}
 	if !isRecognized || match.Quality == QualityExact {
 		return match
 	}

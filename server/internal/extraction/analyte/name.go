@@ -15,13 +15,14 @@ import (
 var vocabularyData []byte
 
 var lexicon = vocabulary.MustDecode[struct {
-	Synonyms       map[string]string `yaml:"synonyms"`
-	UrineWords     []string          `yaml:"urine_words"`
-	SerumWords     []string          `yaml:"serum_words"`
-	NeutralWords   []string          `yaml:"neutral_words"`
-	ModifierWords  []string          `yaml:"modifier_words"`
-	OtherTestWords []string          `yaml:"other_test_words"`
-	Pairs          []struct {
+	Synonyms         map[string]string `yaml:"synonyms"`
+	SpecimenPrefixes map[string]string `yaml:"specimen_prefixes"`
+	UrineWords       []string          `yaml:"urine_words"`
+	SerumWords       []string          `yaml:"serum_words"`
+	NeutralWords     []string          `yaml:"neutral_words"`
+	ModifierWords    []string          `yaml:"modifier_words"`
+	OtherTestWords   []string          `yaml:"other_test_words"`
+	Pairs            []struct {
 		Codes   []string `yaml:"codes"`
 		Aliases []string `yaml:"aliases"`
 	} `yaml:"pairs"`
@@ -56,6 +57,15 @@ type name struct {
 
 func normalizeText(text string) string {
 	return symbolReplacer.Replace(strings.ToLower(norm.NFKC.String(text)))
+}
+
+// expandSpecimenPrefix spells out the IUPAC-style prefix of "fP-Glucose" or "U-Albumin".
+func expandSpecimenPrefix(text string) string {
+	prefix, rest, hasPrefix := strings.Cut(text, "-")
+	if specimen, isKnown := lexicon.SpecimenPrefixes[prefix]; hasPrefix && isKnown {
+		return specimen + " " + rest
+	}
+	return text
 }
 
 func parseName(text string) name {

@@ -32,8 +32,10 @@ synonyms:
   hours: hour
   hr: hour
   hrs: hour
+  kalium: potassium
   mins: min
   minutes: min
+  natrium: sodium
   neutrophiles: neutrophil
   rbcs: rbc
   sat: saturation
@@ -41,10 +43,12 @@ synonyms:
   sensitive: sensitivity
   surf: surface
   tot: total
+  ureum: urea
   vit: vitamin
   vol: volume
   wbcs: wbc
 
+specimen_prefixes: {B: blood, Erc: blood, P: plasma, S: serum, fP: fasting plasma, fS: fasting serum, Pt: patient, U: urine}
 urine_words: [urine, urinary, ur, urinalysis]
 serum_words: [serum, plasma, venous]
 
@@ -57,7 +61,7 @@ neutral_words: [
   hplc, clia, cmia, eclia, eia, elisa, ia, ise, ifcc, ngsp, dcct, idms, enzymatic, jaffe, hexokinase, kinetic,
   photometry, colorimetric, immunoassay, immunoturbidimetry, turbidimetry, impedance, microscopy, dipstick,
   friedewald, martin, hopkins, sampson, westergren, ckd, epi, mdrd, formula, equation, standardised, si, percent,
-  observation, using, oral, sitting, seated, resting, new, marker, tumour, virus]
+  observation, basal, using, oral, sitting, seated, resting, new, marker, tumour, virus]
 
 # Words that make a name mean a different test, unless one of the biomarker's own aliases has them.
 modifier_words: [

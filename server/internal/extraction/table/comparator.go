@@ -24,7 +24,7 @@ func (p *page) isComparatorResult(candidate *entry) bool {
 	}
 	rangeCells := map[*layout.Cell]bool{}
 	for _, current := range p.listBands(candidate) {
-		if current.line == candidate.line {
+		if current.line == candidate.line || lexicon.RangeLabels.MeasurePrefix(current.Cell.Terms) > 0 {
 			rangeCells[current.Cell] = true
 		}
 	}

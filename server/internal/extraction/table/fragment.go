@@ -56,6 +56,10 @@ func (p *page) listFragments(owner *entry, step func(*line) *line) []*entry {
 		if distance > maxWrapDistance*lastBox.Height || !areLeftAligned(lastBox, box) {
 			break
 		}
+		// A name that a colon and more text follow starts a note: "LDL: Optimal <2.6, ...".
+		if next := source.entries[0].name.GetLast().GetNext(); next.HasText(":") && next.GetNext() != nil {
+			break
+		}
 		if getFragment(source) == nil {
 			if distanceTolerance*distance < lastDistance && p.completesName(fragments[len(fragments)-1], source.entries[0]) {
 				return fragments[:len(fragments)-1]

@@ -135,7 +135,7 @@ func takeUnknownName(tokens layout.Tokens) layout.Tokens {
 func endsUnknownName(token *layout.Token, nameLength int) bool {
 	isDecimal := token.Kind == notation.KindNumber && strings.ContainsAny(token.Text, ".,")
 	isLeadingNumber := token.Kind == notation.KindNumber && nameLength == 0 && !isAgeOrDuration(token)
-	isData := isDecimal || isLeadingNumber || isMeasuredValue(token) ||
+	isData := isDecimal || hasSiteCodeShape(token) || isLeadingNumber || isMeasuredValue(token) ||
 		token.HasKind(rangeKinds...) || token.HasKind(notation.KindDate, notation.KindPair)
 	isRemark := nameLength > 1 && isBracketed(token)
 	return token.Text == ":" || isPossessive(token) || (isData && !isRemark)

@@ -29,7 +29,8 @@ func (e *entry) isInSentence() bool {
 		}
 	}
 	hasBracketedRange := slices.ContainsFunc(sameCellFields.Filter(rangeKinds...), isBracketed)
-	return !hasBracketedRange && countProseWords(preceding)+countProseWords(sameCellFields) > maxRemarkWordCount
+	isProse := countProseWords(preceding)+countProseWords(sameCellFields) > maxRemarkWordCount || e.name.GetLast().HasText("of")
+	return isProse && !hasBracketedRange
 }
 
 // listSentenceStart returns the tokens of the sentence before the name.
