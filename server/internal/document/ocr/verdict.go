@@ -16,6 +16,9 @@ const (
 	minDigitCorrelation = 0.72
 	// goodDigitCorrelation is needed to replace Tesseract's text, or to trust very small print.
 	goodDigitCorrelation = 0.8
+	// closeDigitCorrelation is needed to replace a number on which confident readings agree. The
+	// templates of a page with few numbers fit more loosely than that.
+	closeDigitCorrelation = 0.88
 	// Below tieMargin both texts fit equally well; from decisiveMargin on, the templates' fits better.
 	tieMargin      = 0.5
 	decisiveMargin = 2.5
@@ -104,9 +107,13 @@ func (e evidence) hasPlausibleMatch() bool {
 }
 
 func (e evidence) prefersTemplates() bool {
+	minCorrelation := goodDigitCorrelation
+	if e.isConfirmed && e.confidence >= highConfidence && isWellFormed(e.text) {
+		minCorrelation = closeDigitCorrelation
+	}
 	// A weak match may still settle which digits a disputed number has, though not how many.
 	isSubstitution := !e.isConfirmed && utf8.RuneCountInString(e.match.Text) == utf8.RuneCountInString(e.text)
-	if !isWellFormed(e.match.Text) || e.match.Correlation < goodDigitCorrelation && !isSubstitution {
+	if !isWellFormed(e.match.Text) || e.match.Correlation < minCorrelation && !isSubstitution {
 		return false
 	}
 	isSeconded := extractNumbers(e.match.Text) == extractNumbers(e.secondText)

@@ -47,6 +47,13 @@ func TestJudgeWordPrefersTheTemplatesTextAndMarksIt(t *testing.T) {
 	}
 }
 
+func TestJudgeWordKeepsConfidentReadingsOverALooseMatch(t *testing.T) {
+	word := buildEvidence("1.32")
+	word.match = &glyphmatch.Match{Text: "1.82", Margin: 1.9, Correlation: 0.85, OCRCorrelation: 0.81}
+
+	assert.Equal(t, Word{Text: "1.32", IsUncertain: true, AlternateText: "1.82"}, judgeWord(word))
+}
+
 func TestJudgeWordIgnoresAWeakTemplateMatch(t *testing.T) {
 	for name, match := range map[string]glyphmatch.Match{
 		"tie":               {Text: "13.8", Margin: 0.1, Correlation: 0.9, OCRCorrelation: 0.9},
