@@ -30,9 +30,12 @@ func NormalizeEmail(input string) (string, error) {
 		return "", errInvalidEmail
 	}
 	_, domain, _ := strings.Cut(address, "@")
-	hasNonASCII := strings.ContainsFunc(address, func(character rune) bool { return character > unicode.MaxASCII })
-	if hasNonASCII || !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
+	if hasNonASCII(address) || !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
 		return "", errInvalidEmail
 	}
 	return address, nil
+}
+
+func hasNonASCII(text string) bool {
+	return strings.ContainsFunc(text, func(character rune) bool { return character > unicode.MaxASCII })
 }

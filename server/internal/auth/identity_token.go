@@ -109,6 +109,10 @@ func getVerifiedEmail(token *oidc.IDToken) string {
 	if token.Claims(&claims) != nil || fmt.Sprint(claims.EmailVerified) != "true" {
 		return ""
 	}
+	// Normalization would fold a character such as U+212A KELVIN SIGN into the address of another mailbox.
+	if hasNonASCII(claims.Email) {
+		return ""
+	}
 	address, _ := NormalizeEmail(claims.Email)
 	return address
 }
