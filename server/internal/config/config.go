@@ -22,7 +22,7 @@ const (
 	RoleWorker Role = "worker"
 )
 
-// Config holds every setting.
+// Config holds every setting. Load unsets the secrets, so that Tesseract does not inherit them.
 type Config struct {
 	Role Role `env:"ROLE" envDefault:"all"`
 
@@ -32,15 +32,15 @@ type Config struct {
 	TLSKeyFile         string   `env:"TLS_KEY_FILE"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 
-	DatabaseURL            string `env:"DATABASE_URL,notEmpty"`
+	DatabaseURL            string `env:"DATABASE_URL,notEmpty,unset"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	StorageURL             string `env:"STORAGE_URL,notEmpty"`
 
-	EncryptionKeys []encryption.Key  `env:"ENCRYPTION_KEYS,notEmpty"`
-	LookupKey      encryption.Secret `env:"LOOKUP_KEY,notEmpty"`
-	SessionKey     encryption.Secret `env:"SESSION_KEY,notEmpty"`
+	EncryptionKeys []encryption.Key  `env:"ENCRYPTION_KEYS,notEmpty,unset"`
+	LookupKey      encryption.Secret `env:"LOOKUP_KEY,notEmpty,unset"`
+	SessionKey     encryption.Secret `env:"SESSION_KEY,notEmpty,unset"`
 
-	SMTPURL         string   `env:"SMTP_URL,notEmpty"`
+	SMTPURL         string   `env:"SMTP_URL,notEmpty,unset"`
 	MailFrom        string   `env:"MAIL_FROM,notEmpty"`
 	AppleClientIDs  []string `env:"APPLE_CLIENT_IDS"`
 	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`

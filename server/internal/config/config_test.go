@@ -107,3 +107,14 @@ func TestExampleFileListsEveryVariable(t *testing.T) {
 		assert.Contains(t, string(example), variable.Key+"=")
 	}
 }
+
+func TestLoadRemovesSecretsFromEnvironment(t *testing.T) {
+	for _, name := range []string{"DATABASE_URL", "ENCRYPTION_KEYS", "LOOKUP_KEY", "SESSION_KEY", "SMTP_URL"} {
+		t.Setenv(name, "secret")
+
+		_, err := loadWith()
+
+		require.NoError(t, err)
+		assert.Empty(t, os.Getenv(name), name)
+	}
+}
