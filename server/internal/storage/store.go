@@ -124,6 +124,10 @@ func (s *Store) DeleteDirectory(ctx context.Context, directoryKey string) error 
 		return fmt.Errorf("directoryKey %q is not below the storage root", directoryKey)
 	}
 	if s.rootDirectory != "" {
+		// Without its root, the files are out of reach rather than gone.
+		if err := s.CheckAccess(ctx); err != nil {
+			return err
+		}
 		// fileblob would leave the empty directories, whose names are user and report ids.
 		return os.RemoveAll(filepath.Join(s.rootDirectory, directoryKey))
 	}

@@ -166,3 +166,10 @@ func TestOpenRejectsUnsupportedURL(t *testing.T) {
 		assert.ErrorContains(t, err, "must be file:///absolute/directory or s3://bucket")
 	}
 }
+
+func TestDeleteDirectoryFailsWhileRootIsMissing(t *testing.T) {
+	store, directory := openDirectoryWithFile(t)
+	require.NoError(t, os.Rename(directory, filepath.Join(t.TempDir(), "unmounted")))
+
+	assert.ErrorIs(t, store.DeleteDirectory(t.Context(), "user"), storage.ErrUnavailable)
+}
