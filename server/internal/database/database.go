@@ -17,6 +17,9 @@ import (
 const (
 	defaultConnectTimeout = 5 * time.Second
 	maxConnectionIdleTime = 5 * time.Minute
+	// idleTransactionTimeout frees the row locks of a machine that lost power or its network. PostgreSQL would
+	// otherwise hold them until TCP keepalive expires, after two hours.
+	idleTransactionTimeout = time.Minute
 )
 
 // Open returns a pool of at most maxConnections connections to databaseURL.
@@ -28,7 +31,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = defaultConnectTimeout
 	}
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(setIdleTransactionTimeout))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
@@ -41,6 +44,12 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 		DisableAutomaticPing:   true,
 		TranslateError:         true,
 	})
+}
+
+// setIdleTransactionTimeout uses SET, because a pooler refuses start-up parameters that it does not know.
+func setIdleTransactionTimeout(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, fmt.Sprintf("SET idle_in_transaction_session_timeout = %d", idleTransactionTimeout.Milliseconds()))
+	return err
 }
 
 // Close closes the connection pool of db.
