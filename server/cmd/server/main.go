@@ -1,10 +1,12 @@
 // Command server runs Terang's API and workers, with settings from the environment.
 //
-//	server              serve until SIGTERM or SIGINT
-//	server rotate-keys  re-encrypt every row and file under the first key of ENCRYPTION_KEYS
+//	server                  serve until SIGTERM or SIGINT
+//	server rotate-keys      re-encrypt every row and file under the first key of ENCRYPTION_KEYS
+//	server delete-accounts  delete the accounts whose ids are on standard input, one a line
 package main
 
 import (
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
@@ -15,6 +17,7 @@ import (
 	"strings"
 	"syscall"
 
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"terang/server/internal/app"
@@ -26,8 +29,9 @@ import (
 )
 
 var commands = map[string]func(context.Context, config.Config, *slog.Logger) error{
-	"":            runServer,
-	"rotate-keys": rotateKeys,
+	"":                runServer,
+	"rotate-keys":     rotateKeys,
+	"delete-accounts": deleteAccounts,
 }
 
 func main() {
@@ -40,7 +44,7 @@ func main() {
 func runCommand(name string) error {
 	command, isKnown := commands[name]
 	if !isKnown {
-		return errors.New("usage: server [rotate-keys]")
+		return errors.New("usage: server [rotate-keys | delete-accounts]")
 	}
 	settings, err := config.Load(os.Environ())
 	if err != nil {
@@ -98,4 +102,25 @@ func rotateKeys(ctx context.Context, settings config.Config, logger *slog.Logger
 	}.Run(ctx)
 	logger.InfoContext(ctx, "re-encrypted", slog.Int("row_count", summary.RowCount), slog.Int("file_count", summary.FileCount))
 	return err
+}
+
+// deleteAccounts repeats the deletions that a restored backup has undone. An id without an account is not an error.
+func deleteAccounts(ctx context.Context, settings config.Config, logger *slog.Logger) error {
+	server, err := app.New(ctx, app.Options{Config: settings, Logger: logger, Clock: clockwork.NewRealClock()})
+	if err != nil {
+		return err
+	}
+	defer server.Close()
+	words := bufio.NewScanner(os.Stdin)
+	words.Split(bufio.ScanWords)
+	for words.Scan() {
+		userID, err := uuid.Parse(words.Text())
+		if err != nil {
+			return fmt.Errorf("parse account id %q: %w", words.Text(), err)
+		}
+		if err := server.Deletion.DeleteAccount(ctx, userID); err != nil {
+			return err
+		}
+	}
+	return words.Err()
 }

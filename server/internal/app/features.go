@@ -42,7 +42,7 @@ func (a *App) createServices() (err error) {
 	a.createSharingServices()
 
 	a.Auth.RegisterJobs()
-	a.Deletion.RegisterJobs()
+	a.Deletion.RegisterJobs(a.Logger)
 	return a.Reports.RegisterJobs()
 }
 

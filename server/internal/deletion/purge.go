@@ -3,6 +3,7 @@ package deletion
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"math"
 	"time"
 
@@ -44,13 +45,16 @@ func enqueuePurges(ctx context.Context, tx *gorm.DB, jobs *database.Jobs, userID
 
 type purgeWorker struct {
 	river.WorkerDefaults[purgeArgs]
-	db    *gorm.DB
-	store *storage.Store
+	db     *gorm.DB
+	store  *storage.Store
+	logger *slog.Logger
 }
 
 // Work is idempotent. Deleting the user's row cascades to every table that holds their data.
 func (w *purgeWorker) Work(ctx context.Context, job *river.Job[purgeArgs]) error {
 	userID := job.Args.UserID
+	// A restored backup holds the accounts deleted since it was made. This line is the only record of them.
+	w.logger.InfoContext(ctx, "purging account", slog.Any("user_id", userID))
 	if err := w.db.WithContext(ctx).Delete(&account.UserRecord{}, "id = ?", userID).Error; err != nil {
 		return fmt.Errorf("delete user %s: %w", userID, err)
 	}

@@ -4,6 +4,7 @@ package deletion
 import (
 	"context"
 	"fmt"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
@@ -31,9 +32,9 @@ func NewService(db *gorm.DB, jobs *database.Jobs, store *storage.Store, clock cl
 	return &Service{db: db, jobs: jobs, store: store, clock: clock, revokers: revokers}
 }
 
-// RegisterJobs registers the purge worker.
-func (s *Service) RegisterJobs() {
-	database.AddWorker(s.jobs, &purgeWorker{db: s.db, store: s.store})
+// RegisterJobs registers the purge worker, which logs the id of each purged account to logger.
+func (s *Service) RegisterJobs(logger *slog.Logger) {
+	database.AddWorker(s.jobs, &purgeWorker{db: s.db, store: s.store, logger: logger})
 }
 
 // DeleteAccount marks the user as deleted, runs every revoker and enqueues the purge, all in one transaction.
