@@ -1,12 +1,14 @@
 -- +goose Up
 CREATE TABLE reports (
-    id          uuid PRIMARY KEY,
-    user_id     uuid        NOT NULL REFERENCES users ON DELETE CASCADE,
-    status      text        NOT NULL CHECK (status IN ('uploading', 'processing', 'ready', 'partial', 'failed')),
-    report_date date,
+    id           uuid PRIMARY KEY,
+    user_id      uuid        NOT NULL REFERENCES users ON DELETE CASCADE,
+    status       text        NOT NULL CHECK (status IN ('uploading', 'processing', 'ready', 'partial', 'failed')),
+    report_date  date,
+    -- Outside the ciphertext, so that the files of a report that no longer decrypts can still be deleted.
+    directory_id uuid        NOT NULL,
     -- Holds the result rows too: nearly every read needs all of them, and one ciphertext decodes fastest.
-    ciphertext  bytea       NOT NULL,
-    created_at  timestamptz NOT NULL
+    ciphertext   bytea       NOT NULL,
+    created_at   timestamptz NOT NULL
 );
 -- Ciphertext does not compress.
 ALTER TABLE reports ALTER COLUMN ciphertext SET STORAGE EXTERNAL;

@@ -20,7 +20,7 @@ func (h ExportHandler) ExportAccount(ctx context.Context, _ openapi.ExportAccoun
 	if err != nil {
 		return nil, err
 	}
-	archive, err := h.Export.PrepareArchive(records, mapping.MapExportDocuments(records))
+	archive, err := h.Export.PrepareArchive(ctx, records, mapping.MapExportDocuments(records))
 	if err != nil {
 		return nil, err
 	}

@@ -20,6 +20,9 @@ func (h ReportFileHandler) UploadReportFile(ctx context.Context, request openapi
 	if err != nil {
 		return nil, err
 	}
+	if err := h.Reports.ReserveFileMemory(ctx, draft.UserID, estimateFileSize(ctx)); err != nil {
+		return nil, err
+	}
 	upload, err := readUploadForm(request.Body)
 	if err != nil {
 		return nil, err

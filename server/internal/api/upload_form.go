@@ -1,12 +1,15 @@
 package api
 
 import (
+	"context"
 	"errors"
 	"io"
 	"mime/multipart"
 	"net/http"
 	"strconv"
 	"strings"
+
+	"github.com/gin-gonic/gin"
 
 	"terang/server/internal/apperror"
 	"terang/server/internal/report"
@@ -21,6 +24,15 @@ const (
 
 var errInvalidUploadForm = apperror.New(apperror.Invalid, "invalid_request",
 	"body must be complete multipart/form-data with one file, and other fields of at most 1024 bytes")
+
+// estimateFileSize returns an upper bound on the bytes that readUploadForm keeps from the request of ctx.
+func estimateFileSize(ctx context.Context) int {
+	contentLength := ctx.Value(gin.ContextRequestKey).(*http.Request).ContentLength
+	if contentLength < 0 {
+		return report.MaxFileBytes
+	}
+	return int(min(contentLength, report.MaxFileBytes))
+}
 
 // readUploadForm keeps the file in memory. The standard form parser would write a large one to a temporary file,
 // unencrypted.

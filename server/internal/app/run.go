@@ -82,6 +82,7 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http
 }
 
 func (a *App) drainRequests(ctx context.Context, server *http.Server) error {
+	a.Logger.InfoContext(ctx, "draining")
 	ctx, cancel := context.WithTimeout(ctx, requestDrainTimeout)
 	defer cancel()
 	err := server.Shutdown(ctx)

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"fmt"
@@ -14,10 +15,11 @@ import (
 )
 
 const (
-	// JobTimeout cancels the context of a job attempt.
-	JobTimeout = 3 * time.Minute
-	// JobRescueDelay is the running time after which a job is presumed orphaned by a dead process and retried.
-	JobRescueDelay = JobTimeout + 30*time.Second
+	// DefaultJobTimeout cancels an attempt whose worker sets no timeout. Every 30 seconds, River also retries the
+	// attempts that are past their timeout and still marked as running, which recovers the jobs of a killed process.
+	DefaultJobTimeout = 3 * time.Minute
+	// MinJobTimeout is the least running time after which River does so.
+	MinJobTimeout = 10 * time.Second
 
 	defaultQueueWorkerCount = 4
 	// River drops the notification of a job inserted within the cooldown of another; the poll then finds it.
@@ -53,8 +55,8 @@ func NewJobs(ctx context.Context, db *gorm.DB, databaseURL string, logger *slog.
 		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: defaultQueueWorkerCount}},
 		FetchCooldown:               jobFetchCooldown,
 		FetchPollInterval:           jobFetchPollInterval,
-		JobTimeout:                  JobTimeout,
-		RescueStuckJobsAfter:        JobRescueDelay,
+		JobTimeout:                  MinJobTimeout,
+		RescueStuckJobsAfter:        MinJobTimeout,
 		SoftStopTimeout:             jobDrainTimeout,
 		CompletedJobRetentionPeriod: completedJobRetention,
 		Logger:                      logger,
@@ -68,7 +70,14 @@ func NewJobs(ctx context.Context, db *gorm.DB, databaseURL string, logger *slog.
 
 // AddWorker registers the worker of the job kind Args.
 func AddWorker[Args river.JobArgs](jobs *Jobs, worker river.Worker[Args]) {
-	river.AddWorker(jobs.workers, worker)
+	river.AddWorker(jobs.workers, defaultTimeoutWorker[Args]{worker})
+}
+
+// defaultTimeoutWorker applies DefaultJobTimeout. River's own default may not exceed RescueStuckJobsAfter.
+type defaultTimeoutWorker[Args river.JobArgs] struct{ river.Worker[Args] }
+
+func (w defaultTimeoutWorker[Args]) Timeout(job *river.Job[Args]) time.Duration {
+	return cmp.Or(w.Worker.Timeout(job), DefaultJobTimeout)
 }
 
 // AddQueue registers a queue that runs at most workerCount jobs at once in this process.

@@ -91,3 +91,20 @@ func TestStopLetsRunningJobFinish(t *testing.T) {
 	require.NoError(t, db.Table("river_job").Pluck("state", &states).Error)
 	assert.Equal(t, []string{"completed"}, states)
 }
+
+func TestWorkerWithoutTimeoutGetsDefaultJobTimeout(t *testing.T) {
+	db, jobs, _ := createJobs(t)
+	deadlines := make(chan time.Time, 1)
+	database.AddWorker(jobs, river.WorkFunc(func(ctx context.Context, _ *river.Job[blockingArgs]) error {
+		deadline, _ := ctx.Deadline()
+		deadlines <- deadline
+		return nil
+	}))
+	require.NoError(t, jobs.Start(t.Context()))
+	enqueuedAt := time.Now()
+
+	require.NoError(t, db.Transaction(func(tx *gorm.DB) error { return jobs.Enqueue(t.Context(), tx, blockingArgs{}, nil) }))
+
+	startedAt := (<-deadlines).Add(-database.DefaultJobTimeout)
+	assert.WithinRange(t, startedAt, enqueuedAt, time.Now())
+}

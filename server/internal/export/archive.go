@@ -36,7 +36,11 @@ type Archive struct {
 type fileReader func(stored *report.Report, file report.File) ([]byte, error)
 
 // PrepareArchive returns the archive of records. jsonDocuments are the same records in the API's form.
-func (s *Service) PrepareArchive(records Records, jsonDocuments []Document) (*Archive, error) {
+func (s *Service) PrepareArchive(ctx context.Context, records Records, jsonDocuments []Document) (*Archive, error) {
+	maxFileSize := findMaxFileSize(records.History)
+	if err := s.Reports.ReserveFileMemory(ctx, records.User.ID, maxFileSize); err != nil {
+		return nil, err
+	}
 	documents, err := compressDocuments(records.ExportedAt, append(listDocuments(records), jsonDocuments...))
 	if err != nil {
 		return nil, err
@@ -46,7 +50,7 @@ func (s *Service) PrepareArchive(records Records, jsonDocuments []Document) (*Ar
 		records:   records,
 		documents: documents,
 		reports:   s.Reports,
-		buffer:    make([]byte, findMaxFileSize(records.History)+bufferMarginBytes),
+		buffer:    make([]byte, maxFileSize+bufferMarginBytes),
 	}
 	archive.ByteCount, err = archive.measureSize()
 	return archive, err

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"strings"
 	"time"
+	"unicode"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -36,17 +37,17 @@ func (s *Service) CreateDraft(ctx context.Context, user account.User, creation C
 		return nil, ErrInvalidDate
 	}
 	record, err := EncryptReport(s.keyring, Report{
-		ID:        database.DeriveID(user.ID, creation.RequestID),
-		UserID:    user.ID,
-		Status:    StatusUploading,
-		Date:      creation.Date,
-		CreatedAt: s.clock.Now(),
+		ID:          database.DeriveID(user.ID, creation.RequestID),
+		UserID:      user.ID,
+		Status:      StatusUploading,
+		Date:        creation.Date,
+		CreatedAt:   s.clock.Now(),
+		DirectoryID: uuid.New(),
 		Content: Content{
-			Type:        creation.Type,
-			Title:       cmp.Or(normalizeSpaces(creation.Title), creation.Type.GetName()),
-			DirectoryID: uuid.New(),
-			FileCount:   creation.FileCount,
-			Dates:       Dates{IsChosen: creation.Date != nil},
+			Type:      creation.Type,
+			Title:     cmp.Or(normalizeSpaces(creation.Title), creation.Type.GetName()),
+			FileCount: creation.FileCount,
+			Dates:     Dates{IsChosen: creation.Date != nil},
 		},
 	})
 	if err != nil {
@@ -75,6 +76,8 @@ func (s *Service) getToday() time.Time {
 	return calendar.ConvertToDate(s.clock.Now())
 }
 
+// normalizeSpaces also replaces control characters, such as the NUL that text copied from a PDF can hold.
 func normalizeSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
+	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
+	return strings.Join(strings.FieldsFunc(text, isSeparator), " ")
 }

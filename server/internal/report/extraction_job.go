@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -15,8 +16,16 @@ import (
 	"terang/server/internal/extraction"
 )
 
-// maxExtractionAttempts spans about 100 seconds of River's backoff, which covers a brief outage of storage.
-const maxExtractionAttempts = 4
+const (
+	// maxExtractionAttempts spans about 100 seconds of River's backoff, which covers a brief outage of storage.
+	maxExtractionAttempts = 4
+	// readPagesTimeout leaves a repeated attempt enough time to record that it timed out.
+	readPagesTimeout = database.DefaultJobTimeout * 9 / 10
+)
+
+// firstAttemptTimeoutsByQueue are short, because the job of a killed process is retried only after its timeout.
+// A document that needs longer gets database.DefaultJobTimeout in its next attempt.
+var firstAttemptTimeoutsByQueue = map[string]time.Duration{textQueue: database.MinJobTimeout, recognitionQueue: time.Minute}
 
 type extractReportArgs struct {
 	UserID   uuid.UUID `json:"userId"`
@@ -52,20 +61,32 @@ func (s *Service) startExtraction(ctx context.Context, tx *gorm.DB, report *Repo
 	return s.jobs.Enqueue(ctx, tx, extractReportArgs{UserID: report.UserID, ReportID: report.ID}, options)
 }
 
-func (s *Service) runExtractionJob(ctx context.Context, job *river.Job[extractReportArgs]) error {
-	err := s.extractReport(ctx, job.Args.UserID, job.Args.ReportID)
+type extractionWorker struct {
+	river.WorkerDefaults[extractReportArgs]
+	service *Service
+}
+
+func (*extractionWorker) Timeout(job *river.Job[extractReportArgs]) time.Duration {
+	if job.Attempt == 1 {
+		return firstAttemptTimeoutsByQueue[job.Queue]
+	}
+	return database.DefaultJobTimeout
+}
+
+func (w *extractionWorker) Work(ctx context.Context, job *river.Job[extractReportArgs]) error {
+	err := w.service.extractReport(ctx, job.Args.UserID, job.Args.ReportID, job.Attempt)
 	if errors.Is(err, database.ErrNotFound) {
 		return nil // The report was deleted.
 	}
 	return err
 }
 
-func (s *Service) extractReport(ctx context.Context, userID, reportID uuid.UUID) error {
+func (s *Service) extractReport(ctx context.Context, userID, reportID uuid.UUID, attemptNumber int) error {
 	initial, err := s.selectReport(s.db.WithContext(ctx), userID, reportID)
 	if err != nil || initial.Status != StatusProcessing {
 		return err
 	}
-	pages, extracted, err := s.readFiles(ctx, &initial)
+	pages, extracted, err := s.readFiles(ctx, &initial, attemptNumber)
 	if err != nil {
 		return err
 	}
@@ -82,19 +103,18 @@ func (s *Service) extractReport(ctx context.Context, userID, reportID uuid.UUID)
 
 // readFiles returns an error only if another attempt is worthwhile. Any other failure is a failed extraction,
 // so that the member is not kept waiting.
-func (s *Service) readFiles(ctx context.Context, report *Report) ([]document.Page, extraction.Report, error) {
+func (s *Service) readFiles(ctx context.Context, report *Report, attemptNumber int) ([]document.Page, extraction.Report, error) {
 	contents := make([][]byte, len(report.Files))
 	for index, file := range report.Files {
 		if file.IsDamaged() {
 			return nil, newFailedExtraction(file.getUnreadableErrorCode()), nil
 		}
 		var err error
-		if contents[index], err = s.ReadViewableFile(ctx, report, file); err != nil {
+		if contents[index], err = s.store.ReadFile(ctx, report.buildViewableKey(file)); err != nil {
 			return nil, extraction.Report{}, err
 		}
 	}
-	// The shorter deadline leaves the job enough time to record a timeout.
-	readCtx, cancel := context.WithTimeout(ctx, database.JobTimeout*9/10)
+	readCtx, cancel := context.WithTimeout(ctx, readPagesTimeout)
 	defer cancel()
 	pages, err := s.reader.ReadPages(readCtx, contents...)
 	switch {
@@ -104,8 +124,11 @@ func (s *Service) readFiles(ctx context.Context, report *Report) ([]document.Pag
 		return nil, extraction.Report{}, ctx.Err()
 	case errors.Is(err, document.ErrDamagedFile), errors.Is(err, document.ErrDimensionsTooLarge):
 		return nil, newFailedExtraction(report.Files[0].getUnreadableErrorCode()), nil
+	case attemptNumber == 1:
+		// Tesseract may have been killed, for lack of memory or by a signal to the whole process group.
+		return nil, extraction.Report{}, err
 	default:
-		s.logger.ErrorContext(ctx, "reading pages failed", "reportId", report.ID, "error", err)
+		s.logger.ErrorContext(ctx, "reading pages failed", "report_id", report.ID, "error", err)
 		return nil, newFailedExtraction(ErrorCodeProcessingFailed), nil
 	}
 }

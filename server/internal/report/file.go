@@ -76,26 +76,38 @@ func (r *Report) FindFile(fileID uuid.UUID) (File, bool) {
 	return r.Files[index], true
 }
 
-// ReadOriginalFile returns file as it was uploaded, which only its owner may receive.
+// ReadOriginalFile returns file as it was uploaded, which only its owner may receive. Its memory is reserved
+// until ctx ends.
 func (s *Service) ReadOriginalFile(ctx context.Context, report *Report, file File) ([]byte, error) {
+	if err := s.ReserveFileMemory(ctx, report.UserID, file.ByteCount); err != nil {
+		return nil, err
+	}
 	return s.ReadOriginalFileWithBuffer(ctx, report, file, nil)
 }
 
 // ReadOriginalFileWithBuffer is ReadOriginalFile for a caller that reads many files and reuses buffer for each.
+// The caller reserves the memory of buffer.
 func (s *Service) ReadOriginalFileWithBuffer(ctx context.Context, report *Report, file File, buffer []byte) ([]byte, error) {
 	return s.store.ReadFileWithBuffer(ctx, report.buildStorageKey(file.ID.String(), originalObjectName), buffer)
 }
 
-// ReadViewableFile returns file unlocked and with only its chosen pages. A damaged file gives storage.ErrNotFound.
+// ReadViewableFile returns file unlocked and with only its chosen pages. Its memory is reserved until ctx ends.
+// A damaged file gives storage.ErrNotFound.
 func (s *Service) ReadViewableFile(ctx context.Context, report *Report, file File) ([]byte, error) {
-	switch {
-	case file.IsDamaged():
+	if file.IsDamaged() {
 		return nil, fmt.Errorf("file %s is damaged: %w", file.ID, storage.ErrNotFound)
-	case file.HasCopy:
-		return s.store.ReadFile(ctx, report.buildStorageKey(file.ID.String(), copyObjectName))
-	default:
-		return s.ReadOriginalFile(ctx, report, file)
 	}
+	if err := s.ReserveFileMemory(ctx, report.UserID, file.ByteCount); err != nil {
+		return nil, err
+	}
+	return s.store.ReadFile(ctx, report.buildViewableKey(file))
+}
+
+func (r *Report) buildViewableKey(file File) string {
+	if file.HasCopy {
+		return r.buildStorageKey(file.ID.String(), copyObjectName)
+	}
+	return r.buildStorageKey(file.ID.String(), originalObjectName)
 }
 
 // buildStorageKey returns the key of the report's directory, followed by segments.

@@ -32,7 +32,7 @@ func (cleanUpReportsArgs) InsertOpts() river.InsertOpts { return river.InsertOpt
 
 // RegisterJobs adds the queues, workers and periodic job of reports.
 func (s *Service) RegisterJobs() error {
-	database.AddWorker(s.jobs, river.WorkFunc(s.runExtractionJob))
+	database.AddWorker(s.jobs, &extractionWorker{service: s})
 	database.AddWorker(s.jobs, river.WorkFunc(s.deleteDirectory))
 	database.AddWorker(s.jobs, river.WorkFunc(s.cleanUpReports))
 	s.jobs.AddPeriodicJob(cleanupInterval, cleanUpReportsArgs{})
@@ -65,7 +65,7 @@ func (s *Service) failOrphanedReports(ctx context.Context) error {
 			}
 			return nil
 		})
-		if !errors.Is(err, database.ErrNotFound) {
+		if !errors.Is(err, database.ErrNotFound) && !errors.Is(err, errReportDamaged) {
 			errs = append(errs, err)
 		}
 	}

@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"terang/server/internal/document"
+	"terang/server/internal/encryption"
 	"terang/server/internal/storage"
 )
 
@@ -34,7 +35,7 @@ func (s *Service) ReadPageImage(ctx context.Context, report *Report, pageNumber 
 	objectName := fmt.Sprintf("page-%d-%d-%d", options.PageIndex, options.RotationDegrees, options.LongEdgePixels)
 	key := report.buildStorageKey(file.ID.String(), objectName)
 	image, err := s.store.ReadFile(ctx, key)
-	if !errors.Is(err, storage.ErrNotFound) {
+	if !errors.Is(err, storage.ErrNotFound) && !errors.Is(err, encryption.ErrInvalidCiphertext) {
 		return image, err
 	}
 	data, err := s.ReadViewableFile(ctx, report, file)

@@ -3,6 +3,7 @@ package report
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
@@ -15,12 +16,13 @@ import (
 
 // Record is a row of the reports table.
 type Record struct {
-	ID         uuid.UUID
-	UserID     uuid.UUID
-	Status     Status
-	ReportDate *time.Time
-	Ciphertext []byte
-	CreatedAt  time.Time
+	ID          uuid.UUID
+	UserID      uuid.UUID
+	Status      Status
+	ReportDate  *time.Time
+	DirectoryID uuid.UUID
+	Ciphertext  []byte
+	CreatedAt   time.Time
 }
 
 // TableName implements GORM's schema.Tabler.
@@ -30,24 +32,32 @@ func (Record) TableName() string { return "reports" }
 func EncryptReport(keyring *encryption.Keyring, report Report) (Record, error) {
 	ciphertext, err := newCodec(keyring).Encrypt(report.ID, report.Content)
 	return Record{
-		ID:         report.ID,
-		UserID:     report.UserID,
-		Status:     report.Status,
-		ReportDate: report.Date,
-		Ciphertext: ciphertext,
-		CreatedAt:  report.CreatedAt,
+		ID:          report.ID,
+		UserID:      report.UserID,
+		Status:      report.Status,
+		ReportDate:  report.Date,
+		DirectoryID: report.DirectoryID,
+		Ciphertext:  ciphertext,
+		CreatedAt:   report.CreatedAt,
 	}, err
 }
 
-func decryptReport(keyring *encryption.Keyring, record Record) (Report, error) {
+// decryptReport returns a damaged report if the ciphertext is refused, so that the member's other reports stay readable.
+func (s *Service) decryptReport(record Record) (Report, error) {
 	report := Report{
-		ID:        record.ID,
-		UserID:    record.UserID,
-		Status:    record.Status,
-		Date:      record.ReportDate,
-		CreatedAt: record.CreatedAt.UTC(),
+		ID:          record.ID,
+		UserID:      record.UserID,
+		Status:      record.Status,
+		Date:        record.ReportDate,
+		CreatedAt:   record.CreatedAt.UTC(),
+		DirectoryID: record.DirectoryID,
 	}
-	err := newCodec(keyring).DecryptInto(record.ID, record.Ciphertext, &report.Content)
+	err := newCodec(s.keyring).DecryptInto(record.ID, record.Ciphertext, &report.Content)
+	if errors.Is(err, encryption.ErrInvalidCiphertext) {
+		s.logger.Error("report is damaged", "error", err)
+		report.markDamaged()
+		return report, nil
+	}
 	return report, err
 }
 
@@ -58,7 +68,8 @@ func newCodec(keyring *encryption.Keyring) encryption.Codec[Content] {
 // selectReports returns the reports that the conditions of query match. It scans the rows itself, because GORM's
 // Find would copy every ciphertext once more.
 func (s *Service) selectReports(query *gorm.DB) ([]Report, error) {
-	rows, err := query.Model(&Record{}).Select("id", "user_id", "status", "report_date", "created_at", "ciphertext").Rows()
+	rows, err := query.Model(&Record{}).
+		Select("id", "user_id", "status", "report_date", "directory_id", "created_at", "ciphertext").Rows()
 	if err != nil {
 		return nil, fmt.Errorf("select reports: %w", err)
 	}
@@ -66,12 +77,12 @@ func (s *Service) selectReports(query *gorm.DB) ([]Report, error) {
 	var reports []Report
 	for rows.Next() {
 		var record Record
-		err := rows.Scan(
-			&record.ID, &record.UserID, &record.Status, &record.ReportDate, &record.CreatedAt, (*sql.RawBytes)(&record.Ciphertext))
+		err := rows.Scan(&record.ID, &record.UserID, &record.Status, &record.ReportDate, &record.DirectoryID,
+			&record.CreatedAt, (*sql.RawBytes)(&record.Ciphertext))
 		if err != nil {
 			return nil, fmt.Errorf("scan report: %w", err)
 		}
-		report, err := decryptReport(s.keyring, record)
+		report, err := s.decryptReport(record)
 		if err != nil {
 			return nil, err
 		}
@@ -89,7 +100,7 @@ func (s *Service) selectReport(query *gorm.DB, userID, reportID uuid.UUID) (Repo
 	if err != nil {
 		return Report{}, fmt.Errorf("select report %s: %w", reportID, err)
 	}
-	return decryptReport(s.keyring, record)
+	return s.decryptReport(record)
 }
 
 // modifyReport applies modify to a report and saves it, under a row lock so that concurrent changes all survive.
@@ -100,6 +111,9 @@ func (s *Service) modifyReport(
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if report, err = s.selectReport(tx.Scopes(database.ForUpdate), userID, reportID); err != nil {
 			return err
+		}
+		if report.isDamaged() {
+			return errReportDamaged
 		}
 		previousStatus := report.Status
 		if err := modify(tx, &report); err != nil {

@@ -59,6 +59,9 @@ type Report struct {
 	// Date is nil while neither the member nor the document has given one.
 	Date      *time.Time
 	CreatedAt time.Time
+	// DirectoryID names the report's storage directory. Unlike the report's id, which a repeated request derives
+	// again, it is never reused, so a pending deletion cannot remove a newer report's files.
+	DirectoryID uuid.UUID
 	Content
 }
 
@@ -69,9 +72,6 @@ type Content struct {
 	// ErrorCode is the failure of the last extraction. It applies only in StatusFailed.
 	ErrorCode extraction.ErrorCode `json:"errorCode,omitempty"`
 
-	// DirectoryID names the report's storage directory. Unlike the report's id, which a repeated request derives
-	// again, it is never reused, so a pending deletion cannot remove a newer report's files.
-	DirectoryID uuid.UUID `json:"directoryId"`
 	// FileCount is the number of files that complete the draft.
 	FileCount int `json:"fileCount"`
 	// Files are in order of File.Index.

@@ -14,10 +14,11 @@ import (
 	"terang/server/internal/document"
 	"terang/server/internal/encryption"
 	"terang/server/internal/extraction"
+	"terang/server/internal/memorybudget"
 	"terang/server/internal/storage"
 )
 
-// Dependencies are the arguments of NewService. Loading a history uses only DB, Keyring and Catalogue.
+// Dependencies are the arguments of NewService. Loading a history uses only DB, Keyring, Catalogue and Logger.
 type Dependencies struct {
 	DB        *gorm.DB
 	Keyring   *encryption.Keyring
@@ -40,6 +41,8 @@ type Service struct {
 	extractor *extraction.Extractor
 	clock     clockwork.Clock
 	logger    *slog.Logger
+
+	fileMemory *memorybudget.Budget
 }
 
 // NewService returns the report service.
@@ -54,6 +57,8 @@ func NewService(dependencies Dependencies) *Service {
 		extractor: extraction.NewExtractor(dependencies.Catalogue),
 		clock:     dependencies.Clock,
 		logger:    dependencies.Logger,
+
+		fileMemory: memorybudget.New(maxFileMemoryBytes, maxUserFileMemoryBytes),
 	}
 }
 
