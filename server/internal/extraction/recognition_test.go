@@ -118,3 +118,22 @@ func TestIgnoresChineseThatIsReadAsANumberOrAName(t *testing.T) {
 		"hdl_cholesterol 1.56 mmol/L [1,]",
 		"triglycerides 1.6 mmol/L [,1.7]")
 }
+
+func TestReadsAValueLevelWithAMisreadTranslation(t *testing.T) {
+	assertRecognizedRows(t, `
+		ALT<half>
+		BACAR    30    U/L    <41`,
+		"alt 30 U/L [,41]")
+}
+
+func TestRepairsAUnitInsideTheName(t *testing.T) {
+	assertRecognizedRows(t, `
+		Body Mass Index (kg/m?)    22.5`,
+		"bmi 22.5 kg/m2")
+}
+
+func TestReadsA1cWithItsDigitMisread(t *testing.T) {
+	assertRecognizedRows(t, `
+		Hemoglobin Alc    5.4    %`,
+		"hba1c 5.4 %")
+}

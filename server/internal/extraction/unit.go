@@ -30,16 +30,14 @@ func restoreSpelling(unit string) string {
 	return spellings[max(index, 0)]
 }
 
-// repairUnit takes the one unit that both resembles the text and suits the numbers. Without a
-// resembling unit, it proposes the one that suits the numbers, for review.
+// repairUnit takes the one unit that both resembles the text and suits the numbers. Without such a
+// unit, it proposes one that suits the numbers, for review.
 func repairUnit(option *draft) {
 	readings := analyte.ListUnitReadings(option.marker, option.Unit)
-	suitable := slices.DeleteFunc(slices.Clone(readings), func(reading analyte.UnitReading) bool {
-		return !suitsNumbers(*option, reading.Unit)
+	suitableUnits := slices.DeleteFunc(option.marker.ListUnits(), func(unit string) bool { return !suitsNumbers(*option, unit) })
+	readings = slices.DeleteFunc(readings, func(reading analyte.UnitReading) bool {
+		return len(suitableUnits) > 0 && !slices.Contains(suitableUnits, reading.Unit) && (reading.EditCount > 0 || len(readings) > 1)
 	})
-	if len(suitable) > 0 {
-		readings = suitable
-	}
 	if len(readings) > 0 {
 		option.Unit = readings[0].Unit
 		if slices.ContainsFunc(readings[1:], func(other analyte.UnitReading) bool {
@@ -51,13 +49,10 @@ func repairUnit(option *draft) {
 		return
 	}
 	option.addReviewReason(ReviewUncertainUnit)
-	if biomarker.IsKnownUnit(option.Unit) && strings.Contains(option.Unit, "/") {
-		return
-	}
-	units := slices.DeleteFunc(option.marker.ListUnits(), func(unit string) bool { return !suitsNumbers(*option, unit) })
-	if len(units) > 0 {
-		usualIndex := slices.IndexFunc(units, func(unit string) bool { return hasUsualRange(replaceUnit(*option, unit)) })
-		option.Unit = units[max(usualIndex, 0)]
+	isLegible := biomarker.IsKnownUnit(option.Unit) && strings.Contains(option.Unit, "/")
+	if !isLegible && len(suitableUnits) > 0 {
+		usualIndex := slices.IndexFunc(suitableUnits, func(unit string) bool { return hasUsualRange(replaceUnit(*option, unit)) })
+		option.Unit = suitableUnits[max(usualIndex, 0)]
 	}
 }
 

@@ -24,6 +24,8 @@ var confusedCapitals = map[rune]string{'o': "dc", 'e': "bh", 'm': "h", 'b': "h",
 
 var (
 	wordPattern = regexp.MustCompile(`[a-z\d!|]+`)
+	// misreadA1cPattern is needed because "Alc" is also a known word, the absolute lymphocyte count.
+	misreadA1cPattern = regexp.MustCompile(`((?:globin|hg?b) ?)a[il1]{1,2}c\b`)
 	// glyphReplacer maps lower-case glyphs that OCR confuses to one of them.
 	glyphReplacer = strings.NewReplacer("1", "l", "i", "l", "!", "l", "|", "l", "0", "o", "5", "s", "8", "b", "rn", "m", "y", "v")
 )
@@ -77,7 +79,7 @@ func (s *speller) addWords(texts []string) {
 // correctText returns text with known words restored, and the best Quality that the result deserves.
 func (s *speller) correctText(text string) (string, Quality) {
 	quality := QualityLikely
-	corrected := wordPattern.ReplaceAllStringFunc(normalizeText(text), func(word string) string {
+	corrected := wordPattern.ReplaceAllStringFunc(misreadA1cPattern.ReplaceAllString(normalizeText(text), "${1}a1c"), func(word string) string {
 		known, wordQuality := s.findClosestWord(word)
 		quality = min(quality, wordQuality)
 		return known

@@ -38,7 +38,8 @@ func (p *page) listBands(owner *entry) []band {
 	for _, token := range slices.Concat(owner.name, tokens) {
 		isValue := slices.ContainsFunc(owner.values, func(selected value) bool { return selected.Token == token })
 		isNamePart := slices.Contains(owner.name, token) && (!isBracketed(token) || tokens.Contains(rangeKinds...))
-		if token.HasKind(rangeKinds...) && !isValue && !isNamePart && !isAgeOrDuration(token) && !p.isPreviousResult(token) {
+		isNoise := token.IsUncertain && token.Cell == owner.getNameCell() && token.Cell != owner.values[0].Cell
+		if token.HasKind(rangeKinds...) && !isValue && !isNamePart && !isNoise && !isAgeOrDuration(token) && !p.isPreviousResult(token) {
 			rangeTokens = append(rangeTokens, token)
 		}
 	}

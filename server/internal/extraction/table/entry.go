@@ -109,6 +109,11 @@ func (e *entry) acceptsUnit(unit string) bool {
 	return e.hasCandidate(func(marker *biomarker.Biomarker) bool { return marker.AcceptsUnit(unit) })
 }
 
+// resemblesUnit reports whether OCR may have made token of one of the entry's units.
+func (e *entry) resemblesUnit(token *layout.Token) bool {
+	return e.hasCandidate(func(marker *biomarker.Biomarker) bool { return len(analyte.ListUnitReadings(marker, token.Text)) > 0 })
+}
+
 func areLeftAligned(first, second document.Box) bool {
 	return math.Abs(first.X-second.X) <= maxIndent*first.Height
 }

@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"terang/server/internal/document"
+	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -160,4 +161,26 @@ func (e *entry) isAnnotatedBy(cell *layout.Cell) bool {
 		!cell.Tokens.Contains(dataKinds...)
 	isData := containsOwnValue(cell.Tokens) || cell.Tokens.Contains(notation.KindDate)
 	return areLeftAligned(e.getNameBox(), cell.Box) && !isLabel && !isData
+}
+
+// replaceTranslatedName handles a value that is level with the translation under its name. The two
+// lines of the name overlap the value's line, or else OCR has made noise of the translation.
+func (p *page) replaceTranslatedName(owner *entry) {
+	name := getFragment(owner.line.above)
+	if owner.isMatched() || name == nil || !name.match.IsConfident() || len(name.fields) > 0 || analyte.HasModifier(owner.name.String()) {
+		return
+	}
+	nameBox, translationBox := name.getNameBox(), owner.getNameCell().Box
+	distance := measureDistance(nameBox, owner.getFirstValue().Box) / nameBox.Height
+	isNoise := p.IsRecognized && (owner.name[0].IsUncertain || owner.name.CountLetters() <= maxSymbolLength)
+	if !areLeftAligned(nameBox, translationBox) || distance > maxWrapDistance || (distance > maxCentringOffset && !isNoise) {
+		return
+	}
+	translation := owner.getNameCell()
+	owner.fields = owner.fields.FilterFunc(func(token *layout.Token) bool { return token.Cell != translation })
+	owner.name, owner.match, owner.leading = name.name, name.match, name.leading
+	if distance > maxCentringOffset {
+		owner.match.Quality = analyte.QualityPartial
+	}
+	p.absorbFragments(owner, []*entry{name})
 }

@@ -99,7 +99,8 @@ func (p *page) matchTokens(tokens layout.Tokens) analyte.Match {
 	}
 	match := p.matcher.MatchName(words.String(), p.IsRecognized)
 	noiseIndex := slices.IndexFunc(words, func(token *layout.Token) bool { return token.IsUncertain && token.Kind == notation.KindWord })
-	if match.IsConfident() || noiseIndex <= 0 || !p.matcher.MatchName(words[:noiseIndex].String(), true).IsConfident() {
+	if match.IsConfident() || noiseIndex <= 0 || words[noiseIndex].Cell != words.GetLast().Cell ||
+		!p.matcher.MatchName(words[:noiseIndex].String(), true).IsConfident() {
 		return match
 	}
 	// OCR turns a Chinese translation into uncertain words, which count as a remark in parentheses.

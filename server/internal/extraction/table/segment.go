@@ -69,7 +69,8 @@ func isMisreadTranslation(tokens layout.Tokens, current *entry) bool {
 
 // startEntry returns the entry whose name starts tokens, or nil when tokens[0] is a field of current.
 func (p *page) startEntry(tokens layout.Tokens, current *entry) *entry {
-	if !mayStartName(tokens[0]) || isPlaceholder(tokens[0]) {
+	isMisreadUnit := p.IsRecognized && current != nil && strings.Contains(tokens[0].Text, "/") && current.resemblesUnit(tokens[0])
+	if !mayStartName(tokens[0]) || isPlaceholder(tokens[0]) || isMisreadUnit {
 		return nil
 	}
 	if name, match := p.matchLongestName(tokens); match.Quality > analyte.QualityNone {

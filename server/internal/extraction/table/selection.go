@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"terang/server/internal/biomarker"
-	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 )
@@ -92,6 +91,11 @@ func (p *page) adoptLeadingFields(owner *entry) {
 
 // markMisreadUnits retypes the words that stand where a unit is expected.
 func (p *page) markMisreadUnits(owner *entry) {
+	for _, token := range owner.name.Filter(notation.KindWord) {
+		if isBracketed(token) && strings.Contains(token.Text, "/") && owner.resemblesUnit(token) {
+			token.Kind = notation.KindUnit
+		}
+	}
 	hasUnit := owner.fields.Contains(notation.KindUnit)
 	followsValue := false
 	for _, token := range slices.Concat(owner.fields, owner.details) {
@@ -100,10 +104,7 @@ func (p *page) markMisreadUnits(owner *entry) {
 			continue
 		}
 		isInUnitColumn := !owner.isCard && owner.measureColumnShare(token, notation.KindUnit) >= minColumnShare
-		resemblesUnit := owner.hasCandidate(func(marker *biomarker.Biomarker) bool {
-			return len(analyte.ListUnitReadings(marker, token.Text)) > 0
-		})
-		if (followsValue && (resemblesUnit || strings.Contains(token.Text, "/"))) || (isInUnitColumn && !hasUnit) {
+		if (followsValue && (owner.resemblesUnit(token) || strings.Contains(token.Text, "/"))) || (isInUnitColumn && !hasUnit) {
 			token.Kind, hasUnit = notation.KindUnit, true
 		}
 	}

@@ -23,6 +23,7 @@ func (p *page) joinWrappedNames() {
 		}
 		if owner := current.entries[0]; !p.extendName(owner, p.listFragments(owner, getAbove)) && !owner.isMatched() {
 			p.inheritParentName(owner)
+			p.replaceTranslatedName(owner)
 		}
 	}
 	// The remaining names without a value may be the titles of cards.
