@@ -137,3 +137,10 @@ func TestReadsA1cWithItsDigitMisread(t *testing.T) {
 		Hemoglobin Alc    5.4    %`,
 		"hba1c 5.4 %")
 }
+
+func TestIgnoresAGaugeThatIsReadAsAName(t *testing.T) {
+	assertRecognizedRows(t, `
+		eGFR              Cl oo¿
+		Reference: >60               >90 mL/min/1.73m?2¿`,
+		"egfr >90 mL/min/1.73m2 [60,]")
+}

@@ -95,7 +95,7 @@ func mayStartName(token *layout.Token) bool {
 		isMeasuredValue(token) || (isUnit && (strings.ContainsAny(token.Text, "/ ") || token.Text == "mg"))
 	preceding, previous := token.Cell.Tokens[:token.Index], token.GetPrevious()
 	switch {
-	case isData:
+	case isData, previous.HasKind(notation.KindBound) && strings.Contains(token.Text, "/"):
 		return false
 	case token.Kind == notation.KindPunctuation:
 		return previous == nil && token.Text == "("
@@ -117,7 +117,8 @@ func (p *page) isSecondName(next, current *entry) bool {
 	if current.hasValue() || (!current.isMatched() && current.name.CountLetters() <= maxNoiseLetterCount) {
 		return false
 	}
-	isNoise := p.IsRecognized && next.name.CountLetters() <= maxNoiseLetterCount &&
+	certainWords := next.name.FilterFunc(func(token *layout.Token) bool { return !token.IsUncertain || token == next.name[0] })
+	isNoise := p.IsRecognized && certainWords.CountLetters() <= maxNoiseLetterCount &&
 		(next.name[0].IsUncertain || next.match.Quality < analyte.QualityExact)
 	if isNoise || next.match.IsGeneric || next.isParenthesised() {
 		return true
