@@ -1763,6 +1763,9 @@ components:
             URL.
           type: string
         label: { type: string }
+        printedQuantity:
+          description: The value and unit of a row that a Spark cites, unless its test is sensitive.
+          type: string
         reportId:
           description: The report of a cited row.
           type: string

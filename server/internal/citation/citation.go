@@ -41,6 +41,8 @@ type Citation struct {
 	// Ref is "<record type>:<id>" for data, and a URL for science.
 	Ref   string `json:"ref"`
 	Label string `json:"label"`
+	// PrintedQuantity is the value and unit of a row that a Spark cites.
+	PrintedQuantity *string `json:"-"`
 	// ReportID is set for a row.
 	ReportID *uuid.UUID `json:"reportId,omitempty"`
 	// Date is the date of the cited record, or zero if it has none.

@@ -6,13 +6,17 @@ import (
 
 	"github.com/google/uuid"
 
+	"terang/server/internal/biomarker"
 	"terang/server/internal/citation"
 	"terang/server/internal/report"
 )
 
 func (f *finding) citeRow(rowID uuid.UUID) citation.Citation {
 	index := slices.IndexFunc(f.results, func(result *report.Result) bool { return result.ID == rowID })
-	return citation.CiteResult(f.results[index])
+	cited := citation.CiteResult(f.results[index])
+	quantity := biomarker.FormatMeasurement(f.results[index].Measurement)
+	cited.PrintedQuantity = &quantity
+	return cited
 }
 
 // citeReadings returns the evidence from the newest reading back to start.

@@ -95,6 +95,7 @@ func (d *derivation) composeSensitiveResults(group []*finding) Insight {
 	evidence := citeNewestReadings(group)
 	for index := range evidence {
 		evidence[index].Label = "Result · " + date
+		evidence[index].PrintedQuantity = nil
 	}
 	return Insight{
 		Kind:         KindAttention,

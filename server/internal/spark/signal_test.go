@@ -72,6 +72,18 @@ func TestSensitiveResultIsNeverNamed(t *testing.T) {
 	assert.NotRegexp(t, `(?i)hiv|syphilis|reactive|infection`, shown)
 }
 
+func TestSensitiveEvidenceHasNoValue(t *testing.T) {
+	insight := requireOne(t, deriveInsights(t, nil, reportfixture.NewTextRow("hiv_ag_ab", "Reactive", "")))
+
+	assert.Nil(t, insight.Evidence[0].PrintedQuantity)
+}
+
+func TestEvidenceCarriesThePrintedValue(t *testing.T) {
+	insight := requireOne(t, deriveInsights(t, yearlyValues{"ldl_cholesterol": {160}}))
+
+	assert.Equal(t, "160 mg/dL", *insight.Evidence[0].PrintedQuantity)
+}
+
 func TestAdverseTumourMarkerCarriesItsCaveat(t *testing.T) {
 	assert.Contains(t, requireOne(t, deriveInsights(t, yearlyValues{"cea": {7}})).Body, "cannot confirm or rule out")
 }
