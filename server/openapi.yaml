@@ -1351,6 +1351,8 @@ components:
         - panelName
         - canonicalUnit
         - units
+        - unitFactors
+        - unitOffsets
         - direction
         - explanation
       properties:
@@ -1361,6 +1363,13 @@ components:
         panelName: { type: string }
         canonicalUnit: { type: string }
         units: { type: array, items: { type: string } }
+        unitFactors:
+          description: By unit. The canonical value is the printed value × factor + offset.
+          type: object
+          additionalProperties: { type: number, format: double }
+        unitOffsets:
+          type: object
+          additionalProperties: { type: number, format: double }
         direction: { type: string, enum: [lower_better, higher_better, range] }
         explanation:
           description: What the test measures.

@@ -30,6 +30,8 @@ export function buildBiomarker(overrides: Partial<Biomarker> = {}): Biomarker {
     panelName: 'Lipids',
     canonicalUnit: 'mmol/L',
     units: ['mmol/L', 'mg/dL'],
+    unitFactors: { 'mmol/L': 1, 'mg/dL': 0.02586 },
+    unitOffsets: { 'mmol/L': 0, 'mg/dL': 0 },
     direction: 'lower_better',
     explanation: buildExplanation().measures,
     ...overrides,

@@ -18,6 +18,7 @@ func (h BiomarkerHandler) ListBiomarkers(context.Context, openapi.ListBiomarkers
 	markers := h.Catalogue.ListBiomarkers()
 	items := make([]openapi.Biomarker, len(markers))
 	for index, marker := range markers {
+		factors, offsets := mapConversions(marker)
 		items[index] = openapi.Biomarker{
 			Code:          marker.Code,
 			Name:          marker.Name,
@@ -26,11 +27,23 @@ func (h BiomarkerHandler) ListBiomarkers(context.Context, openapi.ListBiomarkers
 			PanelName:     marker.Panel.Name,
 			CanonicalUnit: marker.CanonicalUnit,
 			Units:         listDisplayUnits(marker),
+			UnitFactors:   factors,
+			UnitOffsets:   offsets,
 			Direction:     openapi.BiomarkerDirection(marker.Direction),
 			Explanation:   marker.Explanation.Measures,
 		}
 	}
 	return openapi.ListBiomarkers200JSONResponse{Items: items}, nil
+}
+
+func mapConversions(marker *biomarker.Biomarker) (factors, offsets map[string]float64) {
+	factors, offsets = map[string]float64{}, map[string]float64{}
+	for _, unit := range marker.ListUnits() {
+		if factor, offset, isConvertible := marker.FindConversion(unit); isConvertible {
+			factors[unit], offsets[unit] = factor, offset
+		}
+	}
+	return factors, offsets
 }
 
 // listDisplayUnits returns the units of marker as a row's displayUnit writes them. A dimensionless unit is empty.

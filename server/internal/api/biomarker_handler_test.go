@@ -33,3 +33,12 @@ func TestEveryListedUnitIsTypesetAndAcceptedInAnEdit(t *testing.T) {
 		}
 	}
 }
+
+func TestBiomarkerListsFactorOfEachUnit(t *testing.T) {
+	t.Parallel()
+	_, member := startReportServer(t)
+
+	haemoglobin := testserver.Get[openapi.BiomarkerList](t, member, "/biomarkers").Items[0]
+
+	assert.Subset(t, haemoglobin.UnitFactors, map[string]float64{"g/dL": 1, "g/L": 0.1})
+}
