@@ -51,6 +51,10 @@ export class FakeFiles implements Files {
     this.temporaryFiles.delete(uri);
   }
 
+  deleteSharedFile(uri: string) {
+    return this.deleteTemporaryFile(uri);
+  }
+
   async deleteAllTemporaryFiles() {
     this.temporaryFiles.clear();
   }

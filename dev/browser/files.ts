@@ -37,6 +37,7 @@ export const browserFiles: Files = {
   readTemporaryFile: async (uri) => (await fetch(uri)).bytes(),
   writeTemporaryFile: async (_name, content) => createTemporaryUri(new Blob([content.slice()])),
   deleteTemporaryFile: async (uri) => revokeTemporaryUri(uri),
+  deleteSharedFile: async (uri) => revokeTemporaryUri(uri),
   deleteAllTemporaryFiles: async () => temporaryUris.forEach(revokeTemporaryUri),
 
   async shareFile({ uri, name }) {

@@ -14,13 +14,13 @@ import { queryKeys } from './query-keys';
 import type { PageSize, ReportFile } from './schema';
 import { downloadFile, fetchBytes } from './transfers';
 
-export interface PageImageRequest {
+interface PageImageRequest {
   reportId: string;
   pageNumber: number;
   size: PageSize;
 }
 
-export interface OriginalFileRequest {
+interface OriginalFileRequest {
   reportId: string;
   file: ReportFile;
   /** The name to show in the share sheet, without an extension. */
@@ -29,7 +29,7 @@ export interface OriginalFileRequest {
 
 const PAGE_IMAGE_MEMORY_TIME_MS = 60_000;
 // File systems allow 255 bytes, and a character takes up to four.
-const MAXIMUM_FILE_NAME_CHARACTERS = 60;
+const MAX_FILE_NAME_CHARACTERS = 60;
 const EXTENSIONS: Partial<Record<string, string>> = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
 function getReportDirectory(reportId: string): string {
@@ -64,7 +64,7 @@ export function usePageImageQuery(request: PageImageRequest): UseQueryResult<str
 
 function buildFileName({ title, file }: OriginalFileRequest): string {
   const safeTitle = title.replace(/[\s/\\:*?"<>|#%.[\]{}^`]+/g, ' ');
-  const baseName = [...safeTitle].slice(0, MAXIMUM_FILE_NAME_CHARACTERS).join('').trim();
+  const baseName = [...safeTitle].slice(0, MAX_FILE_NAME_CHARACTERS).join('').trim();
   return `${baseName || 'report'}.${EXTENSIONS[file.contentType] ?? 'pdf'}`;
 }
 
@@ -94,7 +94,7 @@ export function useOpenOriginalMutation(): UseMutationResult<void, Error, Origin
       const uri = await createTemporaryCopy(device, request, name);
       await device.files
         .shareFile({ uri, name, mimeType: request.file.contentType })
-        .finally(() => device.files.deleteTemporaryFile(uri));
+        .finally(() => device.files.deleteSharedFile(uri));
     },
   });
 }

@@ -58,7 +58,6 @@ export const nativeFileTransfer: FileTransfer = {
       await File.downloadFileAsync(url, destination, {
         headers,
         signal,
-        idempotent: true,
         onProgress: ({ bytesWritten, totalBytes }) =>
           onProgress({
             receivedByteCount: bytesWritten,

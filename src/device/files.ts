@@ -1,5 +1,7 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { runSystemDialog } from './system-dialog';
 
@@ -17,6 +19,8 @@ export interface Files {
   /** Returns the new file's URI. */
   writeTemporaryFile(name: string, content: Uint8Array): Promise<string>;
   deleteTemporaryFile(uri: string): Promise<void>;
+  /** Deletes a temporary file after `shareFile`, once the receiving app has had time to read it. */
+  deleteSharedFile(uri: string): Promise<void>;
   deleteAllTemporaryFiles(): Promise<void>;
   /** Opens the share sheet and resolves when it closes. */
   shareFile(file: { uri: string; name: string; mimeType: string }): Promise<void>;
@@ -24,10 +28,17 @@ export interface Files {
 
 const TEMPORARY_DIRECTORY = 'temporary';
 
-/** Returns a location in the directory that `deleteAllTemporaryFiles` removes. */
+// Expo's modules leave plaintext here when a pick or upload is interrupted. A request body in
+// `uploads` includes the PDF's password.
+const LIBRARY_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'uploads'];
+
+// Android's chooser can close before the receiving app, such as Gmail or Drive, reads the file.
+const ANDROID_SHARED_FILE_RETENTION_MS = 10 * 60_000;
+
+/** Returns a unique location in the directory that `deleteAllTemporaryFiles` removes. */
 export function allocateTemporaryFile(name: string): File {
-  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY);
-  directory.create({ idempotent: true });
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY, randomUUID());
+  directory.create({ intermediates: true });
   return new File(directory, name);
 }
 
@@ -53,15 +64,24 @@ export const nativeFiles: Files = {
 
   async writeTemporaryFile(name, content) {
     const file = allocateTemporaryFile(name);
-    file.create({ overwrite: true });
+    file.create();
     file.write(content);
     return file.uri;
   },
 
   deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
 
-  deleteAllTemporaryFiles: async () =>
-    deleteIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY)),
+  async deleteSharedFile(uri) {
+    const deleteFile = (): void => deleteIfPresent(new File(uri));
+    if (Platform.OS === 'android') setTimeout(deleteFile, ANDROID_SHARED_FILE_RETENTION_MS);
+    else deleteFile();
+  },
+
+  async deleteAllTemporaryFiles() {
+    for (const name of [TEMPORARY_DIRECTORY, ...LIBRARY_DIRECTORIES]) {
+      deleteIfPresent(new Directory(Paths.cache, name));
+    }
+  },
 
   shareFile: ({ uri, name, mimeType }) =>
     runSystemDialog(() => shareAsync(uri, { mimeType, dialogTitle: name })),

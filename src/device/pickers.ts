@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -42,7 +41,8 @@ async function moveToTemporaryDirectory(
   source: Omit<PickedFile, 'byteCount'>,
 ): Promise<PickedFile> {
   const file = new File(source.uri);
-  const destination = allocateTemporaryFile(`${randomUUID()}${file.extension}`);
+  // The picked name can identify the member, and the upload would send it unescaped.
+  const destination = allocateTemporaryFile(`report${file.extension}`);
   await file.move(destination);
   return { ...source, uri: destination.uri, byteCount: destination.size };
 }

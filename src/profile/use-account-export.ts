@@ -38,7 +38,7 @@ export function useAccountExport(): AccountExport {
       }).finally(() => setProgress(null));
       await files
         .shareFile({ uri, name: fileName, mimeType: 'application/zip' })
-        .finally(() => files.deleteTemporaryFile(uri));
+        .finally(() => files.deleteSharedFile(uri));
     },
   });
 
