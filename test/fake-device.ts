@@ -70,7 +70,11 @@ export function createFakeDevice(server: InMemoryApi) {
       pickPhotos: createFakePicker(PHOTO),
       takePhoto: createFakePicker(PHOTO),
     },
-    screenPrivacy: { hideAppPreview: jest.fn(), showAppPreview: jest.fn() },
+    screenPrivacy: {
+      hideAppPreview: jest.fn(),
+      showAppPreview: jest.fn(),
+      closeBrowser: jest.fn(),
+    },
     secureStore: createFakeSecureStore(),
   } satisfies Device;
 }

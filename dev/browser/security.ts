@@ -13,8 +13,9 @@ export const browserBiometrics: Biometrics = {
   authenticate: async (promptMessage) => window.confirm(promptMessage),
 };
 
-/** A browser has no app switcher. */
+/** A browser has no app switcher or in-app browser. */
 export const browserScreenPrivacy: ScreenPrivacy = {
   hideAppPreview: async () => undefined,
   showAppPreview: async () => undefined,
+  closeBrowser: async () => undefined,
 };

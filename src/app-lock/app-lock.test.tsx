@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { runSystemDialog } from '@/device/system-dialog';
 import { buildUser } from '@test/api/account';
@@ -97,6 +97,28 @@ it('hides a sheet that was open', async () => {
 
   expect(screen.queryByRole('radio')).toBeNull();
 });
+
+it('closes the in-app browser on leaving', async () => {
+  const { device } = await renderUnlockedApp();
+  device.screenPrivacy.closeBrowser.mockClear();
+
+  await setAppState('background');
+
+  expect(device.screenPrivacy.closeBrowser).toHaveBeenCalled();
+});
+
+if (Platform.OS === 'android') {
+  it('leaves the app on Android back', async () => {
+    await renderUnlockedApp();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await leaveAndReturn();
+
+    addListener.mock.lastCall?.[1]();
+
+    expect(exitApp).toHaveBeenCalled();
+  });
+}
 
 it('is not triggered by a picker or share sheet', async () => {
   await renderUnlockedApp();

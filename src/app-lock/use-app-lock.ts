@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState, Keyboard, Platform, type AppStateStatus } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, type AppStateStatus } from 'react-native';
 
 import { useSessionStore, useUser } from '@/auth/session-store';
 import { useDevice } from '@/device/device';
@@ -19,14 +19,14 @@ interface AppLock {
   requestUnlock(): void;
 }
 
+/** Does nothing unless the member has turned the app lock on. */
+export function lockApp(): void {
+  useSessionStore.setState(({ session }) => ({ isLocked: session?.user.appLock ?? false }));
+}
+
 /** Returns an app state listener that locks on leaving and calls `onReturn` once on coming back. */
 function createLockListener(onReturn: () => void): (state: AppStateStatus) => void {
   let lockTime: number | null = null;
-
-  const lockApp = (): void => {
-    Keyboard.dismiss();
-    useSessionStore.setState({ isLocked: true });
-  };
 
   return (state) => {
     if (state === 'background') {
@@ -41,6 +41,16 @@ function createLockListener(onReturn: () => void): (state: AppStateStatus) => vo
       lockTime = null;
     }
   };
+}
+
+/** Makes Android back leave the app instead of popping a hidden screen. Returns the unsubscriber. */
+function interceptAndroidBack(): (() => void) | undefined {
+  if (Platform.OS !== 'android') return undefined;
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
 }
 
 export function useAppLock(): AppLock {
@@ -75,6 +85,13 @@ export function useAppLock(): AppLock {
       void screenPrivacy.showAppPreview();
     };
   }, [isEnabled, requestUnlock, screenPrivacy]);
+
+  useEffect(() => {
+    if (!isLocked) return undefined;
+    Keyboard.dismiss();
+    void screenPrivacy.closeBrowser();
+    return interceptAndroidBack();
+  }, [isLocked, screenPrivacy]);
 
   return {
     isLocked,

@@ -5,7 +5,14 @@ import type { Session, User } from '@/api/schema';
 /** The version of the disclaimer text in this build. A higher one asks every member again. */
 export const DISCLAIMER_VERSION = 1;
 
-export type SessionStatus = 'restoring' | 'signedOut' | 'onboarding' | 'signedIn';
+type SessionStatus = 'restoring' | 'signedOut' | 'onboarding' | 'signedIn';
+
+const START_ROUTES: Record<SessionStatus, string> = {
+  restoring: '/',
+  signedOut: '/welcome',
+  onboarding: '/onboarding',
+  signedIn: '/',
+};
 
 interface SessionState {
   isRestored: boolean;
@@ -28,6 +35,11 @@ export function useSessionStatus(): SessionStatus {
     const acceptedVersion = session.user.acceptedDisclaimerVersion ?? 0;
     return acceptedVersion < DISCLAIMER_VERSION ? 'onboarding' : 'signedIn';
   });
+}
+
+/** The first screen of the reachable route group. The router ignores a move to any other group. */
+export function useStartRoute(): string {
+  return START_ROUTES[useSessionStatus()];
 }
 
 /** The signed-in member, available offline too. */

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
 import { queryClient } from '@/api/query-client';
+import { lockApp } from '@/app-lock/use-app-lock';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { MessageScreen } from '@/ui/message-screen';
@@ -17,6 +18,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   function restartApp(): void {
     // A cached response that caused the error would cause it again. Offline, it is the only copy.
     if (isOnline) queryClient.clear();
+    // The app lock is unmounted on this screen, so it cannot tell whether the member has left.
+    lockApp();
     void retry();
   }
 

@@ -13,6 +13,9 @@ import { ToastHost } from '@/ui/toast-host';
 import { Providers } from './providers';
 import { ThemedStack } from './themed-stack';
 
+// Signing out removes the lock's cover, so a transition would show the screen that it hid.
+const WITHOUT_TRANSITION = { animation: 'none' } as const;
+
 function GuardedRoutes(): ReactElement | null {
   const device = useDevice();
   const status = useSessionStatus();
@@ -32,13 +35,13 @@ function GuardedRoutes(): ReactElement | null {
     <AppLockGate>
       <ThemedStack>
         <Stack.Protected guard={status === 'signedIn'}>
-          <Stack.Screen name="(app)" />
+          <Stack.Screen name="(app)" options={WITHOUT_TRANSITION} />
         </Stack.Protected>
         <Stack.Protected guard={status === 'onboarding'}>
           <Stack.Screen name="(onboarding)/onboarding" />
         </Stack.Protected>
         <Stack.Protected guard={status === 'signedOut'}>
-          <Stack.Screen name="(auth)" />
+          <Stack.Screen name="(auth)" options={WITHOUT_TRANSITION} />
         </Stack.Protected>
       </ThemedStack>
       <ToastHost />

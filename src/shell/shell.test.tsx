@@ -1,8 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { create } from 'zustand';
 
+import { buildUser } from '@test/api/account';
 import { buildReport } from '@test/api/report-builders';
 import { buildTrend } from '@test/api/trends';
 import { advanceTime, launchApp, renderApp } from '@test/render-app';
+import { pressButton } from '@test/screen-actions';
 
 describe('offline', () => {
   it.each([
@@ -65,19 +68,33 @@ it.each([
   expect(getPathname()).toBe(expectedPath);
 });
 
-it('recovers from a screen that throws', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  let shouldThrow = true;
-  function FaultyScreen() {
-    if (shouldThrow) throw new Error('render failed');
-    return null;
+describe('a screen that throws', () => {
+  async function crashAndRetry(appLock: boolean) {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const useFault = create(() => false);
+    function FaultyScreen() {
+      if (useFault()) throw new Error('render failed');
+      return null;
+    }
+    const state = { user: buildUser({ appLock }) };
+    const { device } = await renderApp({ component: FaultyScreen, state });
+    device.biometrics.authenticate.mockResolvedValue(false);
+    act(() => useFault.setState(true));
+
+    useFault.setState(false);
+    await pressButton('Try again');
+    consoleError.mockRestore();
   }
-  await renderApp({ component: FaultyScreen });
 
-  shouldThrow = false;
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime(1);
+  it('recovers on Try again', async () => {
+    await crashAndRetry(false);
 
-  expect(screen.queryByText('Something went wrong')).toBeNull();
-  consoleError.mockRestore();
+    expect(screen.queryByText('Something went wrong')).toBeNull();
+  });
+
+  it('recovers behind the app lock', async () => {
+    await crashAndRetry(true);
+
+    expect(screen.getByText('Terang is locked')).toBeOnTheScreen();
+  });
 });

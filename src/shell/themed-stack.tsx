@@ -8,7 +8,12 @@ export function ThemedStack({ children }: { children?: ReactNode }): ReactElemen
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+        // From iOS 26 a swipe anywhere goes back, which competes with panning a page or a chart.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {children}
     </Stack>
