@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager } from '@tanstack/react-query';
 import { act, cleanupAsync } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
 import { setApiBaseUrl } from '@/api/api-url';
@@ -39,6 +39,11 @@ interface RenderOptions extends LaunchOptions {
   /** Runs before the first render, to make a route fail or to change an adapter. */
   prepare?: (environment: TestEnvironment) => void;
 }
+
+// The router loads a screen on first use. With a cold cache, that would transform its modules
+// inside a test's timeout.
+const loadRoute = getMockContext('app');
+loadRoute.keys().forEach((routePath) => loadRoute(routePath));
 
 // Queries notify their components from a timer, which `userEvent` can run outside `act`.
 notifyManager.setNotifyFunction((notify) => act(notify));

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Connectivity = 'online' | 'offline' | 'unreachable';
+type Connectivity = 'online' | 'offline' | 'unreachable';
 
 interface ConnectivityState {
   /** The phone has a network connection. */

@@ -1,4 +1,4 @@
-export interface Credentials {
+interface Credentials {
   token: string;
   /** Called when the server answers 401 to a request that carried `token`. */
   onRejected(): void;

@@ -5,7 +5,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { EncryptedCache } from './encrypted-cache';
 import { queryKeys } from './query-keys';
 
-export interface StoredQuery {
+interface StoredQuery {
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
@@ -18,7 +18,7 @@ const ITEM_PREFIX = 'queries/';
 // Each query has one AsyncStorage item. Android allows 2 MB for an item and 6 MB in total, so only
 // the Locker and Trends lists are stored inline. Any other item points to an encrypted file.
 const INLINE_QUERY_HASHES = [hashKey(queryKeys.reports), hashKey(queryKeys.trends)];
-const MAXIMUM_INLINE_BYTES = 1_000_000;
+const MAX_INLINE_BYTES = 1_000_000;
 const FILE_POINTER = 'file';
 
 async function getItemKey(cache: EncryptedCache, queryKey: QueryKey): Promise<string> {
@@ -65,8 +65,7 @@ export async function writeStoredQuery(cache: EncryptedCache, query: StoredQuery
   const itemKey = await getItemKey(cache, query.queryKey);
   const plaintext = new TextEncoder().encode(JSON.stringify({ version: FORMAT_VERSION, query }));
   const isInline =
-    INLINE_QUERY_HASHES.includes(hashKey(query.queryKey)) &&
-    plaintext.length <= MAXIMUM_INLINE_BYTES;
+    INLINE_QUERY_HASHES.includes(hashKey(query.queryKey)) && plaintext.length <= MAX_INLINE_BYTES;
 
   if (isInline) {
     await AsyncStorage.setItem(itemKey, fromByteArray(await cache.encrypt(plaintext)));

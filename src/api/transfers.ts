@@ -5,7 +5,7 @@ import { resolveApiUrl } from './api-url';
 import { sendRequest } from './request';
 import type { Report } from './schema';
 
-export interface ReportFileUpload {
+interface ReportFileUpload {
   reportId: string;
   file: PickedFile;
   fileIndex: number;
@@ -15,7 +15,7 @@ export interface ReportFileUpload {
   onProgress?(sentFraction: number): void;
 }
 
-export interface Download {
+interface Download {
   path: string;
   fileName: string;
   signal?: AbortSignal;

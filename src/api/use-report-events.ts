@@ -8,7 +8,7 @@ import { queryKeys } from './query-keys';
 import type { ReportEvent } from './schema';
 
 const INITIAL_RECONNECT_DELAY_MS = 2_000;
-const MAXIMUM_RECONNECT_DELAY_MS = 60_000;
+const MAX_RECONNECT_DELAY_MS = 60_000;
 
 function refetchReport({ reportId }: ReportEvent): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.reports });
@@ -29,7 +29,7 @@ function subscribeToEvents(token: string): () => void {
     };
     socket.onclose = () => {
       reconnectTimer = setTimeout(openSocket, reconnectDelayMs);
-      reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAXIMUM_RECONNECT_DELAY_MS);
+      reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
     };
   };
 

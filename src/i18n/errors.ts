@@ -1,10 +1,11 @@
 import type { ApiError, ApiErrorCode } from '@/api/api-error';
 
+import { formatCount } from './plural';
+
 function formatDelay(seconds: number | undefined): string {
   if (!seconds) return 'a moment';
-  if (seconds < 60) return seconds === 1 ? '1 second' : `${seconds} seconds`;
-  const minutes = Math.ceil(seconds / 60);
-  return minutes === 1 ? '1 minute' : `${minutes} minutes`;
+  if (seconds < 60) return formatCount(seconds, 'second');
+  return formatCount(Math.ceil(seconds / 60), 'minute');
 }
 
 const byCode = {

@@ -1,19 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
-import { getErrorMessage } from '@/api/error-message';
 import { useUpdateAccountMutation } from '@/auth/account-hooks';
 import { useUser } from '@/auth/session-store';
 import { useDevice } from '@/device/device';
 import { strings } from '@/i18n';
 import { Dialog } from '@/ui/dialog';
+import { showErrorToast } from '@/ui/request-error';
 import { SwitchRow } from '@/ui/settings-row';
-import { showToast } from '@/ui/toast';
 
 const text = strings.profile.appLock;
+
+/** iOS lets an app open only its own page of Settings. */
+function openScreenLockSettings(): Promise<void> {
+  return Platform.OS === 'android'
+    ? sendIntent('android.settings.SECURITY_SETTINGS')
+    : openSettings();
+}
 
 export function AppLockRow(): ReactElement {
   const { biometrics } = useDevice();
@@ -31,7 +38,7 @@ export function AppLockRow(): ReactElement {
       if (isEnrolled && !(await biometrics.authenticate(promptMessage))) return undefined;
       return updateAccount.mutateAsync({ appLock });
     },
-    onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
+    onError: showErrorToast,
   });
 
   return (
@@ -53,7 +60,7 @@ export function AppLockRow(): ReactElement {
           label: strings.common.openSettings,
           onPress() {
             setIsEnrolmentDialogOpen(false);
-            void openSettings();
+            openScreenLockSettings().catch(showErrorToast);
           },
         }}
       />

@@ -5,13 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
-import { getErrorMessage } from '@/api/error-message';
 import { useDeleteAccountMutation } from '@/auth/account-hooks';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Card, RowGroup } from '@/ui/card';
 import { FeatureRow } from '@/ui/feature-row';
-import { Notice } from '@/ui/notice';
+import { ErrorNotice } from '@/ui/request-error';
 import { StackScreen } from '@/ui/screen';
 import { SettingsRow } from '@/ui/settings-row';
 import { TextField } from '@/ui/text-field';
@@ -26,9 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   const footer = (
     <>
-      {deleteAccount.error && (
-        <Notice tone="danger" message={getErrorMessage(deleteAccount.error)} />
-      )}
+      <ErrorNotice error={deleteAccount.error} />
       <TextField
         label={text.confirmationLabel}
         value={confirmation}

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
-import { getErrorMessage } from '@/api/error-message';
 import type { DownloadProgress } from '@/device/file-transfer';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
@@ -15,6 +14,7 @@ import { Card } from '@/ui/card';
 import { FeatureRow } from '@/ui/feature-row';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
+import { ErrorNotice } from '@/ui/request-error';
 import { StackScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -54,7 +54,7 @@ function ExportControls(): ReactElement {
   if (progress) return <ExportProgress {...progress} onCancel={cancelExport} />;
   return (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button
         icon={Share}
         label={error ? strings.common.retry : text.action}

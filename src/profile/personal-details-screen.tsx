@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
-import { getErrorMessage } from '@/api/error-message';
 import type { User } from '@/api/schema';
 import { useUpdateAccountMutation } from '@/auth/account-hooks';
 import { useUser } from '@/auth/session-store';
@@ -11,7 +10,7 @@ import { PersonalDetailsFields } from '@/onboarding/personal-details-fields';
 import { Button } from '@/ui/button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { navigateBack } from '@/ui/navigate-back';
-import { Notice } from '@/ui/notice';
+import { ErrorNotice } from '@/ui/request-error';
 import { StackScreen } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
 import { useUnsavedChangesGuard } from '@/ui/use-unsaved-changes-guard';
@@ -38,7 +37,7 @@ function PersonalDetailsEditor({ user }: { user: User }): ReactElement {
 
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button
         label={strings.common.save}
         isDisabled={!isDirty || !isOnline}

@@ -15,7 +15,7 @@ type Route = {
 
 type JsonContent<Body> = { content: { 'application/json': Body } };
 
-export type UploadBody = { file: PickedFile } & Partial<
+type UploadBody = { file: PickedFile } & Partial<
   Record<'fileIndex' | 'password' | 'pageNumbers', string>
 >;
 

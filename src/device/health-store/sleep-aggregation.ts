@@ -19,7 +19,7 @@ interface SleepSession {
   asleepMinutes: number;
 }
 
-export interface DailySleep {
+interface DailySleep {
   date: string;
   asleepMinutes: number;
   /** Local minutes after noon: 22:30 is 630. */

@@ -4,7 +4,7 @@ export type TypedNumber =
   | { status: 'ambiguous'; wholeReading: string; decimalReading: string }
   | { status: 'invalid' };
 
-export type TypedResult = TypedNumber | { status: 'text'; text: string };
+type TypedResult = TypedNumber | { status: 'text'; text: string };
 
 // The limit of ResultRowUpdate.valueDecimals in server/openapi.yaml.
 const MAX_DECIMALS = 6;
