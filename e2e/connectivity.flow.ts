@@ -9,7 +9,8 @@ test('an opened report is readable after a cold start without the server', async
   const report = await seedReport(member);
   await app.openScreen(`/reports/${report.id}`, member);
   await app.findText('LDL cholesterol').waitFor();
-  await page.waitForLoadState('networkidle');
+  // The cache writes in order, so the report is stored before its thumbnail.
+  await expect.poll(() => app.listCachedFiles()).toContain(`${report.id}/pages`);
 
   await app.blockRequests();
   await page.reload();
@@ -30,9 +31,13 @@ test('the app recovers by itself when the server returns', async ({ app }) => {
   await expect(app.findText('Can’t reach Terang')).toBeHidden();
 });
 
-test('a report added on another phone appears without a refresh', async ({ app }) => {
+test('a report added on another phone appears without a refresh', async ({ app, page }) => {
   const member = await createMember();
+  const subscription = new Promise((resolve) =>
+    page.on('websocket', (socket) => socket.on('framesent', resolve)),
+  );
   await app.openScreen('/', member);
+  await subscription;
   await app.findText('Upload your first report').waitFor();
 
   await seedReport(member, { title: 'Yearly screening' });

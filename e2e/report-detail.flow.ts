@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './harness/fixtures';
 import { createMember, seedReport } from './harness/member';
 import { findResult } from './harness/report-screens';
@@ -56,21 +58,47 @@ test('a link to a row scrolls the report to that row', async ({ app, page }) => 
   });
 });
 
-test('a deleted report leaves the Locker and the file cache', async ({ app, page }) => {
+test.describe('page viewer', () => {
+  const getPageBox = async (page: Page) =>
+    (await page.getByRole('img', { name: 'Page 1' }).boundingBox())!;
+  const getZoomFactor = async (page: Page) =>
+    (await getPageBox(page)).width / page.viewportSize()!.width;
+
+  test.beforeEach(async ({ app, page }) => {
+    const member = await createMember();
+    const report = await seedReport(member);
+    await app.openScreen(`/reports/${report.id}/original`, member);
+    await expect.poll(() => getZoomFactor(page)).toBe(1);
+    await app.pressButton('Zoom in');
+    await expect.poll(() => getZoomFactor(page)).toBe(2);
+  });
+
+  test('a magnified page can be dragged to its edge', async ({ page }) => {
+    await page.mouse.move(40, 400);
+    await page.mouse.down();
+    await page.mouse.move(360, 400, { steps: 16 });
+
+    await expect.poll(async () => (await getPageBox(page)).x).toBe(0);
+  });
+
+  test('zooming out fits the page again', async ({ app, page }) => {
+    await app.pressButton('Zoom out');
+
+    await expect.poll(() => getZoomFactor(page)).toBe(1);
+  });
+});
+
+test('a deleted report leaves the Locker and the file cache', async ({ app }) => {
   const member = await createMember();
   const report = await seedReport(member);
-  const listCachedUrls = () =>
-    page.evaluate(async () =>
-      (await (await caches.open('files')).keys()).map(({ url }) => url).join(),
-    );
   await app.openScreen('/locker', member);
   await app.pressButton(/^Blood test, 12 Mar 2026/);
-  await expect.poll(listCachedUrls).toContain(report.id);
+  await expect.poll(() => app.listCachedFiles()).toContain(report.id);
 
   await app.pressButton('Report options');
   await app.pressButton('Delete report');
   await app.pressButton('Delete');
 
   await expect(app.findText('Your Locker is empty')).toBeVisible();
-  await expect.poll(listCachedUrls).not.toContain(report.id);
+  await expect.poll(() => app.listCachedFiles()).not.toContain(report.id);
 });

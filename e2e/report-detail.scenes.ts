@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './harness/app-driver';
+import { corruptReport } from './harness/database';
 import { createMember, seedReport } from './harness/member';
 import { formatPage, formatTable, renderPdf } from './harness/printed-report';
 import { defineQueryScenes } from './harness/query-scenes';
@@ -126,6 +127,14 @@ defineScene('report-failed', async ({ app, page }) => {
     ),
   );
   await openSeededReport(app, { buffer });
+});
+
+defineScene('report-damaged', async ({ app }) => {
+  const member = await createMember();
+  const report = await seedReport(member);
+  await corruptReport(report.id);
+  await app.openScreen(`/reports/${report.id}`, member);
+  await app.findText('can’t be opened').waitFor();
 });
 
 defineScene('report-processing', async ({ app, page }) => {

@@ -62,6 +62,14 @@ export class AppDriver {
     await (await fileChooser).setFiles(files);
   }
 
+  /** Returns the paths in the encrypted file cache, one on each line. */
+  listCachedFiles() {
+    return this.page.evaluate(async () => {
+      const requests = await (await caches.open('files')).keys();
+      return requests.map(({ url }) => new URL(url).pathname).join('\n');
+    });
+  }
+
   /** Airplane mode. The page cannot be reloaded meanwhile; for a cold start use `blockRequests`. */
   async setOffline(isOffline: boolean) {
     await this.page.context().setOffline(isOffline);

@@ -10,7 +10,7 @@ import { rootDirectory } from './settings';
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const MAXIMUM_FULL_HEIGHT_PIXELS = 4000;
+const MAX_FULL_HEIGHT_PIXELS = 4000;
 // Layout callbacks and overlay timers run in JavaScript, where Playwright cannot await them.
 const LAYOUT_DELAY_MS = 300;
 
@@ -30,7 +30,7 @@ async function saveFullHeightScreenshot(page: Page, name: string) {
     );
   const fullHeight = LARGE_PHONE.height + Math.max(...overflowHeights);
   if (fullHeight <= LARGE_PHONE.height) return;
-  const height = Math.min(fullHeight, MAXIMUM_FULL_HEIGHT_PIXELS);
+  const height = Math.min(fullHeight, MAX_FULL_HEIGHT_PIXELS);
   await page.setViewportSize({ ...LARGE_PHONE, height });
   await saveScreenshot(page, `${name}-full`);
 }
