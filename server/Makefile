@@ -2,13 +2,18 @@
 GO_TOOL := go tool -modfile=tools/go.mod
 GENERATED_FILE := internal/api/openapi/openapi.gen.go
 
-.PHONY: build test lint generate check-generated
+.PHONY: build test benchmark lint generate check-generated
 
 build:
 	go build -o bin/ ./cmd/...
 
 test:
 	go test -race -timeout 30m ./...
+
+# BENCHMARK_FLAGS=-help lists the options.
+benchmark:
+	go build -o bin/ ./dev ./benchmark
+	bin/benchmark $(BENCHMARK_FLAGS)
 
 lint: check-generated
 	go mod tidy -diff

@@ -3,6 +3,7 @@ package main
 import (
 	"net"
 	"net/http"
+	_ "net/http/pprof" // Registers its handlers on http.DefaultServeMux.
 	"net/url"
 	"time"
 
@@ -21,7 +22,7 @@ type devRoutes struct {
 	identityProvider *identityprovider.Server
 }
 
-// wrapHandler adds the /dev routes and CORS for the browser preview to the production handler.
+// wrapHandler adds the /dev routes, pprof, and CORS for the browser preview to the production handler.
 func (d devRoutes) wrapHandler(production http.Handler) http.Handler {
 	engine := gin.New()
 	engine.Use(cors.New(cors.Config{
@@ -34,6 +35,7 @@ func (d devRoutes) wrapHandler(production http.Handler) http.Handler {
 	engine.GET("/dev/outbox", d.getCode)
 	engine.PUT("/dev/clock", d.setClock)
 	engine.POST("/dev/identity-token", d.issueIdentityToken)
+	engine.GET("/debug/pprof/*profile", gin.WrapH(http.DefaultServeMux))
 	engine.NoRoute(gin.WrapH(production))
 	return engine
 }

@@ -106,15 +106,22 @@ func StoreReports(tb testing.TB, db *gorm.DB, keyring *encryption.Keyring, userI
 	}
 }
 
-// GenerateReports returns reportCount monthly reports up to January 2026, for benchmarks. Each has the same
+// GenerateReports returns reportCount monthly reports up to January 2026, newest first. Each has the same
 // rowCount biomarkers with printed ranges, and about one value in six is out of range.
 func GenerateReports(tb testing.TB, reportCount, rowCount int) []report.Report {
 	tb.Helper()
+	reports := GenerateReportsFromCatalogue(loadCatalogue(tb), reportCount, rowCount)
+	require.Len(tb, reports[0].Rows, rowCount)
+	return reports
+}
+
+// GenerateReportsFromCatalogue is GenerateReports for a caller that is not a test.
+func GenerateReportsFromCatalogue(catalogue *biomarker.Catalogue, reportCount, rowCount int) []report.Report {
 	random := rand.New(rand.NewPCG(1, 1))
 	reports := make([]report.Report, reportCount)
 	for index := range reports {
 		var rows []report.Row
-		for _, marker := range loadCatalogue(tb).ListBiomarkers() {
+		for _, marker := range catalogue.ListBiomarkers() {
 			if marker.CanonicalUnit == "" || len(rows) == rowCount {
 				continue
 			}
@@ -122,7 +129,6 @@ func GenerateReports(tb testing.TB, reportCount, rowCount int) []report.Report {
 			value := max(0, low+(high-low)*(1.2*random.Float64()-0.1))
 			rows = append(rows, NewRow(marker.Code, biomarker.RoundValue(value, 2), marker.CanonicalUnit, WithRange(low, high)))
 		}
-		require.Len(tb, rows, rowCount)
 		reports[index] = NewReport(calendar.NewDate(2026, time.January, 15).AddDate(0, -index, 0), rows...)
 	}
 	return reports
