@@ -54,7 +54,7 @@ func NewRouter(options RouterOptions) (http.Handler, error) {
 	operations.Use(limitUsers(options.RateLimits)...)
 	operations.Use(validateRequests(spec))
 	registerOperations(operations, options.Handlers)
-	return engine, nil
+	return compressResponses(engine)
 }
 
 func registerOperations(router gin.IRouter, handlers Handlers) {

@@ -4,11 +4,13 @@ import (
 	"archive/zip"
 	"bytes"
 	_ "embed"
-	"encoding/json"
 	"fmt"
 	"io"
 	"text/template"
 	"time"
+
+	"github.com/goccy/go-json"
+	"github.com/klauspost/compress/flate"
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
@@ -54,6 +56,10 @@ func writeReadme(output io.Writer, exportedAt time.Time) error {
 func compressDocuments(modifiedAt time.Time, documents []Document) (*zip.Reader, error) {
 	var buffer bytes.Buffer
 	writer := zip.NewWriter(&buffer)
+	// This implementation of Deflate is several times faster than the standard library's.
+	writer.RegisterCompressor(zip.Deflate, func(output io.Writer) (io.WriteCloser, error) {
+		return flate.NewWriter(output, flate.BestSpeed)
+	})
 	for _, document := range documents {
 		entry, err := writer.CreateHeader(newFileHeader(document.path, zip.Deflate, modifiedAt))
 		if err != nil {
