@@ -18,6 +18,7 @@ CREATE TABLE daily_metrics (
     ciphertext bytea NOT NULL
 );
 CREATE INDEX daily_metrics_user_id_date_idx ON daily_metrics (user_id, date);
+CREATE INDEX daily_metrics_source_idx ON daily_metrics (user_id, provider, metric);
 
 -- A member's latest weekly evaluation of the pattern comparisons.
 CREATE TABLE pattern_evaluations (

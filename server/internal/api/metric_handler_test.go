@@ -47,6 +47,31 @@ func TestSyncReplacesARevisedValue(t *testing.T) {
 	assert.Equal(t, []float64{6000, 8000}, listMetricValues(t, member, ""))
 }
 
+func TestSyncReplacesARevisedHRVMethod(t *testing.T) {
+	t.Parallel()
+	_, member, _ := signInBesideOtherMember(t)
+	sample := metric.Sample{Date: serverStartDate, Provider: metric.Oura, Key: metric.HRV, Value: 40, HRVMethod: metric.SDNN}
+	syncSamples(t, member, sample)
+
+	sample.HRVMethod = metric.RMSSD
+	syncSamples(t, member, sample)
+
+	assert.Equal(t, buildMetricSync(sample).Items, testserver.Get[openapi.DailyMetricList](t, member, "/metrics").Items)
+}
+
+func TestSyncDoesNotRewriteUnchangedSamples(t *testing.T) {
+	t.Parallel()
+	server, member, _ := signInBesideOtherMember(t)
+	samples := []metric.Sample{newStepSample(29, 6000), newStepSample(0, 0), newStepSample(-1, 500)}
+	syncSamples(t, member, samples...)
+	expectedRows := server.DumpTables(t)["daily_metrics"]
+
+	result := syncSamples(t, member, samples...)
+
+	assert.Equal(t, openapi.MetricSyncResult{StoredCount: 3}, result)
+	assert.Equal(t, expectedRows, server.DumpTables(t)["daily_metrics"])
+}
+
 func TestSyncSkipsImplausibleSamplesAndStoresTheRest(t *testing.T) {
 	t.Parallel()
 	_, member, _ := signInBesideOtherMember(t)

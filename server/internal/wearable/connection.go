@@ -45,13 +45,9 @@ func (s *Service) ListConnections(ctx context.Context, userID uuid.UUID) ([]Conn
 	if err := db.Scopes(database.OwnedBy(userID)).Order("provider").Find(&connections).Error; err != nil {
 		return nil, fmt.Errorf("select connections: %w", err)
 	}
-	type source struct {
-		Provider metric.Provider
-		Metric   metric.Key
-	}
-	var sources []source
-	if err := db.Model(&sampleRecord{}).Scopes(database.OwnedBy(userID)).Distinct().Find(&sources).Error; err != nil {
-		return nil, fmt.Errorf("select available metrics: %w", err)
+	sources, err := listSources(db, userID)
+	if err != nil {
+		return nil, err
 	}
 	for index, connection := range connections {
 		for _, definition := range metric.ListDefinitions() {

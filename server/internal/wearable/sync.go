@@ -3,24 +3,16 @@ package wearable
 import (
 	"context"
 	"fmt"
-	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"terang/server/internal/apperror"
 	"terang/server/internal/metric"
 )
 
-const (
-	// maximumSampleAgeYears predates consumer wearables, so an older date comes from a wrong clock.
-	maximumSampleAgeYears = 20
-	insertBatchSize       = 1000
-	// sampleIDPrefixLength is the number of bytes that a sample's id shares with its member's.
-	sampleIDPrefixLength = 6
-)
+// maximumSampleAgeYears predates consumer wearables, so an older date comes from a wrong clock.
+const maximumSampleAgeYears = 20
 
 // ErrDisconnected refuses a sync or status report that was under way when the member disconnected.
 var ErrDisconnected = apperror.New(apperror.Conflict, "conflict", "provider is disconnected")
@@ -33,10 +25,7 @@ type SyncResult struct {
 // SyncSamples upserts samples by date, provider and metric, and skips those with an implausible value
 // or date. It records a sync for each sample's provider and for each of providers.
 func (s *Service) SyncSamples(ctx context.Context, userID uuid.UUID, samples []metric.Sample, providers ...metric.Provider) (SyncResult, error) {
-	records, err := s.encryptSamples(userID, samples)
-	if err != nil {
-		return SyncResult{}, err
-	}
+	samplesByID := s.selectPlausibleSamples(userID, samples)
 	hasSamples := map[metric.Provider]bool{}
 	for _, provider := range providers {
 		hasSamples[provider] = false
@@ -44,13 +33,12 @@ func (s *Service) SyncSamples(ctx context.Context, userID uuid.UUID, samples []m
 	for _, sample := range samples {
 		hasSamples[sample.Provider] = true
 	}
-	err = s.runLocked(ctx, userID, func(tx *gorm.DB) error {
+	err := s.runLocked(ctx, userID, func(tx *gorm.DB) error {
 		isFirstSync, err := s.recordSync(tx, userID, hasSamples)
-		if err != nil || len(records) == 0 {
+		if err != nil || len(samplesByID) == 0 {
 			return err
 		}
-		upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns([]string{"ciphertext"})}
-		if err := tx.Clauses(upsert).CreateInBatches(records, insertBatchSize).Error; err != nil {
+		if err := s.storeChangedSamples(tx, userID, samplesByID); err != nil {
 			return err
 		}
 		if isFirstSync {
@@ -61,7 +49,7 @@ func (s *Service) SyncSamples(ctx context.Context, userID uuid.UUID, samples []m
 	if err != nil {
 		return SyncResult{}, fmt.Errorf("sync samples: %w", err)
 	}
-	return SyncResult{StoredCount: len(records), SkippedCount: len(samples) - len(records)}, nil
+	return SyncResult{StoredCount: len(samplesByID), SkippedCount: len(samples) - len(samplesByID)}, nil
 }
 
 // getAcceptedWindow ends tomorrow, which is already the local day east of Singapore.
@@ -70,37 +58,19 @@ func (s *Service) getAcceptedWindow() metric.Window {
 	return metric.Window{Start: today.AddDate(-maximumSampleAgeYears, 0, 0), End: today.AddDate(0, 0, 1)}
 }
 
-// encryptSamples returns a record for each plausible sample. Of samples with one id, the last wins.
-func (s *Service) encryptSamples(userID uuid.UUID, samples []metric.Sample) ([]sampleRecord, error) {
+// selectPlausibleSamples returns samples by id. Of samples with one id, the last wins.
+func (s *Service) selectPlausibleSamples(userID uuid.UUID, samples []metric.Sample) map[uuid.UUID]metric.Sample {
 	window := s.getAcceptedWindow()
-	records := make([]sampleRecord, 0, len(samples))
-	seenIDs := make(map[uuid.UUID]bool, len(samples))
-	for _, sample := range slices.Backward(samples) {
-		id := deriveSampleID(userID, sample)
-		if seenIDs[id] || !window.Contains(sample.Date) || !metric.GetDefinition(sample.Key).IsPlausible(sample.Value) {
-			continue
+	samplesByID := make(map[uuid.UUID]metric.Sample, len(samples))
+	for _, sample := range samples {
+		if sample.Key != metric.HRV {
+			sample.HRVMethod = ""
 		}
-		seenIDs[id] = true
-		content := sampleContent{Value: sample.Value}
-		if sample.Key == metric.HRV {
-			content.HRVMethod = sample.HRVMethod
+		if window.Contains(sample.Date) && metric.GetDefinition(sample.Key).IsPlausible(sample.Value) {
+			samplesByID[deriveSampleID(userID, sample)] = sample
 		}
-		ciphertext, err := s.sampleCodec.Encrypt(id, content)
-		if err != nil {
-			return nil, err
-		}
-		records = append(records, sampleRecord{
-			ID: id, UserID: userID, Date: sample.Date, Provider: sample.Provider, Metric: sample.Key, Ciphertext: ciphertext,
-		})
 	}
-	return records, nil
-}
-
-// deriveSampleID starts with the member's id so that one sync touches few pages of the primary key.
-func deriveSampleID(userID uuid.UUID, sample metric.Sample) uuid.UUID {
-	id := uuid.NewSHA1(userID, fmt.Appendf(nil, "%s/%s/%s", sample.Date.Format(time.DateOnly), sample.Provider, sample.Key))
-	copy(id[:], userID[:sampleIDPrefixLength])
-	return id
+	return samplesByID
 }
 
 // recordSync sets LastSyncAt for each provider in hasSamples. Samples also prove that access works.
