@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -113,9 +114,13 @@ func (h *History) FindChange(result *Result) (Change, bool) {
 	if !isUsable {
 		return Change{}, false
 	}
-	for _, candidate := range slices.Backward(h.resultsByCode[result.BiomarkerCode]) {
+	results := h.resultsByCode[result.BiomarkerCode]
+	earlierCount, _ := slices.BinarySearchFunc(results, current.Date, func(candidate *Result, date time.Time) int {
+		return candidate.Report.getDateOrUploadDate().Compare(date)
+	})
+	for _, candidate := range slices.Backward(results[:earlierCount]) {
 		previous, isUsable := candidate.GetReading()
-		if !isUsable || !previous.Date.Before(current.Date) {
+		if !isUsable {
 			continue
 		}
 		if change, isComparable := biomarker.ComputeChange(previous, current); isComparable {
