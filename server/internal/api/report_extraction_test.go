@@ -137,3 +137,13 @@ func TestPhotosAndTextPDFsUseSeparateQueues(t *testing.T) {
 		assert.Equal(t, 1, server.CountRows(t, "river_job", "queue = ? AND args->>'reportId' = ?", expectedQueue, reportID.String()))
 	}
 }
+
+func TestScannedPDFMovesToTheOCRQueue(t *testing.T) {
+	t.Parallel()
+	server, member := startReportServer(t)
+
+	detail := reportclient.Upload(t, member, documentfixture.BuildScannedPDF(buildBloodTestPDF()))
+
+	assert.NotEmpty(t, detail.Rows)
+	assert.Equal(t, 1, server.CountRows(t, "river_job", "queue = 'report_ocr' AND args->>'reportId' = ?", detail.ID.String()))
+}

@@ -34,23 +34,20 @@ type FileInfo struct {
 	PageCount   int
 	// IsLocked is set for a PDF that opens only with a password.
 	IsLocked bool
-	// NeedsRecognition is set when one of the first ten pages needs OCR.
-	NeedsRecognition bool
 }
 
-// InspectFile validates data without running OCR. It ignores password unless the file is locked.
+// InspectFile validates data without reading its text. It ignores password unless the file is locked.
 // With an error it still returns ContentType if the file has a supported signature.
 func (r *Reader) InspectFile(ctx context.Context, data []byte, password string) (FileInfo, error) {
 	contentType, err := detectContentType(data)
 	if err != nil {
 		return FileInfo{}, err
 	}
-	info := FileInfo{ContentType: contentType, PageCount: 1, NeedsRecognition: true}
+	info := FileInfo{ContentType: contentType, PageCount: 1}
 	if contentType == ContentTypePDF {
-		info.IsLocked, err = r.withUnlockedPDF(ctx, data, password, func(file *pdf.Document) (err error) {
+		info.IsLocked, err = r.withUnlockedPDF(ctx, data, password, func(file *pdf.Document) error {
 			info.PageCount = file.PageCount
-			info.NeedsRecognition, err = needsRecognition(file)
-			return err
+			return checkPageSizes(file)
 		})
 	} else {
 		err = r.withImage(ctx, data, func(image.Image) {})
@@ -98,25 +95,26 @@ func detectContentType(data []byte) (string, error) {
 	}
 }
 
-func needsRecognition(file *pdf.Document) (bool, error) {
-	isNeeded := false
+func checkPageSizes(file *pdf.Document) error {
 	for pageIndex := range min(file.PageCount, maxInspectedPageCount) {
-		text, err := readPageText(file, pageIndex)
-		if err != nil {
-			return false, err
+		if err := checkPageSize(file, pageIndex); err != nil {
+			return err
 		}
-		isNeeded = isNeeded || text.NeedsRecognition
 	}
-	return isNeeded, nil
+	return nil
+}
+
+func checkPageSize(file *pdf.Document, pageIndex int) error {
+	size, err := file.ReadPageSize(pageIndex)
+	if err == nil && max(size.Width, size.Height) > MaxPageEdgePoints {
+		return fmt.Errorf("%w: page %d is %.0f x %.0f points", ErrDimensionsTooLarge, pageIndex+1, size.Width, size.Height)
+	}
+	return err
 }
 
 func readPageText(file *pdf.Document, pageIndex int) (pdf.PageText, error) {
-	size, err := file.ReadPageSize(pageIndex)
-	if err != nil {
+	if err := checkPageSize(file, pageIndex); err != nil {
 		return pdf.PageText{}, err
-	}
-	if max(size.Width, size.Height) > MaxPageEdgePoints {
-		return pdf.PageText{}, fmt.Errorf("%w: page %d is %.0f x %.0f points", ErrDimensionsTooLarge, pageIndex+1, size.Width, size.Height)
 	}
 	return file.ReadText(pageIndex)
 }

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"cmp"
 	"context"
-	"fmt"
 	"image"
 	"image/draw"
 	"image/jpeg"
@@ -43,15 +42,22 @@ func (r *Reader) RenderPage(ctx context.Context, data []byte, options RenderOpti
 	defer r.renderSemaphore.Release(1)
 
 	longEdgePixels := min(cmp.Or(max(options.LongEdgePixels, 0), DefaultLongEdgePixels), MaxLongEdgePixels)
-	var page image.Image
-	err := r.withPageImage(ctx, data, options.PageIndex, longEdgePixels, func(source image.Image) {
-		size := shrinkToLongEdge(measureImage(source), longEdgePixels)
-		page = imaging.Resize(source, size.X, size.Y, imaging.CatmullRom)
+	var encoded bytes.Buffer
+	var encodeErr error
+	err := r.withPageImage(ctx, data, options.PageIndex, longEdgePixels, func(page image.Image) {
+		// Each function of imaging copies the pixels, even when it changes none.
+		if size := shrinkToLongEdge(measureImage(page), longEdgePixels); size != page.Bounds().Size() {
+			page = imaging.Resize(page, size.X, size.Y, imaging.CatmullRom)
+		}
+		if options.RotationDegrees != 0 {
+			page = imaging.Rotate(page, float64(-options.RotationDegrees), image.White)
+		}
+		encodeErr = jpeg.Encode(&encoded, compositeOnWhite(page), &jpeg.Options{Quality: jpegQuality})
 	})
-	if err != nil {
+	if err := cmp.Or(err, encodeErr); err != nil {
 		return nil, err
 	}
-	return encodeJPEG(imaging.Rotate(page, float64(-options.RotationDegrees), image.White))
+	return encoded.Bytes(), nil
 }
 
 // withPageImage passes use a JPEG or PNG at its own size, or a PDF page rendered with a long edge
@@ -92,14 +98,17 @@ func shrinkToLongEdge(size geometry.Size, longEdgePixels int) image.Point {
 	return scaleToLongEdge(size, min(longEdgePixels, int(max(size.Width, size.Height))))
 }
 
-// encodeJPEG composites source on white, since JPEG has no transparency.
-func encodeJPEG(source image.Image) ([]byte, error) {
-	opaque := image.NewRGBA(source.Bounds())
-	draw.Draw(opaque, opaque.Rect, image.White, image.Point{}, draw.Src)
-	draw.Draw(opaque, opaque.Rect, source, source.Bounds().Min, draw.Over)
-	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, opaque, &jpeg.Options{Quality: jpegQuality}); err != nil {
-		return nil, fmt.Errorf("encode JPEG: %w", err)
+// compositeOnWhite removes transparency, which JPEG lacks.
+func compositeOnWhite(source image.Image) image.Image {
+	if inspectable, ok := source.(interface{ Opaque() bool }); ok && inspectable.Opaque() {
+		if straightAlpha, isNRGBA := source.(*image.NRGBA); isNRGBA {
+			// Opaque pixels are the same in both formats, and the JPEG encoder has a fast path only for RGBA.
+			return (*image.RGBA)(straightAlpha)
+		}
+		return source
 	}
-	return encoded.Bytes(), nil
+	composite := image.NewRGBA(source.Bounds())
+	draw.Draw(composite, composite.Rect, image.White, image.Point{}, draw.Src)
+	draw.Draw(composite, composite.Rect, source, source.Bounds().Min, draw.Over)
+	return composite
 }

@@ -54,11 +54,15 @@ func (s *Service) RetryExtraction(ctx context.Context, user account.User, report
 
 func (s *Service) startExtraction(ctx context.Context, tx *gorm.DB, report *Report) error {
 	report.Status = StatusProcessing
-	options := &river.InsertOpts{Queue: textQueue, MaxAttempts: maxExtractionAttempts}
-	if slices.ContainsFunc(report.Files, func(file File) bool { return file.NeedsRecognition }) {
-		options.Queue = recognitionQueue
+	queue := textQueue
+	if slices.ContainsFunc(report.Files, func(file File) bool { return file.ContentType != document.ContentTypePDF }) {
+		queue = recognitionQueue
 	}
-	return s.jobs.Enqueue(ctx, tx, extractReportArgs{UserID: report.UserID, ReportID: report.ID}, options)
+	return s.enqueueExtraction(ctx, tx, extractReportArgs{UserID: report.UserID, ReportID: report.ID}, queue)
+}
+
+func (s *Service) enqueueExtraction(ctx context.Context, tx *gorm.DB, args extractReportArgs, queue string) error {
+	return s.jobs.Enqueue(ctx, tx, args, &river.InsertOpts{Queue: queue, MaxAttempts: maxExtractionAttempts})
 }
 
 type extractionWorker struct {
@@ -74,19 +78,26 @@ func (*extractionWorker) Timeout(job *river.Job[extractReportArgs]) time.Duratio
 }
 
 func (w *extractionWorker) Work(ctx context.Context, job *river.Job[extractReportArgs]) error {
-	err := w.service.extractReport(ctx, job.Args.UserID, job.Args.ReportID, job.Attempt)
-	if errors.Is(err, database.ErrNotFound) {
+	switch err := w.service.extractReport(ctx, job); {
+	case errors.Is(err, database.ErrNotFound):
 		return nil // The report was deleted.
+	case errors.Is(err, document.ErrRecognitionNeeded):
+		// Only reading a PDF shows that it is a scan, so every PDF starts on the text queue.
+		return w.service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			return w.service.enqueueExtraction(ctx, tx, job.Args, recognitionQueue)
+		})
+	default:
+		return err
 	}
-	return err
 }
 
-func (s *Service) extractReport(ctx context.Context, userID, reportID uuid.UUID, attemptNumber int) error {
+func (s *Service) extractReport(ctx context.Context, job *river.Job[extractReportArgs]) error {
+	userID, reportID := job.Args.UserID, job.Args.ReportID
 	initial, err := s.selectReport(s.db.WithContext(ctx), userID, reportID)
 	if err != nil || initial.Status != StatusProcessing {
 		return err
 	}
-	pages, extracted, err := s.readFiles(ctx, &initial, attemptNumber)
+	pages, extracted, err := s.readFiles(ctx, &initial, job)
 	if err != nil {
 		return err
 	}
@@ -103,7 +114,9 @@ func (s *Service) extractReport(ctx context.Context, userID, reportID uuid.UUID,
 
 // readFiles returns an error only if another attempt is worthwhile. Any other failure is a failed extraction,
 // so that the member is not kept waiting.
-func (s *Service) readFiles(ctx context.Context, report *Report, attemptNumber int) ([]document.Page, extraction.Report, error) {
+func (s *Service) readFiles(
+	ctx context.Context, report *Report, job *river.Job[extractReportArgs],
+) ([]document.Page, extraction.Report, error) {
 	contents := make([][]byte, len(report.Files))
 	for index, file := range report.Files {
 		if file.IsDamaged() {
@@ -116,7 +129,11 @@ func (s *Service) readFiles(ctx context.Context, report *Report, attemptNumber i
 	}
 	readCtx, cancel := context.WithTimeout(ctx, readPagesTimeout)
 	defer cancel()
-	pages, err := s.reader.ReadPages(readCtx, contents...)
+	readPages := s.reader.ReadPages
+	if job.Queue == textQueue {
+		readPages = s.reader.ReadTextPages
+	}
+	pages, err := readPages(readCtx, contents...)
 	switch {
 	case err == nil:
 		return pages, s.extractor.ExtractReport(pages), nil
@@ -124,7 +141,9 @@ func (s *Service) readFiles(ctx context.Context, report *Report, attemptNumber i
 		return nil, extraction.Report{}, ctx.Err()
 	case errors.Is(err, document.ErrDamagedFile), errors.Is(err, document.ErrDimensionsTooLarge):
 		return nil, newFailedExtraction(report.Files[0].getUnreadableErrorCode()), nil
-	case attemptNumber == 1:
+	case errors.Is(err, document.ErrRecognitionNeeded):
+		return nil, extraction.Report{}, err
+	case job.Attempt == 1:
 		// Tesseract may have been killed, for lack of memory or by a signal to the whole process group.
 		return nil, extraction.Report{}, err
 	default:

@@ -37,8 +37,7 @@ type File struct {
 	// PageNumbers holds the chosen pages of a PDF, and is empty when all of them are used.
 	PageNumbers []int `json:"pageNumbers,omitempty"`
 	// HasCopy is set when an unlocked copy of the chosen pages is stored beside the original.
-	HasCopy          bool `json:"hasCopy,omitempty"`
-	NeedsRecognition bool `json:"needsRecognition,omitempty"`
+	HasCopy bool `json:"hasCopy,omitempty"`
 }
 
 // GetExtension returns the file name extension of the content type, with its dot.

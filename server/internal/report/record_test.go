@@ -15,7 +15,7 @@ func TestStoredContentKeepsEveryField(t *testing.T) {
 		"fileCount": 1,
 		"files": [{
 			"id": "00000000-0000-0000-0000-000000000002", "index": 0, "contentType": "application/pdf", "byteCount": 9,
-			"digest": "ab", "pageCount": 1, "pageNumbers": [3], "hasCopy": true, "needsRecognition": true
+			"digest": "ab", "pageCount": 1, "pageNumbers": [3], "hasCopy": true
 		}],
 		"pages": [{"number": 1, "width": 1414, "height": 2000, "rotationDegrees": 90, "isLowResolution": true}],
 		"rows": [{

@@ -53,8 +53,7 @@ func (s *Service) selectPages(ctx context.Context, file *File, upload Upload, in
 			return nil, err
 		}
 	}
-	file.PageNumbers, file.HasCopy = pageNumbers, needsCopy
-	file.PageCount, file.NeedsRecognition = info.PageCount, info.NeedsRecognition
+	file.PageCount, file.PageNumbers, file.HasCopy = info.PageCount, pageNumbers, needsCopy
 	return copyData, nil
 }
 
