@@ -22,9 +22,9 @@ import (
 func serveTestRoute(handler gin.HandlerFunc) (response *httptest.ResponseRecorder, log string) {
 	var logOutput strings.Builder
 	engine := gin.New()
-	engine.GET("/s/:token", logRequests(slog.New(slog.NewTextHandler(&logOutput, nil))), recoverPanics, handler)
+	engine.GET("/files/:key", logRequests(slog.New(slog.NewTextHandler(&logOutput, nil))), recoverPanics, handler)
 	response = httptest.NewRecorder()
-	engine.ServeHTTP(response, httptest.NewRequest(http.MethodGet, "/s/secret?query=secret", nil))
+	engine.ServeHTTP(response, httptest.NewRequest(http.MethodGet, "/files/secret?query=secret", nil))
 	return response, logOutput.String()
 }
 
@@ -69,7 +69,7 @@ func TestErrorAfterFirstByteAbortsConnection(t *testing.T) {
 func TestRequestLogOmitsPathQueryAndClientErrorText(t *testing.T) {
 	_, log := serveTestRoute(func(c *gin.Context) { writeInvalidRequest(c, errors.New("secret is not a number")) })
 
-	assert.Contains(t, log, "route=/s/:token status=400")
+	assert.Contains(t, log, "route=/files/:key status=400")
 	assert.NotContains(t, log, "secret")
 }
 
