@@ -99,3 +99,9 @@ func TestMasksIdentifiersInPassages(t *testing.T) {
 func TestQuotesTheOutcomeBesideAnExamination(t *testing.T) {
 	assert.Equal(t, []string{"Resting ECG Normal sinus rhythm"}, listTexts(extractText("Resting ECG    Normal sinus rhythm").Findings))
 }
+
+func TestQuotesAnItemOfPureAdviceOnlyAsFollowUp(t *testing.T) {
+	report := extractText("IMPRESSION\n1. Liver lesion.\n2. Recommend MRI in 3 months.")
+	assert.Equal(t, []string{"Liver lesion."}, listTexts(report.Impressions))
+	assert.Equal(t, []string{"Recommend MRI in 3 months."}, listTexts(report.FollowUps))
+}

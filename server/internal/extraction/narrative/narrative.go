@@ -58,7 +58,7 @@ func ReadNarrative(pages []layout.Page, resultCells map[*layout.Cell]bool) Narra
 		}
 	}
 	return Narrative{
-		Impressions: removeRepetitions(narrative.Impressions),
+		Impressions: removeAdvice(removeRepetitions(narrative.Impressions)),
 		Findings:    removeRepetitions(narrative.Findings),
 		FollowUps:   removeRepetitions(narrative.FollowUps),
 	}
@@ -82,6 +82,17 @@ func removeRepetitions(passages []Passage) []Passage {
 		}
 	}
 	return unique
+}
+
+// removeAdvice drops the items that FollowUps quotes whole, unless no impression would remain.
+func removeAdvice(impressions []Passage) []Passage {
+	remaining := slices.DeleteFunc(slices.Clone(impressions), func(item Passage) bool {
+		return len(splitSentences(item.Text)) == 1 && asksForFollowUp(item.Text)
+	})
+	if len(remaining) == 0 {
+		return impressions
+	}
+	return remaining
 }
 
 func listAdvice(source paragraph) []string {
