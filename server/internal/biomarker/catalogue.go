@@ -4,13 +4,13 @@ import "slices"
 
 // Topics of the general sources, for statements that no closer source covers.
 const (
-	TopicLabResults    = "understanding_lab_results"
-	TopicFamilyHistory = "family_history"
+	TopicLabResults      = "understanding_lab_results"
+	TopicFamilyHistory   = "family_history"
+	TopicRadiologyReport = "radiology_report"
 )
 
-// Catalogue is the immutable set of biomarkers, panels and sources. It is safe for concurrent use.
+// Catalogue is the immutable set of biomarkers and sources. It is safe for concurrent use.
 type Catalogue struct {
-	panels           []Panel
 	biomarkers       []*Biomarker
 	biomarkersByCode map[string]*Biomarker
 	sourcesByTopic   map[string][]Source
@@ -27,11 +27,6 @@ func (c *Catalogue) ListBiomarkers() []*Biomarker {
 	return slices.Clone(c.biomarkers)
 }
 
-// ListPanels returns every panel in display order.
-func (c *Catalogue) ListPanels() []Panel {
-	return slices.Clone(c.panels)
-}
-
 // FindSource returns the primary source of a topic in data/sources.yaml.
 func (c *Catalogue) FindSource(topic string) (Source, bool) {
 	sources := c.sourcesByTopic[topic]
@@ -39,9 +34,4 @@ func (c *Catalogue) FindSource(topic string) (Source, bool) {
 		return Source{}, false
 	}
 	return sources[0], true
-}
-
-// ListSources returns every source of a topic, the primary one first.
-func (c *Catalogue) ListSources(topic string) []Source {
-	return slices.Clone(c.sourcesByTopic[topic])
 }

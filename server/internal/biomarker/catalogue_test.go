@@ -3,6 +3,7 @@ package biomarker
 import (
 	"io/fs"
 	"path"
+	"slices"
 	"strings"
 	"testing"
 
@@ -16,14 +17,16 @@ func TestFindBiomarkerRejectsUnknownCode(t *testing.T) {
 }
 
 func TestListBiomarkersFollowsPanelOrder(t *testing.T) {
-	catalogue := loadTestCatalogue(t)
-	var panels []Panel
-	for _, biomarker := range catalogue.ListBiomarkers() {
-		if len(panels) == 0 || panels[len(panels)-1] != biomarker.Panel {
-			panels = append(panels, biomarker.Panel)
-		}
+	var definitions []panelDefinition
+	require.NoError(t, decodeFile(embeddedFiles, "data/panels.yaml", &definitions))
+	var expectedCodes, codes []string
+	for _, definition := range definitions {
+		expectedCodes = append(expectedCodes, definition.Code)
 	}
-	assert.Equal(t, catalogue.ListPanels(), panels)
+	for _, biomarker := range loadTestCatalogue(t).ListBiomarkers() {
+		codes = append(codes, biomarker.Panel.Code)
+	}
+	assert.Equal(t, expectedCodes, slices.Compact(codes))
 }
 
 func TestEveryBiomarkerFileBelongsToOnePanel(t *testing.T) {
@@ -45,7 +48,7 @@ func TestFindSourceReturnsFirstSourceOfTopic(t *testing.T) {
 	for _, topic := range []string{TopicLabResults, TopicFamilyHistory, "sleep"} {
 		source, isFound := catalogue.FindSource(topic)
 		require.True(t, isFound, topic)
-		assert.Equal(t, catalogue.ListSources(topic)[0], source)
+		assert.Equal(t, catalogue.sourcesByTopic[topic][0], source)
 	}
 }
 
@@ -66,7 +69,7 @@ func TestEverySourceIsComplete(t *testing.T) {
 		sources = append(sources, biomarker.Source, biomarker.Panel.Source)
 	}
 	for topic := range catalogue.sourcesByTopic {
-		sources = append(sources, catalogue.ListSources(topic)...)
+		sources = append(sources, catalogue.sourcesByTopic[topic]...)
 	}
 	for _, source := range sources {
 		assert.NotEmpty(t, source.Title, source)

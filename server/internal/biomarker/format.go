@@ -66,7 +66,7 @@ func FormatValue(measurement Measurement) string {
 
 // FormatMeasurement writes a result as printed, with its unit unless the result is a word.
 func FormatMeasurement(measurement Measurement) string {
-	if _, isNumeric := measurement.getInterval(); !isNumeric {
+	if !measurement.IsNumeric() {
 		return measurement.ValueText
 	}
 	return appendUnit(FormatValue(measurement), measurement.Unit)
@@ -84,20 +84,6 @@ func FormatRange(bounds Range, unit string) string {
 	default:
 		decimals := max(chooseBoundDecimals(*bounds.Low), chooseBoundDecimals(*bounds.High))
 		return FormatNumber(*bounds.Low, decimals) + " to " + FormatQuantity(*bounds.High, decimals, unit)
-	}
-}
-
-// FormatDifference writes the magnitude of a difference: "0.4 mmol/L". A difference
-// between percentages is in percentage points, so that it is not read as a relative change.
-func FormatDifference(difference float64, decimals int, unit string) string {
-	magnitude := FormatNumber(math.Abs(difference), decimals)
-	switch {
-	case NormalizeUnit(unit) != "%":
-		return appendUnit(magnitude, unit)
-	case magnitude == "1":
-		return "1 percentage point"
-	default:
-		return magnitude + " percentage points"
 	}
 }
 

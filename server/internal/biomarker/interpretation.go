@@ -67,6 +67,12 @@ func (b *Biomarker) Interpret(measurement Measurement, demographics Demographics
 	return result
 }
 
+// IsNumeric reports whether the result is a number, a comparator value, an interval or a titre.
+func (m Measurement) IsNumeric() bool {
+	_, isNumeric := m.getInterval()
+	return isNumeric
+}
+
 func (m Measurement) getInterval() (interval, bool) {
 	if m.Value == nil {
 		return parseInterval(m.ValueText)

@@ -37,7 +37,6 @@ func readCatalogue(files fs.FS) (*Catalogue, error) {
 		return nil, err
 	}
 	for _, panel := range panels {
-		catalogue.panels = append(catalogue.panels, panel.Panel)
 		for _, fileName := range panel.FileNames {
 			if err := catalogue.readBiomarkers(files, "data/panels/"+fileName, panel.Panel); err != nil {
 				return nil, err

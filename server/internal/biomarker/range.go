@@ -18,6 +18,13 @@ func (f Flag) IsOutOfRange() bool {
 	return f == FlagLow || f == FlagHigh
 }
 
+var prepositionsByFlag = map[Flag]string{FlagLow: "below", FlagNormal: "within", FlagHigh: "above"}
+
+// GetPreposition returns "below", "within" or "above", or "" for FlagUnknown.
+func (f Flag) GetPreposition() string {
+	return prepositionsByFlag[f]
+}
+
 // Range has inclusive bounds. A missing bound is nil, never 0.
 type Range struct {
 	Low  *float64 `json:"low,omitempty" yaml:"low"`
@@ -29,9 +36,27 @@ func (r Range) IsEmpty() bool {
 	return r.Low == nil && r.High == nil
 }
 
+// ComputeWidth returns the distance between the bounds, or false when one is missing.
+func (r Range) ComputeWidth() (float64, bool) {
+	if r.Low == nil || r.High == nil {
+		return 0, false
+	}
+	return *r.High - *r.Low, true
+}
+
 // ClassifyValue returns the flag of value, or FlagUnknown when the range is empty or inverted.
 func (r Range) ClassifyValue(value float64) Flag {
 	return r.classifyInterval(interval{low: value, high: value})
+}
+
+// ClassifyMeasurement returns the flag of a result in the range's unit. It returns FlagUnknown for a word, and
+// for a comparator value whose interval contains a bound.
+func (r Range) ClassifyMeasurement(measurement Measurement) Flag {
+	values, isNumeric := measurement.getInterval()
+	if !isNumeric {
+		return FlagUnknown
+	}
+	return r.classifyInterval(values)
 }
 
 func (r Range) isInverted() bool {

@@ -36,3 +36,8 @@ func CountYears(start, end time.Time) int {
 	}
 	return yearCount
 }
+
+// IsWeekend reports whether date is a Saturday or a Sunday.
+func IsWeekend(date time.Time) bool {
+	return date.Weekday() == time.Saturday || date.Weekday() == time.Sunday
+}

@@ -12,6 +12,7 @@ import (
 	"terang/server/internal/calendar"
 	"terang/server/internal/family"
 	"terang/server/internal/metric"
+	"terang/server/internal/pattern"
 	"terang/server/internal/report"
 )
 
@@ -59,10 +60,18 @@ func (c Citation) SplitRef() (RecordType, string) {
 
 // CiteResult cites a row of a report.
 func CiteResult(result *report.Result) Citation {
-	name := result.RawName
-	if result.Biomarker != nil {
-		name = result.Biomarker.Name
+	if result.Biomarker == nil {
+		return citeRow(result, result.RawName)
 	}
+	return citeRow(result, result.Biomarker.Name)
+}
+
+// CiteResultWithoutName is CiteResult for a sensitive test, which the label must not name.
+func CiteResultWithoutName(result *report.Result) Citation {
+	return citeRow(result, "Result")
+}
+
+func citeRow(result *report.Result, name string) Citation {
 	cited := citeRecord(RecordRow, result.ID.String(), name, result.Report.Date)
 	cited.ReportID = &result.Report.ID
 	cited.Version += fmt.Sprintf("/%d", result.EditCount)
@@ -79,6 +88,14 @@ func CiteMetric(definition *metric.Definition, endDate time.Time) Citation {
 	cited := citeRecord(RecordMetric, string(definition.Key), definition.Name, nil)
 	cited.Date = endDate
 	return cited
+}
+
+// CitePattern cites the outcome and the predictor of a comparison.
+func CitePattern(result pattern.Result) []Citation {
+	return []Citation{
+		CiteMetric(metric.GetDefinition(result.Comparison.Outcome), result.LatestDate),
+		CiteMetric(metric.GetDefinition(result.Comparison.Predictor), result.LatestDate),
+	}
 }
 
 // CiteRelative cites an entry of the family history.

@@ -1,6 +1,7 @@
 package explanation
 
 import (
+	"slices"
 	"strings"
 
 	"terang/server/internal/prose"
@@ -26,7 +27,7 @@ func (o *overview) composeHeadline() string {
 		sentences = append(sentences, o.announceInRangeResults(), o.describeBenignResults(),
 			o.describeUninterpretedLines(), o.describeUnflaggedResults())
 	}
-	sentences = removeEmptyStrings(sentences)
+	sentences = slices.DeleteFunc(sentences, func(sentence string) bool { return sentence == "" })
 	return strings.Join(sentences[:min(len(sentences), maxHeadlineSentenceCount)], " ")
 }
 
@@ -36,7 +37,7 @@ func (o *overview) announceCriticalResults() string {
 		return o.describeUnconfirmedCriticalValue()
 	}
 	return "Your " + joinResults(o.critical, maxHeadlineItemCount, formatName) + " " + selectPastVerb(count) +
-		" far outside the usual range, so check the report and contact a doctor today if none has seen it."
+		" far outside the usual range, so check the report and, if no doctor has seen it, contact one today."
 }
 
 func (o *overview) announceSensitiveResults() string {

@@ -2,7 +2,6 @@ package explanation
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"terang/server/internal/biomarker"
@@ -78,7 +77,7 @@ func (o *overview) addAdverseResult(result *Result) {
 	case result.Interpretation.IsCritical:
 		o.critical = append(o.critical, result)
 	// A qualitative test stays one when the laboratory prints its index, such as "250 S/CO".
-	case !result.isNumeric() || result.Biomarker.CanonicalUnit == "":
+	case !result.Measurement.IsNumeric() || result.Biomarker.CanonicalUnit == "":
 		o.qualitative = append(o.qualitative, result)
 	case result.Interpretation.Flag == biomarker.FlagHigh:
 		o.high = append(o.high, result)
@@ -130,24 +129,11 @@ func IsMarkedOnReport(measurement biomarker.Measurement) bool {
 		(measurement.Value != nil && measurement.Range.ClassifyValue(*measurement.Value).IsOutOfRange())
 }
 
-func (r *Result) isNumeric() bool {
-	return r.Measurement.Value != nil || biomarker.IsIntervalValue(r.Measurement.ValueText)
-}
-
 // sortByDeviation puts the result furthest out of range first, so that a shortened list keeps it.
 func sortByDeviation(results []*Result) {
 	slices.SortStableFunc(results, func(a, b *Result) int { return cmp.Compare(b.computeDeviation(), a.computeDeviation()) })
 }
 
-// computeDeviation returns how far the value is beyond its bound, as a fraction of the larger of the two.
 func (r *Result) computeDeviation() float64 {
-	bound := r.Interpretation.Range.High
-	if r.Interpretation.Flag == biomarker.FlagLow {
-		bound = r.Interpretation.Range.Low
-	}
-	value := r.Measurement.Value
-	if bound == nil || value == nil || *value == *bound {
-		return 0
-	}
-	return math.Abs(*value-*bound) / max(math.Abs(*value), math.Abs(*bound))
+	return biomarker.ComputeDeviation(r.Measurement, r.Interpretation)
 }

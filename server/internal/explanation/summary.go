@@ -24,7 +24,7 @@ type Summary struct {
 // Summarize states what stands out in report, what is in range and what is left out.
 func Summarize(report Report) Summary {
 	o := buildOverview(report)
-	text := joinSentences(
+	text := prose.JoinSentences(
 		o.describeCriticalResults(),
 		o.describeUnconfirmedCriticalValue(),
 		o.describeQualitativeResults(),
@@ -67,7 +67,7 @@ func (o *overview) describeQualitativeResults() string {
 		return ""
 	}
 	return prose.Capitalize(joinResults(o.qualitative, len(o.qualitative), func(result *Result) string {
-		if result.isNumeric() {
+		if result.Measurement.IsNumeric() {
 			return "your " + formatNameAndValue(result) + " was outside the reference range"
 		}
 		return "your " + formatName(result) + " came back as " + quoteText(result.Measurement.ValueText)
@@ -168,7 +168,7 @@ func (o *overview) describeInRangeResults() string {
 func (o *overview) composeInRangeClause() string {
 	count := len(o.inRange)
 	if first := o.inRange[0]; count == 1 && !first.Biomarker.IsSensitive {
-		if !first.isNumeric() {
+		if !first.Measurement.IsNumeric() {
 			return "Your " + formatName(first) + " came back as " + quoteText(first.Measurement.ValueText) + ", a usual result"
 		}
 		return "Your " + formatName(first) + " was within range"

@@ -2,7 +2,10 @@
 // it never rules a disease in or out. The package has no database or HTTP dependency.
 package explanation
 
-import "terang/server/internal/biomarker"
+import (
+	"terang/server/internal/biomarker"
+	"terang/server/internal/prose"
+)
 
 // UnconfirmedMeaning replaces DescribeValue for a result that awaits the member's review.
 const UnconfirmedMeaning = "We may have misread this result. Check it against your report, " +
@@ -26,11 +29,11 @@ func DescribeValue(
 ) string {
 	result := &Result{Biomarker: marker, Measurement: measurement, Interpretation: interpretation}
 	switch {
-	case !result.isNumeric():
+	case !result.Measurement.IsNumeric():
 		return describeQualitativeValue(result)
 	case marker.IsTumourMarker && !interpretation.Flag.IsOutOfRange():
 		// Outside the range, the catalogue's own text carries the caveat.
-		return joinSentences(describeNumericValue(result), TumourMarkerCaveat)
+		return prose.JoinSentences(describeNumericValue(result), TumourMarkerCaveat)
 	default:
 		return describeNumericValue(result)
 	}
@@ -42,7 +45,7 @@ func DescribePosition(measurement biomarker.Measurement, interpretation biomarke
 	if interpretation.Flag == biomarker.FlagUnknown || interpretation.IsQualitative {
 		return ""
 	}
-	preposition, bounds := prepositionsByFlag[interpretation.Flag], biomarker.FormatRange(interpretation.Range, measurement.Unit)
+	preposition, bounds := interpretation.Flag.GetPreposition(), biomarker.FormatRange(interpretation.Range, measurement.Unit)
 	switch interpretation.RangeSource {
 	case biomarker.RangeSourceReport:
 		return preposition + " the lab’s range (" + bounds + ")"
@@ -57,7 +60,7 @@ func describeNumericValue(result *Result) string {
 	interpretation := result.Interpretation
 	quantity := biomarker.FormatMeasurement(result.Measurement)
 	if interpretation.Flag == biomarker.FlagUnknown {
-		return joinSentences("Your result was "+quantity+".", describeMissingFlag(result), describeLaboratoryMark(result))
+		return prose.JoinSentences("Your result was "+quantity+".", describeMissingFlag(result), describeLaboratoryMark(result))
 	}
 	position := "Your result of " + quantity + " was " + DescribePosition(result.Measurement, interpretation) + "."
 	if interpretation.RangeSource == biomarker.RangeSourceCatalogue {
@@ -65,9 +68,9 @@ func describeNumericValue(result *Result) string {
 	}
 	switch interpretation.Flag {
 	case biomarker.FlagHigh:
-		return joinSentences(position, result.Biomarker.Explanation.High)
+		return prose.JoinSentences(position, result.Biomarker.Explanation.High)
 	case biomarker.FlagLow:
-		return joinSentences(position, result.Biomarker.Explanation.Low)
+		return prose.JoinSentences(position, result.Biomarker.Explanation.Low)
 	default:
 		return position
 	}
@@ -105,8 +108,8 @@ func describeQualitativeValue(result *Result) string {
 	case interpretation.Flag == biomarker.FlagUnknown:
 		return opening + " We can’t interpret that wording for this test, but your doctor or the lab can."
 	case interpretation.IsPositive:
-		return joinSentences(opening, result.Biomarker.Explanation.High)
+		return prose.JoinSentences(opening, result.Biomarker.Explanation.High)
 	default:
-		return joinSentences(opening, result.Biomarker.Explanation.Low)
+		return prose.JoinSentences(opening, result.Biomarker.Explanation.Low)
 	}
 }

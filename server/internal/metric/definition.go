@@ -41,41 +41,41 @@ type Definition struct {
 var definitions = []*Definition{
 	{
 		Key: SleepMinutes, Name: "Sleep", SentenceName: "sleep", SourceTopic: "sleep",
-		Description: "The time you spent asleep, counted on the day you woke up. " +
+		Description: "Sleep is the time you spent asleep, counted on the day you woke up. " +
 			"Most adults need 7 to 9 hours a night.",
 		minimum: 1, maximum: 20 * minutesPerHour, format: formatDuration,
 	},
 	{
 		Key: SleepOnsetTime, Name: "Bedtime", SentenceName: "bedtime", SourceTopic: "sleep_timing",
-		Description: "The time you fell asleep. In a study of wearable users, nights that began later " +
+		Description: "Bedtime is the time you fell asleep. In a study of wearable users, nights that began later " +
 			"than usual went with a higher resting heart rate.",
 		minimum: 0, maximum: minutesPerDay, format: formatClockTime,
 	},
 	{
 		Key: RestingHeartRate, Name: "Resting heart rate", SentenceName: "resting heart rate", Unit: "bpm",
 		SourceTopic: "resting_heart_rate",
-		Description: "How often your heart beats each minute at rest. It differs widely between people, " +
-			"so your own usual level is the best comparison.",
+		Description: "Resting heart rate is how often your heart beats each minute at rest. " +
+			"It differs widely between people, so your own usual level is the best comparison.",
 		minimum: 25, maximum: 200, format: formatInteger,
 	},
 	{
 		Key: Steps, Name: "Steps", SentenceName: "step count", Unit: "steps", SourceTopic: "steps",
-		Description: "The steps your device counted in a day. Large studies link more daily steps with " +
+		Description: "Steps are totalled by your device each day. Large studies link more daily steps with " +
 			"better long-term health, levelling off at about 6,000 to 10,000 depending on age.",
 		IsCumulative: true, minimum: 0, maximum: 150_000, format: formatInteger,
 	},
 	{
 		Key: ActiveMinutes, Name: "Active minutes", SentenceName: "activity", Unit: "min",
 		SourceTopic: "activity",
-		Description: "The minutes of exercise your device recorded in a day. Singapore's guidelines " +
+		Description: "Active minutes are the exercise your device recorded in a day. Singapore’s guidelines " +
 			"suggest at least 150 minutes of moderate activity a week.",
 		IsCumulative: true, minimum: 0, maximum: minutesPerDay, format: formatInteger,
 	},
 	{
 		Key: HRV, Name: "Heart rate variability", SentenceName: "heart rate variability", Unit: "ms",
 		SourceTopic: "hrv",
-		Description: "How much the time between your heartbeats varies. Devices measure it in different " +
-			"ways, so compare it only with your own readings from the same device.",
+		Description: "Heart rate variability is how much the time between your heartbeats varies. " +
+			"Devices measure it in different ways, so compare it only with your own readings from the same device.",
 		minimum: 1, maximum: 400, format: formatInteger,
 	},
 }

@@ -2,7 +2,6 @@ package pattern
 
 import (
 	"math"
-	"time"
 
 	"gonum.org/v1/gonum/mat"
 	"gonum.org/v1/gonum/stat/distuv"
@@ -56,7 +55,7 @@ func buildDesign(observations []observation) (covariates *mat.Dense, groups, val
 		if day.previousValue == nil {
 			continue
 		}
-		isWeekend := day.date.Weekday() == time.Saturday || day.date.Weekday() == time.Sunday
+		isWeekend := calendar.IsWeekend(day.date)
 		dayIndex := calendar.CountDays(observations[0].date, day.date)
 		covariateData = append(covariateData, 1, encodeIndicator(isWeekend), float64(dayIndex), *day.previousValue)
 		groupData = append(groupData, encodeIndicator(day.isMatching))

@@ -2,6 +2,7 @@
 package prose
 
 import (
+	"slices"
 	"strconv"
 	"strings"
 	"unicode"
@@ -39,4 +40,21 @@ func Capitalize(text string) string {
 	characters := []rune(text)
 	characters[0] = unicode.ToUpper(characters[0])
 	return string(characters)
+}
+
+// JoinTruncatedList is JoinList with at most maxItemCount items, of which the last counts those that do not
+// fit, as in "a, b and 3 other results".
+func JoinTruncatedList(items []string, maxItemCount int, pluralNoun string) string {
+	if len(items) <= maxItemCount {
+		return JoinList(items)
+	}
+	namedCount := maxItemCount - 1
+	remainder := strconv.Itoa(len(items)-namedCount) + " other " + pluralNoun
+	return JoinList(append(slices.Clone(items[:namedCount]), remainder))
+}
+
+// JoinSentences joins the sentences that are not empty.
+func JoinSentences(sentences ...string) string {
+	isEmpty := func(sentence string) bool { return sentence == "" }
+	return strings.Join(slices.DeleteFunc(slices.Clone(sentences), isEmpty), " ")
 }

@@ -32,3 +32,12 @@ func TestCapitalizeRaisesFirstLetter(t *testing.T) {
 func TestCapitalizeKeepsWordWithOwnCasing(t *testing.T) {
 	assert.Equal(t, "eGFR is stable", prose.Capitalize("eGFR is stable"))
 }
+
+func TestJoinTruncatedListCountsItemsThatDoNotFit(t *testing.T) {
+	assert.Equal(t, "a, b and c", prose.JoinTruncatedList([]string{"a", "b", "c"}, 3, "results"))
+	assert.Equal(t, "a, b and 2 other results", prose.JoinTruncatedList([]string{"a", "b", "c", "d"}, 3, "results"))
+}
+
+func TestJoinSentencesSkipsEmptySentences(t *testing.T) {
+	assert.Equal(t, "One. Two.", prose.JoinSentences("", "One.", "", "Two."))
+}

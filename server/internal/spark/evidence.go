@@ -13,9 +13,12 @@ import (
 
 func (f *finding) citeRow(rowID uuid.UUID) citation.Citation {
 	index := slices.IndexFunc(f.results, func(result *report.Result) bool { return result.ID == rowID })
-	cited := citation.CiteResult(f.results[index])
-	quantity := biomarker.FormatMeasurement(f.results[index].Measurement)
-	cited.PrintedQuantity = &quantity
+	result := f.results[index]
+	if f.Biomarker.IsSensitive {
+		return citation.CiteResultWithoutName(result)
+	}
+	cited := citation.CiteResult(result)
+	cited.PrintedQuantity = new(biomarker.FormatMeasurement(result.Measurement))
 	return cited
 }
 

@@ -69,7 +69,7 @@ type finding struct {
 }
 
 func (d *derivation) buildFinding(readings []biomarker.Reading) *finding {
-	f := &finding{Reading: selectNewestReading(readings), results: d.History.ListResults(readings[0].Biomarker.Code)}
+	f := &finding{Reading: biomarker.SelectNewestReading(readings), results: d.History.ListResults(readings[0].Biomarker.Code)}
 	if computed, found := trend.Compute(readings); found && isSameResult(*computed.GetLatestPoint().Reading, f.Reading) {
 		f.Reading = *computed.GetLatestPoint().Reading
 		if previous, found := computed.FindPreviousPoint(); found {
@@ -94,33 +94,8 @@ func (d *derivation) buildFinding(readings []biomarker.Reading) *finding {
 	return f
 }
 
-// selectNewestReading prefers, among the readings of the newest date, a critical one, then an adverse
-// one, then the first uploaded, so that a duplicate upload does not change the evidence.
-func selectNewestReading(readings []biomarker.Reading) biomarker.Reading {
-	newestDate := readings[len(readings)-1].Date
-	start := slices.IndexFunc(readings, func(reading biomarker.Reading) bool { return reading.Date.Equal(newestDate) })
-	return slices.MaxFunc(readings[start:], func(a, b biomarker.Reading) int { return getSeverity(a) - getSeverity(b) })
-}
-
-func getSeverity(reading biomarker.Reading) int {
-	switch {
-	case reading.Interpretation.IsCritical:
-		return 2
-	case reading.Interpretation.NeedsAttention:
-		return 1
-	default:
-		return 0
-	}
-}
-
 func isSameResult(a, b biomarker.Reading) bool {
-	return a.Date.Equal(b.Date) && a.Interpretation.Flag == b.Interpretation.Flag && getSeverity(a) == getSeverity(b)
-}
-
-// isAbnormal reports an adverse result that is not a quantity above or below a range.
-func isAbnormal(marker *biomarker.Biomarker, interpretation biomarker.Interpretation) bool {
-	isQualitative := interpretation.IsQualitative || marker.CanonicalUnit == ""
-	return interpretation.NeedsAttention && (isQualitative || !interpretation.Flag.IsOutOfRange())
+	return a.Date.Equal(b.Date) && a.Interpretation.Flag == b.Interpretation.Flag && a.GetSeverity() == b.GetSeverity()
 }
 
 func (f *finding) classifyAdverseResult() {
@@ -129,12 +104,12 @@ func (f *finding) classifyAdverseResult() {
 		f.signal = signalSensitive
 	case f.Interpretation.IsCritical:
 		f.signal = signalCritical
-	case isAbnormal(f.Biomarker, f.Interpretation):
+	case f.GetSeverity() == biomarker.SeverityAbnormal:
 		f.signal = signalAbnormal
 	default:
 		f.signal = signalOutOfRange
-		if drift := f.findDrift(); len(drift) >= steadyDriftPointCount {
-			f.start = drift[0]
+		if f.hasSteadyDrift() {
+			f.start = f.findDrift()[0]
 		}
 	}
 }
@@ -147,7 +122,7 @@ func (f *finding) classifyMovement() {
 		f.signal, f.start = signalApproaching, first
 	case isInRange && f.hasReturnedToRange():
 		f.signal = signalRecovered
-	case isInRange && len(drift) >= steadyDriftPointCount && !f.trend.IsEarlySign:
+	case isInRange && f.hasSteadyDrift() && !f.trend.IsEarlySign:
 		f.signal, f.start = signalDrifting, drift[0]
 	case isInRange && drift != nil:
 		f.signal, f.start = signalMoving, drift[0]
@@ -165,6 +140,10 @@ func (f *finding) findDrift() []trend.Point {
 		return nil
 	}
 	return f.trend.FindDrift()
+}
+
+func (f *finding) hasSteadyDrift() bool {
+	return f.trend != nil && len(f.trend.FindGradualDrift()) >= steadyDriftPointCount
 }
 
 // hasReturnedToRange is false when only the range changed, as it can between laboratories.

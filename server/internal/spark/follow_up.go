@@ -9,8 +9,6 @@ import (
 	"terang/server/internal/report"
 )
 
-const radiologyTopic = "radiology_report"
-
 // composeFollowUp returns at most one insight, on the newest report that advises a next step. It does not
 // quote the advice, which may name a sensitive test.
 func (d *derivation) composeFollowUp() []Insight {
@@ -21,7 +19,7 @@ func (d *derivation) composeFollowUp() []Insight {
 		}
 		topic := biomarker.TopicLabResults
 		if interpreted.Type == report.TypeRadiology {
-			topic = radiologyTopic
+			topic = biomarker.TopicRadiologyReport
 		}
 		evidence := []citation.Citation{citation.CiteReport(interpreted)}
 		return []Insight{{

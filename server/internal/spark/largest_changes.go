@@ -53,10 +53,10 @@ func (d *derivation) composeChanges(subject string, changed []*finding) Insight 
 	}
 	for _, f := range changed {
 		f.isUsed = true
-		insight.Body = joinSentences(insight.Body, f.describeLatestChange(changed[0]))
+		insight.Body = prose.JoinSentences(insight.Body, f.describeLatestChange(changed[0]))
 		insight.Evidence = append(insight.Evidence, f.citeReadings()...)
 	}
-	insight.Body = joinSentences(insight.Body, d.confirmInRange(changed...))
+	insight.Body = prose.JoinSentences(insight.Body, d.confirmInRange(changed...))
 	insight.Key = buildKey("largest_changes", insight.Evidence)
 	return insight
 }
@@ -74,7 +74,7 @@ func (f *finding) hasLargeChange() bool {
 	if f.trend == nil || !f.trend.IsLastStepLarge() {
 		return false
 	}
-	width, _ := computeWidth(f.Interpretation.Range)
+	width, _ := f.Interpretation.Range.ComputeWidth()
 	return math.Abs(f.trend.ComputeChangeSince(f.previous).Difference) >= minimumChangeRangeFraction*width
 }
 

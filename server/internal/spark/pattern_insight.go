@@ -2,7 +2,6 @@ package spark
 
 import (
 	"terang/server/internal/citation"
-	"terang/server/internal/metric"
 	"terang/server/internal/pattern"
 	"terang/server/internal/trend"
 )
@@ -14,14 +13,11 @@ func (d *derivation) composePatterns() []Insight {
 			continue
 		}
 		insight := Insight{
-			Kind:     KindPattern,
-			Title:    result.Comparison.FormatTitle(),
-			Body:     result.Describe(),
-			Question: result.Comparison.FormatQuestion(),
-			Evidence: []citation.Citation{
-				citation.CiteMetric(metric.GetDefinition(result.Comparison.Outcome), result.LatestDate),
-				citation.CiteMetric(metric.GetDefinition(result.Comparison.Predictor), result.LatestDate),
-			},
+			Kind:         KindPattern,
+			Title:        result.Comparison.FormatTitle(),
+			Body:         result.Describe(),
+			Question:     result.Comparison.FormatQuestion(),
+			Evidence:     citation.CitePattern(result),
 			EvidenceDate: result.LatestDate,
 			Source:       d.getSource(result.Comparison.SourceTopic),
 			Pattern:      &result,

@@ -1,9 +1,6 @@
 package spark
 
 import (
-	"fmt"
-	"slices"
-	"strings"
 	"time"
 
 	"terang/server/internal/biomarker"
@@ -22,10 +19,6 @@ const (
 	// maximumNameCount limits the items of a list in a sentence.
 	maximumNameCount = 4
 )
-
-var prepositions = map[biomarker.Flag]string{
-	biomarker.FlagLow: "below", biomarker.FlagNormal: "within", biomarker.FlagHigh: "above",
-}
 
 // selectTense returns present for a recent date, and otherwise past with the month of date.
 func (d *derivation) selectTense(date time.Time, present, past string) string {
@@ -49,13 +42,5 @@ func joinNames(findings []*finding) string {
 	for index, f := range findings {
 		names[index] = f.Biomarker.SentenceName
 	}
-	if shownCount := maximumNameCount - 1; len(names) > maximumNameCount {
-		names = append(names[:shownCount], fmt.Sprintf("%d other results", len(names)-shownCount))
-	}
-	return prose.JoinList(names)
-}
-
-// joinSentences joins the sentences that are not empty.
-func joinSentences(sentences ...string) string {
-	return strings.Join(slices.DeleteFunc(sentences, func(sentence string) bool { return sentence == "" }), " ")
+	return prose.JoinTruncatedList(names, maximumNameCount, "results")
 }

@@ -1,7 +1,6 @@
 package spark
 
 import (
-	"math"
 	"time"
 
 	"terang/server/internal/biomarker"
@@ -61,7 +60,7 @@ func (f *finding) computeScore() float64 {
 		score = scoreOutOfRange
 	}
 	if f.Interpretation.NeedsAttention {
-		score += deviationBonus * computeDeviation(f.Reading)
+		score += deviationBonus * min(1, biomarker.ComputeDeviation(f.Measurement, f.Interpretation))
 	}
 	if primaryCodes[f.Biomarker.Code] {
 		score += primaryBonus
@@ -76,31 +75,6 @@ func (f *finding) computeScore() float64 {
 		score += steadinessBonus
 	}
 	return score
-}
-
-// computeDeviation returns how far reading is beyond its bound, from 0 to 1. It takes the larger of two
-// measures, since sodium deviates little relative to its bound, and ferritin little relative to its range.
-func computeDeviation(reading biomarker.Reading) float64 {
-	bounds, value := reading.Interpretation.Range, reading.Measurement.Value
-	bound := bounds.High
-	if reading.Interpretation.Flag == biomarker.FlagLow {
-		bound = bounds.Low
-	}
-	if value == nil || bound == nil || *value == *bound {
-		return 0
-	}
-	scale := math.Abs(*bound)
-	if width, found := computeWidth(bounds); found {
-		scale = min(scale, width)
-	}
-	return min(1, math.Abs(*value-*bound)/scale)
-}
-
-func computeWidth(bounds biomarker.Range) (float64, bool) {
-	if bounds.Low == nil || bounds.High == nil {
-		return 0, false
-	}
-	return *bounds.High - *bounds.Low, true
 }
 
 func (d *derivation) isOutdated(date time.Time) bool {

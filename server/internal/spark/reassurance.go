@@ -47,5 +47,5 @@ func isConcern(result report.Result) bool {
 	if result.Biomarker == nil {
 		return explanation.IsMarkedOnReport(result.Measurement)
 	}
-	return result.NeedsReview() || result.Interpretation.IsCritical || isAbnormal(result.Biomarker, result.Interpretation)
+	return result.NeedsReview() || result.Biomarker.ClassifySeverity(result.Interpretation) >= biomarker.SeverityAbnormal
 }

@@ -8,6 +8,7 @@ import (
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
 	"terang/server/internal/explanation"
+	"terang/server/internal/prose"
 )
 
 // maximumMovementCount limits the insights on movement within range, since normal variation alone gives
@@ -73,7 +74,7 @@ func (d *derivation) composeGroup(group []*finding) Insight {
 	insight := Insight{
 		Kind:         selectKind(group),
 		Title:        d.composeTitle(first),
-		Body:         joinSentences(first.describe(), describeOthers(first, others), d.composeCaveats(first)),
+		Body:         prose.JoinSentences(first.describeSignal(), describeOthers(first, others), d.composeCaveats(first)),
 		Question:     composeQuestion(group),
 		Evidence:     first.citeReadings(),
 		EvidenceDate: first.Date,
@@ -93,10 +94,6 @@ func (d *derivation) composeGroup(group []*finding) Insight {
 func (d *derivation) composeSensitiveResults(group []*finding) Insight {
 	date := calendar.FormatDate(group[0].Date)
 	evidence := citeNewestReadings(group)
-	for index := range evidence {
-		evidence[index].Label = "Result · " + date
-		evidence[index].PrintedQuantity = nil
-	}
 	return Insight{
 		Kind:         KindAttention,
 		Title:        "A result to discuss with a doctor",
@@ -137,7 +134,7 @@ func (d *derivation) composeCaveats(first *finding) string {
 		caveats = append(caveats, fmt.Sprintf("That was over %d years ago, so it may not reflect your health today.",
 			calendar.CountYears(first.Date, d.Today.AddDate(0, 0, -1))))
 	}
-	return joinSentences(caveats...)
+	return prose.JoinSentences(caveats...)
 }
 
 func selectKind(group []*finding) Kind {

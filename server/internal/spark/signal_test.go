@@ -149,3 +149,9 @@ func TestFamilyHistoryAloneGivesNoInsight(t *testing.T) {
 
 	assert.Empty(t, spark.DeriveInsights(profile))
 }
+
+func TestOneLargeStepIsNotCalledASteadyRise(t *testing.T) {
+	insight := requireOne(t, deriveInsights(t, yearlyValues{"alt": {20, 21, 22, 140}}))
+
+	assert.Contains(t, insight.Body, "That is up from 22 U/L on 5 Mar 2025.")
+}

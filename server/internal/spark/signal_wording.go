@@ -25,7 +25,7 @@ func (f *finding) composePredicates() (present, past string) {
 	case signalAbnormal:
 		return "is one to ask a doctor about", "was flagged"
 	case signalOutOfRange:
-		state = prepositions[f.Interpretation.Flag] + " range"
+		state = f.Interpretation.Flag.GetPreposition() + " range"
 		if f.hasCrossedBound() {
 			return "has moved " + state, "was " + state
 		}
@@ -57,15 +57,15 @@ func (f *finding) hasCrossedBound() bool {
 		f.Interpretation.Range.ClassifyValue(f.previous.Value) == biomarker.FlagNormal
 }
 
-// describe returns the sentences that follow a title, which has named the biomarker.
-func (f *finding) describe() string {
+// describeSignal returns the sentences that follow a title, which has named the biomarker.
+func (f *finding) describeSignal() string {
 	switch f.signal {
 	case signalCritical:
 		return "It was " + formatReading(f.Reading) + "."
 	case signalAbnormal:
 		return f.describeAbnormalResult()
 	case signalOutOfRange:
-		return joinSentences("It was "+formatReading(f.Reading)+", "+describePosition(f.Reading)+".", f.describeEarlierResult())
+		return prose.JoinSentences("It was "+formatReading(f.Reading)+", "+describePosition(f.Reading)+".", f.describeEarlierResult())
 	}
 	movement, position := "It "+f.trend.DescribeMovementSince(f.start), describePosition(f.Reading)
 	switch {
@@ -111,9 +111,9 @@ func (f *finding) describeEarlierResult() string {
 // describeOthers names the findings that share the insight of first.
 func describeOthers(first *finding, others []*finding) string {
 	var sentences []string
-	for _, group := range groupFindings(others, (*finding).summarize) {
-		predicate := group[0].summarize()
-		if predicate == first.summarize() {
+	for _, group := range groupFindings(others, (*finding).summarizeSignal) {
+		predicate := group[0].summarizeSignal()
+		if predicate == first.summarizeSignal() {
 			predicate += " too"
 		}
 		if complement, found := strings.CutPrefix(predicate, "was "); found {
@@ -121,16 +121,16 @@ func describeOthers(first *finding, others []*finding) string {
 		}
 		sentences = append(sentences, "Your "+joinNames(group)+" "+predicate+".")
 	}
-	return joinSentences(sentences...)
+	return prose.JoinSentences(sentences...)
 }
 
-// summarize returns a singular predicate for a finding that does not lead its insight.
-func (f *finding) summarize() string {
+// summarizeSignal returns a singular predicate for a finding that does not lead its insight.
+func (f *finding) summarizeSignal() string {
 	switch f.signal {
 	case signalAbnormal:
 		return "was flagged"
 	case signalOutOfRange:
-		return "was " + prepositions[f.Interpretation.Flag] + " range"
+		return "was " + f.Interpretation.Flag.GetPreposition() + " range"
 	case signalRecovered:
 		return "came back into range"
 	case signalImproving:

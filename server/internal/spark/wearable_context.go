@@ -8,6 +8,7 @@ import (
 
 	"terang/server/internal/citation"
 	"terang/server/internal/metric"
+	"terang/server/internal/prose"
 	"terang/server/internal/report"
 	"terang/server/internal/trend"
 )
@@ -85,7 +86,7 @@ func (d *derivation) composeWearableContext(f *finding, earlier, later metric.Av
 	return Insight{
 		Kind:         KindTrend,
 		Title:        d.selectTense(f.Date, title, title),
-		Body:         joinSentences("It "+f.trend.DescribeMovementSince(f.previous)+".", d.confirmInRange(f), describeAverages(earlier, later)),
+		Body:         prose.JoinSentences("It "+f.trend.DescribeMovementSince(f.previous)+".", d.confirmInRange(f), describeAverages(earlier, later)),
 		Question:     composeQuestion([]*finding{f}),
 		Evidence:     evidence,
 		EvidenceDate: f.Date,

@@ -27,7 +27,7 @@ var (
 	haemoglobin = assay{"haemoglobin", "g/dL", biomarker.DirectionRange, biomarker.Range{Low: new(12.0), High: new(16.0)}}
 )
 
-func (a assay) interpret(t require.TestingT, dayOffset int, measurement biomarker.Measurement) biomarker.Reading {
+func (a assay) interpretMeasurement(t require.TestingT, dayOffset int, measurement biomarker.Measurement) biomarker.Reading {
 	catalogue, err := biomarker.LoadCatalogue()
 	require.NoError(t, err)
 	entry, found := catalogue.FindBiomarker(a.code)
@@ -42,15 +42,19 @@ func (a assay) interpret(t require.TestingT, dayOffset int, measurement biomarke
 }
 
 func (a assay) buildReading(t require.TestingT, dayOffset int, value float64) biomarker.Reading {
-	return a.interpret(t, dayOffset, biomarker.Measurement{Value: &value})
+	return a.interpretMeasurement(t, dayOffset, biomarker.Measurement{Value: &value})
 }
 
 func (a assay) computeYearlyTrend(t require.TestingT, values ...float64) trend.Trend {
+	return computeTrend(t, a.buildYearlyReadings(t, values...)...)
+}
+
+func (a assay) buildYearlyReadings(t require.TestingT, values ...float64) []biomarker.Reading {
 	readings := make([]biomarker.Reading, len(values))
 	for index, value := range values {
 		readings[index] = a.buildReading(t, calendar.CountDays(startDate, startDate.AddDate(index, 0, 0)), value)
 	}
-	return computeTrend(t, readings...)
+	return readings
 }
 
 func computeTrend(t require.TestingT, readings ...biomarker.Reading) trend.Trend {

@@ -60,6 +60,20 @@ func (t *Trend) assignLabel() {
 	}
 }
 
+// isLabelContradicted reports whether LaterReading disproves the label, as ">90" does a fall to 70.
+func (t Trend) isLabelContradicted() bool {
+	later, latest := t.LaterReading, t.GetLatestPoint()
+	if later == nil || t.Label == LabelNone {
+		return false
+	}
+	if t.Label != LabelAttention && later.GetSeverity() > latest.GetSeverity() {
+		return true
+	}
+	value, isConvertible := t.Biomarker.ConvertValue(latest.Value, t.Unit, later.Measurement.Unit)
+	position := biomarker.Range{Low: &value, High: &value}.ClassifyMeasurement(later.Measurement)
+	return t.Label != LabelStable && isConvertible && position == getFlagAhead(!t.IsRising())
+}
+
 func (t Trend) hasRequiredReports() bool {
 	reportIDs := map[uuid.UUID]bool{}
 	for _, point := range t.Points {

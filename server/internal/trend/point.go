@@ -1,6 +1,7 @@
 package trend
 
 import (
+	"cmp"
 	"slices"
 
 	"terang/server/internal/biomarker"
@@ -12,6 +13,11 @@ type Point struct {
 	*biomarker.Reading
 	// Value is in the trend's unit, and not rounded.
 	Value float64
+}
+
+// CompareValues orders points by Value.
+func CompareValues(a, b Point) int {
+	return cmp.Compare(a.Value, b.Value)
 }
 
 // IsConverted reports whether Value differs from the printed number.

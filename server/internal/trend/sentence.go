@@ -1,7 +1,6 @@
 package trend
 
 import (
-	"cmp"
 	"fmt"
 	"math"
 	"slices"
@@ -14,39 +13,55 @@ import (
 // maximumStatedPercentPerYear keeps out rates that read as impossible, such as a fall of 107% a year.
 const maximumStatedPercentPerYear = 100
 
-var rangePositions = map[biomarker.Flag]string{
-	biomarker.FlagLow:    " (below range)",
-	biomarker.FlagNormal: " (within range)",
-	biomarker.FlagHigh:   " (above range)",
-}
-
 // Describe states the trend in one sentence. Its numbers come from ListFittedPoints and LaterReading.
 func (t Trend) Describe() string {
-	sentence := "Your " + t.Biomarker.SentenceName + " " + t.composePredicate()
-	if later := t.LaterReading; later != nil {
-		sentence += fmt.Sprintf("; a newer result, %s on %s, cannot be charted",
-			biomarker.FormatMeasurement(later.Measurement), calendar.FormatDate(later.Date))
+	subject, first := "Your "+t.Biomarker.SentenceName, t.ListFittedPoints()[0]
+	switch later := t.LaterReading; {
+	case later != nil:
+		return fmt.Sprintf("%s was %s on %s%s, which can’t be charted; before that, it %s.",
+			subject, biomarker.FormatMeasurement(later.Measurement), calendar.FormatDate(later.Date),
+			describeFlag(later.Interpretation.Flag), t.DescribeMovementSince(first))
+	case t.Label == LabelStable && !t.IsEarlySign:
+		return subject + " " + t.describeStableTrend() + "."
+	default:
+		return subject + " " + t.DescribeMovementWithFlag(first) + t.DescribeRate() + "."
 	}
-	return sentence + "."
 }
 
-// composePredicate avoids "rose" and "fell" for a stable trend, unless its last step deserves them.
-func (t Trend) composePredicate() string {
-	fitted, latest, position := t.ListFittedPoints(), t.GetLatestPoint(), t.DescribeLatestPosition()
-	if t.Label != LabelStable || t.IsEarlySign || t.FindDrift() != nil {
-		return t.DescribeMovementSince(fitted[0]) + position + t.DescribeRate()
+// describeStableTrend avoids "rose" and "fell", unless a drift or the last step deserves them.
+func (t Trend) describeStableTrend() string {
+	fitted, latest := t.ListFittedPoints(), t.GetLatestPoint()
+	if drift := t.FindGradualDrift(); drift != nil {
+		start := drift[max(0, len(drift)-len(fitted))]
+		return fmt.Sprintf("%s, a gradual drift, though under %d%% a year overall counts as stable",
+			t.DescribeMovementWithFlag(start), stablePercentPerYear)
 	}
-	startDate := calendar.FormatDate(fitted[0].Date)
 	previous, _ := t.FindPreviousPoint()
-	if t.IsLastStepLarge() || previous.Interpretation.Flag != latest.Interpretation.Flag {
-		return fmt.Sprintf("%s%s, though it has been stable overall since %s", t.DescribeMovementSince(previous), position, startDate)
+	lastStep, startDate := t.DescribeMovementWithFlag(previous), calendar.FormatDate(fitted[0].Date)
+	switch {
+	case !t.IsLastStepLarge() && previous.Interpretation.Flag == latest.Interpretation.Flag:
+		return fmt.Sprintf("was %s%s%s", t.FormatPoint(latest), describeFlag(latest.Interpretation.Flag), t.describeSpread())
+	case latest.Interpretation.NeedsAttention && t.IsLastStepAdverse():
+		return lastStep + ", which is worth attention even though the trend since " + startDate + " counts as stable"
+	default:
+		return lastStep + ", with no overall trend since " + startDate
 	}
-	compareValues := func(a, b Point) int { return cmp.Compare(a.Value, b.Value) }
-	lowest, highest := t.FormatValue(slices.MinFunc(fitted, compareValues)), t.FormatValue(slices.MaxFunc(fitted, compareValues))
-	if lowest == highest {
-		return fmt.Sprintf("was %s%s, unchanged since %s", t.FormatPoint(latest), position, startDate)
+}
+
+// describeSpread writes the clause on the lowest and highest fitted points of a stable trend.
+func (t Trend) describeSpread() string {
+	fitted := t.ListFittedPoints()
+	startDate := calendar.FormatDate(fitted[0].Date)
+	lowest, highest := slices.MinFunc(fitted, CompareValues), slices.MaxFunc(fitted, CompareValues)
+	lowestText, highestText := t.FormatValue(lowest), t.FormatValue(highest)
+	switch {
+	case lowestText == highestText:
+		return ", unchanged since " + startDate
+	case lowest.GetSeverity() != highest.GetSeverity():
+		return fmt.Sprintf(" and has varied between %s and %s since %s, with no overall trend", lowestText, highestText, startDate)
+	default:
+		return fmt.Sprintf(" and has been stable since %s, between %s and %s", startDate, lowestText, highestText)
 	}
-	return fmt.Sprintf("was %s%s and has been stable since %s, between %s and %s", t.FormatPoint(latest), position, startDate, lowest, highest)
 }
 
 // DescribeMissingTrend replaces Describe for a biomarker that has results, but no point.
@@ -72,9 +87,17 @@ func (t Trend) DescribeMovementSince(start Point) string {
 	}
 }
 
-// DescribeLatestPosition writes the latest point's flag, as in " (above range)", or "" when it is unknown.
-func (t Trend) DescribeLatestPosition() string {
-	return rangePositions[t.GetLatestPoint().Interpretation.Flag]
+// DescribeMovementWithFlag is DescribeMovementSince followed by the latest point's flag.
+func (t Trend) DescribeMovementWithFlag(start Point) string {
+	return t.DescribeMovementSince(start) + describeFlag(t.GetLatestPoint().Interpretation.Flag)
+}
+
+// describeFlag writes " (above range)", or "" for biomarker.FlagUnknown.
+func describeFlag(flag biomarker.Flag) string {
+	if flag == biomarker.FlagUnknown {
+		return ""
+	}
+	return " (" + flag.GetPreposition() + " range)"
 }
 
 // DescribeRate writes the clause, with its leading punctuation, that follows the movement over
@@ -87,10 +110,8 @@ func (t Trend) DescribeRate() string {
 		return "; a trend needs results from different dates"
 	case t.IsEarlySign:
 		return ", which is only an early sign after " + prose.FormatCount(t.countFittedDays(), "day", "days")
-	case t.Label == LabelStable && t.FindDrift() != nil:
-		return fmt.Sprintf(", a slow drift, though under %d%% a year counts as stable", stablePercentPerYear)
 	case t.Label == LabelStable:
-		return fmt.Sprintf(", which counts as stable at under %d%% a year overall", stablePercentPerYear)
+		return ""
 	default:
 		return t.describeYearlyRate()
 	}

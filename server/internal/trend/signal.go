@@ -14,6 +14,8 @@ const (
 	maximumDriftPointCount = 10
 	// largeStepPercent is the change between two reports from which it is worth a mention.
 	largeStepPercent = 10
+	// maximumStepFraction is the share of a gradual change that one step may account for.
+	maximumStepFraction = 0.75
 )
 
 // IsApproachingBound reports a value within its range that moves at least 10% a year towards a bound
@@ -51,6 +53,18 @@ func (t Trend) FindDrift() []Point {
 		}
 	}
 	return nil
+}
+
+// FindGradualDrift is FindDrift, but returns nil when a single step accounts for most of the change.
+func (t Trend) FindGradualDrift() []Point {
+	drift := t.FindDrift()
+	for index := 1; index < len(drift); index++ {
+		step, total := drift[index].Value-drift[index-1].Value, t.GetLatestPoint().Value-drift[0].Value
+		if step/total > maximumStepFraction {
+			return nil
+		}
+	}
+	return drift
 }
 
 // IsLastStepAdverse reports whether the move from the previous point to the latest was for the worse.

@@ -48,6 +48,9 @@ func Compute(readings []biomarker.Reading) (Trend, bool) {
 		trend.LaterReading = newest
 	}
 	trend.assignLabel()
+	if trend.isLabelContradicted() {
+		trend.Label, trend.PercentPerYear, trend.IsEarlySign = LabelNone, nil, false
+	}
 	return trend, true
 }
 

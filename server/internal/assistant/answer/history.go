@@ -56,7 +56,7 @@ func (c *composer) addTrend(markerTrend trend.Trend, isWholeHistory bool) {
 	if markerTrend.LaterReading == nil && (c.hasIntent(question.IntentChange) || !isWholeHistory) {
 		start := c.findComparedPoint(markerTrend)
 		points = []trend.Point{start, markerTrend.GetLatestPoint()}
-		text = fmt.Sprintf("Your %s %s.", markerTrend.Biomarker.SentenceName, describeMovement(markerTrend, start))
+		text = fmt.Sprintf("Your %s %s.", markerTrend.Biomarker.SentenceName, markerTrend.DescribeMovementWithFlag(start))
 	}
 	citations := append(c.citePoints(points...), citation.CiteSource(markerTrend.Biomarker.Source))
 	if later := markerTrend.LaterReading; later != nil {
@@ -75,10 +75,6 @@ func (c *composer) findComparedPoint(markerTrend trend.Trend) trend.Point {
 		return previous
 	}
 	return markerTrend.Points[0]
-}
-
-func describeMovement(markerTrend trend.Trend, start trend.Point) string {
-	return markerTrend.DescribeMovementSince(start) + markerTrend.DescribeLatestPosition()
 }
 
 func (c *composer) composeExtremes() {

@@ -87,7 +87,7 @@ func (c *composer) composeChanges() {
 	c.addRemark(newParagraph, introduction)
 	for _, markerTrend := range takeFirst(trends, maxTrendCount) {
 		start := c.findComparedPoint(markerTrend)
-		text := fmt.Sprintf("%s %s.", prose.Capitalize(markerTrend.Biomarker.SentenceName), describeMovement(markerTrend, start))
+		text := fmt.Sprintf("%s %s.", prose.Capitalize(markerTrend.Biomarker.SentenceName), markerTrend.DescribeMovementWithFlag(start))
 		c.addPersonal(listItem, text, c.citePoints(start, markerTrend.GetLatestPoint())...)
 		c.addCriticalNotice(*markerTrend.GetLatestPoint().Reading)
 	}
