@@ -69,7 +69,8 @@ func (r citableRecords) findVersion(cited citation.Citation) (string, bool) {
 			return citation.CiteReport(interpreted).Version, true
 		}
 	case citation.RecordFamily:
-		if index := slices.IndexFunc(r.relatives, func(relative family.Relative) bool { return relative.ID.String() == key }); index >= 0 {
+		isCited := func(relative family.Relative) bool { return relative.ID.String() == key }
+		if index := slices.IndexFunc(r.relatives, isCited); index >= 0 {
 			return citation.CiteRelative(r.relatives[index]).Version, true
 		}
 	case citation.RecordMetric:

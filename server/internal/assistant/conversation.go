@@ -101,7 +101,9 @@ func (s *Service) insertMessages(ctx context.Context, userID uuid.UUID, messages
 		if err != nil {
 			return err
 		}
-		records = append(records, messageRecord{ID: message.ID, UserID: userID, Ciphertext: ciphertext, CreatedAt: message.CreatedAt})
+		records = append(records, messageRecord{
+			ID: message.ID, UserID: userID, Ciphertext: ciphertext, CreatedAt: message.CreatedAt,
+		})
 	}
 	if err := s.DB.WithContext(ctx).Create(&records).Error; err != nil {
 		return fmt.Errorf("insert messages: %w", err)

@@ -2,7 +2,6 @@ package assistant
 
 import (
 	"context"
-	"time"
 
 	"terang/server/internal/account"
 	"terang/server/internal/assistant/answer"
@@ -13,7 +12,9 @@ import (
 )
 
 // loadRecords gathers the facts for parsed.
-func (s *Service) loadRecords(ctx context.Context, user account.User, parsed question.Question) (records answer.Records, err error) {
+func (s *Service) loadRecords(
+	ctx context.Context, user account.User, parsed question.Question,
+) (records answer.Records, err error) {
 	records.Today = calendar.ConvertToDate(s.Clock.Now())
 	if records.History, err = s.Reports.LoadHistory(ctx, user); err != nil {
 		return answer.Records{}, err
@@ -21,11 +22,11 @@ func (s *Service) loadRecords(ctx context.Context, user account.User, parsed que
 	if records.Relatives, err = s.Family.ListRelatives(ctx, user.ID); err != nil {
 		return answer.Records{}, err
 	}
-	if namesOnlyReportSubjects := !parsed.IsEmpty() && len(parsed.Metrics) == 0; namesOnlyReportSubjects {
+	if needsMetrics := parsed.IsEmpty() || len(parsed.Metrics) > 0; !needsMetrics {
 		return records, nil
 	}
 
-	window := chooseSampleWindow(parsed, records.Today)
+	window := answer.ChooseSampleWindow(parsed, records)
 	samples, err := s.Wearables.ListSamples(ctx, user.ID, wearable.SampleFilter{Window: window})
 	if err != nil {
 		return answer.Records{}, err
@@ -33,16 +34,4 @@ func (s *Service) loadRecords(ctx context.Context, user account.User, parsed que
 	records.Series = metric.BuildCurrentSeries(samples, window)
 	records.Patterns, err = s.Wearables.ListPatternResults(ctx, user.ID)
 	return records, err
-}
-
-// chooseSampleWindow extends the usual history to cover the question's time range and the equally
-// long one before it, which a comparison uses.
-func chooseSampleWindow(parsed question.Question, today time.Time) metric.Window {
-	window := metric.NewWindow(today, metric.HistoryDays)
-	if period, hasPeriod := parsed.MergePeriods(); hasPeriod {
-		if start := period.Start.AddDate(0, 0, -period.CountDays()); start.Before(window.Start) {
-			window.Start = start
-		}
-	}
-	return window
 }

@@ -3,6 +3,8 @@
 package explanation
 
 import (
+	"time"
+
 	"terang/server/internal/biomarker"
 	"terang/server/internal/prose"
 )
@@ -13,6 +15,14 @@ const UnconfirmedMeaning = "We may have misread this result. Check it against yo
 
 // TumourMarkerCaveat accompanies any statement about a tumour marker.
 const TumourMarkerCaveat = "On its own, this test cannot confirm or rule out any disease."
+
+// outdatedYears is the age from which a result may no longer reflect the member's health.
+const outdatedYears = 2
+
+// IsOutdated reports whether a result of date is too old, on today, to be presented as current.
+func IsOutdated(date, today time.Time) bool {
+	return date.AddDate(outdatedYears, 0, 0).Before(today)
+}
 
 // ComposeCriticalNotice returns the advice for a value beyond a critical limit, or "" for any other value.
 func ComposeCriticalNotice(interpretation biomarker.Interpretation) string {

@@ -6,6 +6,7 @@ import (
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
 	"terang/server/internal/citation"
+	"terang/server/internal/explanation"
 	"terang/server/internal/report"
 )
 
@@ -14,7 +15,7 @@ import (
 func (d *derivation) composeFollowUp() []Insight {
 	for _, interpreted := range d.History.Reports {
 		date := interpreted.Date
-		if len(interpreted.Narrative.FollowUps) == 0 || date == nil || d.isOutdated(*date) {
+		if len(interpreted.Narrative.FollowUps) == 0 || date == nil || explanation.IsOutdated(*date, d.Today) {
 			continue
 		}
 		topic := biomarker.TopicLabResults

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"terang/server/internal/biomarker"
+	"terang/server/internal/explanation"
 )
 
 // Base scores. No bonus lifts a result within range above one outside it.
@@ -34,8 +35,7 @@ const (
 	// steadinessBonus is for a run in one direction, which normal variation seldom produces.
 	steadinessBonus = 20
 
-	// outdatedYears is the age from which evidence ranks lower, by outdatedFactor.
-	outdatedYears  = 2
+	// outdatedFactor scales the score of evidence that explanation.IsOutdated reports.
 	outdatedFactor = 0.6
 )
 
@@ -77,12 +77,8 @@ func (f *finding) computeScore() float64 {
 	return score
 }
 
-func (d *derivation) isOutdated(date time.Time) bool {
-	return date.AddDate(outdatedYears, 0, 0).Before(d.Today)
-}
-
 func (d *derivation) discountByAge(score float64, date time.Time) float64 {
-	if d.isOutdated(date) {
+	if explanation.IsOutdated(date, d.Today) {
 		return score * outdatedFactor
 	}
 	return score

@@ -130,7 +130,7 @@ func (d *derivation) composeCaveats(first *finding) string {
 	if first.Biomarker.IsTumourMarker {
 		caveats = append(caveats, explanation.TumourMarkerCaveat)
 	}
-	if d.isOutdated(first.Date) {
+	if explanation.IsOutdated(first.Date, d.Today) {
 		caveats = append(caveats, fmt.Sprintf("That was over %d years ago, so it may not reflect your health today.",
 			calendar.CountYears(first.Date, d.Today.AddDate(0, 0, -1))))
 	}

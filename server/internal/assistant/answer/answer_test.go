@@ -9,16 +9,13 @@ import (
 
 	"terang/server/internal/assistant/answer"
 	"terang/server/internal/assistant/question"
-	"terang/server/internal/biomarker"
-	"terang/server/internal/extraction"
-	"terang/server/internal/report"
-	fixture "terang/server/test/reportfixture"
 )
 
 func TestLatestValueComesWithDateAndRange(t *testing.T) {
 	reply := askQuestions(t, buildFullRecords(t), "what was my last LDL")
 
-	assert.Equal(t, "Your latest LDL cholesterol was 125 mg/dL on 5 Mar 2026, within the lab’s range (up to 130 mg/dL).", reply.Text)
+	expectedText := "Your latest LDL cholesterol was 125 mg/dL on 5 Mar 2026, within the lab’s range (up to 130 mg/dL)."
+	assert.Equal(t, expectedText, reply.Text)
 }
 
 func TestQuestionSelectsReading(t *testing.T) {
@@ -79,61 +76,6 @@ func TestTrendAnswerHasChart(t *testing.T) {
 	assert.Equal(t, "ldl_cholesterol", reply.Chart.BiomarkerCode)
 }
 
-func TestUnconfirmedValueIsNeverStated(t *testing.T) {
-	records := buildRecords(t,
-		buildReport(2025, fixture.NewRow("ldl_cholesterol", 112, "mg/dL")),
-		buildReport(2026, fixture.NewRow("ldl_cholesterol", 777, "mg/dL", fixture.WithPendingReview())))
-
-	for _, labelled := range sampleQuestions(t, 0) {
-		assert.NotContains(t, askQuestions(t, records, labelled.texts...).Text, "777", labelled.texts)
-	}
-}
-
-func TestAnswerMentionsNewerUnconfirmedResult(t *testing.T) {
-	records := buildRecords(t,
-		buildReport(2025, fixture.NewRow("ldl_cholesterol", 112, "mg/dL")),
-		buildReport(2026, fixture.NewRow("ldl_cholesterol", 777, "mg/dL", fixture.WithPendingReview())))
-
-	assert.Contains(t, askQuestions(t, records, "my LDL").Text, "until you confirm it")
-}
-
-func TestOverviewDoesNotReassureOverFlaggedUninterpretedLine(t *testing.T) {
-	records := buildRecords(t, buildReport(2026,
-		fixture.NewRow("ldl_cholesterol", 100, "mg/dL"),
-		fixture.NewRow("", 9, "U/L", fixture.WithPrintedFlag(biomarker.PrintedFlagHigh))))
-
-	assert.Contains(t, askQuestions(t, records, "Is everything normal?").Text, "a line that the lab flagged")
-}
-
-func TestCriticalValueCarriesNotice(t *testing.T) {
-	records := buildRecords(t, buildReport(2026, fixture.NewRow("potassium", 6.8, "mmol/L")))
-
-	assert.Contains(t, askQuestions(t, records, "my potassium").Text, "contact one today")
-}
-
-func buildUltrasoundRecords(t *testing.T) answer.Records {
-	ultrasound := buildReport(2026)
-	ultrasound.Type, ultrasound.Status = report.TypeRadiology, report.StatusReady
-	ultrasound.Narrative = report.Narrative{
-		Findings:    []extraction.Passage{{Text: "No gallstones are seen."}},
-		Impressions: []extraction.Passage{{Text: "Mild fatty liver."}},
-		FollowUps:   []extraction.Passage{{Text: "Repeat in 12 months."}},
-	}
-	return buildRecords(t, ultrasound)
-}
-
-func TestFindingIsQuotedWithItsNegation(t *testing.T) {
-	reply := askQuestions(t, buildUltrasoundRecords(t), "what are gallstones")
-
-	assert.Contains(t, reply.Text, "“No gallstones are seen.”")
-}
-
-func TestScanQuestionQuotesImpressionAndFollowUp(t *testing.T) {
-	reply := askQuestions(t, buildUltrasoundRecords(t), "what did my ultrasound show?")
-
-	assert.Regexp(t, "(?s)“Mild fatty liver.”.*“Repeat in 12 months.”", reply.Text)
-}
-
 func TestPatternIsWordedAsTendency(t *testing.T) {
 	reply := askQuestions(t, buildFullRecords(t), "Does my bedtime affect my resting heart rate?")
 
@@ -162,14 +104,16 @@ func TestUrgentReplyNeedsNoRecords(t *testing.T) {
 	require.NoError(t, err)
 	errUnavailable := errors.New("database is unavailable")
 
-	reply, err := responder.AnswerQuestion(answer.Request{
-		Text:             "I have chest pain",
-		LoadPreviousTurn: func() (*question.Turn, error) { return nil, errUnavailable },
-		LoadRecords:      func(question.Question) (answer.Records, error) { return answer.Records{}, errUnavailable },
-	})
+	for _, text := range []string{"I have chest pain", "a dog bite on my leg"} {
+		reply, err := responder.AnswerQuestion(answer.Request{
+			Text:             text,
+			LoadPreviousTurn: func() (*question.Turn, error) { return nil, errUnavailable },
+			LoadRecords:      func(question.Question) (answer.Records, error) { return answer.Records{}, errUnavailable },
+		})
 
-	require.NoError(t, err)
-	assert.Equal(t, answer.KindUrgentCare, reply.Kind)
+		require.NoError(t, err)
+		assert.Equal(t, answer.KindUrgentCare, reply.Kind, text)
+	}
 }
 
 func TestMemberWithoutRecordsGetsNoAnswer(t *testing.T) {

@@ -6,8 +6,6 @@ import (
 
 	"terang/server/internal/assistant/question"
 	"terang/server/internal/biomarker"
-	"terang/server/internal/citation"
-	"terang/server/internal/trend"
 )
 
 // maxExplainedCount is the number of biomarkers that one answer explains in full.
@@ -23,6 +21,8 @@ func (c *composer) composeBiomarkers() {
 		c.composeInfluences()
 	case c.hasIntent(question.IntentHighest, question.IntentLowest, question.IntentExtremes):
 		c.composeExtremes()
+	case c.hasIntent(question.IntentPastFlags):
+		c.composePastFlags(markers)
 	case c.hasIntent(question.IntentList, question.IntentAverage):
 		c.composeHistories()
 	case c.hasIntent(question.IntentTrend, question.IntentChange, question.IntentStrengths, question.IntentDeclines),
@@ -33,15 +33,19 @@ func (c *composer) composeBiomarkers() {
 		c.addTrendWithinRange(markers)
 	}
 
+	c.addOrganFindings()
 	hasAnswer := !c.isEmpty()
+	c.addExcludedResults(c.question.ListBiomarkerCodes())
 	for _, codes := range c.question.BiomarkerGroups {
-		c.addExcludedResults(codes)
 		if hasAnswer && len(c.question.Metrics) == 0 {
 			c.addAbsence(codes)
 		}
 	}
 	if hasAnswer && len(c.question.Metrics) > 0 {
 		c.composeMetricValues()
+		if c.hasIntent(question.IntentPattern) {
+			c.addRemark(newParagraph, "Lab tests are too far apart for me to tell whether the two are linked in your case.")
+		}
 	}
 }
 
@@ -62,7 +66,7 @@ func (c *composer) listPrimaryBiomarkers() []*biomarker.Biomarker {
 }
 
 func (c *composer) composeReadings(readings []biomarker.Reading) {
-	adverseReadings := filterItems(readings, needsAttention)
+	adverseReadings := sortBySeverity(filterItems(readings, needsAttention))
 	switch {
 	case len(readings) == 0:
 		return
@@ -73,11 +77,10 @@ func (c *composer) composeReadings(readings []biomarker.Reading) {
 	case len(adverseReadings) > 0:
 		text := fmt.Sprintf("Among these results, your %s stood out:", joinNames(adverseReadings))
 		c.addPersonal(newParagraph, text, c.citeReadings(adverseReadings...)...)
-	case len(filterItems(readings, isInRange)) == len(readings):
-		citations := append(c.citeReadings(takeFirst(readings, maxListLength)...), citation.CiteSource(readings[0].Biomarker.Source))
-		c.addPersonal(newParagraph, "These results were all within range:", citations...)
+	case len(filterItems(readings, isInRange)) == len(readings) && len(c.listOrganReports()) == 0:
+		c.addPersonal(newParagraph, "These results were all within range:", c.citeWithSource(readings[0])...)
 	default:
-		c.addRemark(newParagraph, "Here are those results:")
+		c.addRemark(newParagraph, "Here are the related test results:")
 	}
 	c.addReadingList(readings)
 	for _, reading := range takeFirst(adverseReadings, 1) {
@@ -91,8 +94,7 @@ func (c *composer) addTrendWithinRange(markers []*biomarker.Biomarker) {
 		return
 	}
 	for _, reading := range takeFirst(filterItems(c.listNotableReadings(markers), isInRange), 1) {
-		markerTrend, _ := trend.Compute(c.History.ListReadings(reading.Biomarker.Code))
-		c.addTrend(markerTrend, true)
+		c.addTrend(c.computeTrend(reading.Biomarker), true)
 	}
 }
 
@@ -118,7 +120,7 @@ func (c *composer) composeDefinitions() {
 		case biomarker.FlagLow:
 			c.addGeneral(sameParagraph, marker.Explanation.Low, marker.Source)
 		}
-		for _, reading := range takeLast(c.listReadingsInPeriod(marker), 1) {
+		for _, reading := range c.listAskedReadings([]*biomarker.Biomarker{marker}) {
 			c.addReadingSentence(newParagraph, c.chooseQualifier(), reading)
 			if reading.Interpretation.Flag != c.question.Flag {
 				c.addMeaning(reading)

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
-	"time"
 
 	"terang/server/internal/assistant/question"
 	"terang/server/internal/calendar"
@@ -51,21 +50,6 @@ func (c *composer) composeMetricValues() {
 	}
 }
 
-// chooseWindow returns the question's time range up to today, or else the series' last dayCount days.
-func (c *composer) chooseWindow(series metric.Series, dayCount int) metric.Window {
-	if period, hasPeriod := c.question.MergePeriods(); hasPeriod {
-		return c.truncateAtToday(period)
-	}
-	return metric.NewWindow(series.GetLatestPoint().Date, dayCount)
-}
-
-func (c *composer) truncateAtToday(window metric.Window) metric.Window {
-	if window.Contains(c.Today) {
-		window.End = c.Today
-	}
-	return window
-}
-
 func (c *composer) addMetricDescription(series metric.Series) {
 	c.addGeneral(newParagraph, series.Definition.Description, c.getSource(series.Definition.SourceTopic))
 }
@@ -85,7 +69,7 @@ func (c *composer) addMetricAverage(series metric.Series, window metric.Window) 
 	switch {
 	case hasAverage && window.CountDays() == 1:
 		point := metric.Point{Date: window.End, Value: average.Value}
-		c.addMetricStatement(series, window, fmt.Sprintf("Your %s was %s.", definition.SentenceName, formatPoint(series, point)))
+		c.addMetricStatement(series, window, "Your "+definition.SentenceName+" was "+formatPoint(series, point)+".")
 	case hasAverage:
 		c.addMetricStatement(series, window, fmt.Sprintf("Your %s averaged %s, over %s.",
 			definition.SentenceName, formatAverage(average), prose.FormatCount(average.DayCount, "recorded day", "recorded days")))
@@ -101,9 +85,9 @@ func (c *composer) addPeriodComparison(series metric.Series) {
 	earlier := metric.NewWindow(later.Start.AddDate(0, 0, -1), later.CountDays())
 	if periods := c.question.Periods; len(periods) > 1 {
 		compareStarts := func(left, right metric.Window) int { return left.Start.Compare(right.Start) }
-		earlier, later = slices.MinFunc(periods, compareStarts), c.truncateAtToday(slices.MaxFunc(periods, compareStarts))
-	} else if c.hasIntent(question.IntentChange) && len(periods) == 1 && later.End.Before(c.Today) {
-		earlier, later = later, metric.Window{Start: later.End.AddDate(0, 0, 1), End: c.Today}
+		earlier, later = slices.MinFunc(periods, compareStarts), c.truncateWindow(series, slices.MaxFunc(periods, compareStarts))
+	} else if c.hasIntent(question.IntentChange) && len(periods) == 1 && periods[0].End.Before(c.Today) {
+		earlier, later = later, c.truncateWindow(series, metric.Window{Start: later.End.AddDate(0, 0, 1), End: c.Today})
 	} else if first := series.Points[0].Date; first.After(earlier.End) {
 		later = metric.NewWindow(later.End, (calendar.CountDays(first, later.End)+2)/2)
 		earlier = metric.Window{Start: first, End: later.Start.AddDate(0, 0, -1)}
@@ -115,23 +99,23 @@ func (c *composer) addPeriodComparison(series metric.Series) {
 		c.addMetricAverage(series, earlier)
 		return
 	}
-	c.addMetricStatement(series, metric.Window{Start: earlier.Start, End: later.End}, fmt.Sprintf("Your %s averaged %s. That is %s the %s.",
-		series.Definition.SentenceName, formatAverage(laterAverage), compareAverages(laterAverage, earlierAverage), formatAverage(earlierAverage)))
+	text := fmt.Sprintf("Your %s averaged %s. That is %s the %s.", series.Definition.SentenceName,
+		formatAverage(laterAverage), compareAverages(laterAverage, earlierAverage), formatAverage(earlierAverage))
+	c.addMetricStatement(series, metric.Window{Start: earlier.Start, End: later.End}, text)
 }
 
 func (c *composer) addWeekendComparison(series metric.Series) {
 	window := c.chooseWindow(series, metric.HistoryDays)
-	isWeekend := func(point metric.Point) bool {
-		return point.Date.Weekday() == time.Saturday || point.Date.Weekday() == time.Sunday
-	}
+	isWeekend := func(point metric.Point) bool { return calendar.IsWeekend(point.Date) }
 	weekends, weekdays := series, series
 	weekends.Points = filterItems(series.Points, isWeekend)
 	weekdays.Points = slices.DeleteFunc(slices.Clone(series.Points), isWeekend)
 	weekendAverage, hasWeekends := weekends.ComputeAverage(window)
 	weekdayAverage, hasWeekdays := weekdays.ComputeAverage(window)
 	if definition := series.Definition; hasWeekends && hasWeekdays {
-		c.addMetricStatement(series, window, fmt.Sprintf("Your %s averaged %s at weekends and %s on weekdays, %s.", definition.SentenceName,
-			definition.FormatQuantity(weekendAverage.Value), definition.FormatQuantity(weekdayAverage.Value), formatWindow(window)))
+		text := fmt.Sprintf("Your %s averaged %s at weekends and %s on weekdays", definition.SentenceName,
+			definition.FormatQuantity(weekendAverage.Value), definition.FormatQuantity(weekdayAverage.Value))
+		c.addMetricStatement(series, window, text+", "+formatWindow(window)+".")
 	}
 }
 
@@ -188,5 +172,9 @@ func formatWindow(window metric.Window) string {
 }
 
 func formatPoint(series metric.Series, point metric.Point) string {
-	return series.Definition.FormatQuantity(point.Value) + " on " + calendar.FormatDate(point.Date)
+	quantity := series.Definition.FormatQuantity(point.Value)
+	if point.Date.Equal(series.OpenDate) {
+		quantity += " so far"
+	}
+	return quantity + " on " + calendar.FormatDate(point.Date)
 }

@@ -3,16 +3,16 @@ package answer
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	"terang/server/internal/assistant/question"
+	"terang/server/internal/biomarker"
 	"terang/server/internal/citation"
 	"terang/server/internal/explanation"
 	"terang/server/internal/extraction"
 	"terang/server/internal/prose"
 	"terang/server/internal/report"
 )
-
-const radiologySourceTopic = "radiology_report"
 
 // isAboutNarrative reports whether the question is about a report's prose. A name such as "fatty
 // liver" also stands for blood tests, which answer unless the prose uses it.
@@ -34,18 +34,49 @@ func (c *composer) composeNarrative() {
 			c.addTerm(term)
 		}
 	}
-	if !c.isEmpty() {
-		return
+	if c.isEmpty() {
+		c.composeConclusions()
 	}
-	reports := c.listReportsInPeriod(func(interpreted *report.Interpreted) bool { return !interpreted.Narrative.IsEmpty() })
-	for _, termName := range c.question.Terms {
-		if mentioning := c.listReportsMentioning(termName); len(mentioning) > 0 {
-			reports = mentioning
+}
+
+// composeConclusions quotes the written reports that the question selects, newest first. It does not assume
+// that the latest is the kind of scan asked about, since a report's text often omits its kind.
+func (c *composer) composeConclusions() {
+	writtenReports := c.listReportsInPeriod(hasNarrative)
+	reports := filterItems(writtenReports, c.matchesAskedTerm)
+	if len(reports) == 0 {
+		reports = writtenReports
+		if len(reports) > 0 && len(c.question.Terms) > 0 {
+			c.addRemark(newParagraph, "I couldn’t match “"+c.question.Terms[0]+"” to a particular report, so here is what I have.")
 		}
 	}
-	for _, interpreted := range selectByIntent(reports, c.question.Intent) {
+	if c.hasIntent(question.IntentFirst, question.IntentPrevious) {
+		reports = selectByIntent(c, reports, getReportDate)
+	}
+	reports = takeLast(reports, maxExplainedCount)
+	for _, interpreted := range slices.Backward(reports) {
 		c.addConclusion(interpreted)
 	}
+	c.addOpenItemsOf(filterItems(c.History.Reports, func(interpreted *report.Interpreted) bool {
+		return hasNarrative(interpreted) && !slices.Contains(reports, interpreted)
+	}))
+	if len(reports) > 0 {
+		c.addGeneral(newParagraph, "These reports are written for doctors, so ask me about any word that is unclear.",
+			c.getSource(biomarker.TopicRadiologyReport))
+	}
+}
+
+func hasNarrative(interpreted *report.Interpreted) bool {
+	return !interpreted.Narrative.IsEmpty()
+}
+
+// matchesAskedTerm ignores follow-up advice, which names the next scan rather than this one.
+func (c *composer) matchesAskedTerm(interpreted *report.Interpreted) bool {
+	text := strings.Join(listSearchedTexts(interpreted), "\n")
+	for _, followUp := range interpreted.Narrative.FollowUps {
+		text = strings.ReplaceAll(text, followUp.Text, "")
+	}
+	return slices.ContainsFunc(c.question.Terms, func(termName string) bool { return c.mentionsTerm(text, termName) })
 }
 
 // asksForTermDefinition tells "what is an ultrasound?" from "explain my ultrasound report".
@@ -68,15 +99,27 @@ func (c *composer) addTerm(term *explanation.Term) {
 }
 
 func (c *composer) addConclusion(interpreted *report.Interpreted) {
-	narrative := interpreted.Narrative
+	c.addQuotations(interpreted, listConclusions(interpreted.Narrative))
+}
+
+// addQuotations quotes passages, then the report's follow-up advice.
+func (c *composer) addQuotations(interpreted *report.Interpreted, passages []extraction.Passage) {
+	subject := "Your " + describeReport(interpreted)
+	c.addPassages(subject+" says:", passages, interpreted)
+	if len(passages) > 0 {
+		subject = "It"
+	}
+	introduction := subject + " gives this advice, which is worth going through with your doctor:"
+	c.addPassages(introduction, interpreted.Narrative.FollowUps, interpreted)
+}
+
+// listConclusions returns the impressions or, without any, the findings. It leaves out follow-up advice.
+func listConclusions(narrative report.Narrative) []extraction.Passage {
 	passages := narrative.Impressions
 	if len(passages) == 0 {
 		passages = narrative.Findings
 	}
-	c.addPassages(fmt.Sprintf("Your %s says:", describeReport(interpreted)), passages, interpreted)
-	c.addPassages("It gives this advice, which is worth going through with your doctor:", narrative.FollowUps, interpreted)
-	c.addGeneral(newParagraph, "These reports are written for doctors, so ask me about any word that is unclear.",
-		c.getSource(radiologySourceTopic))
+	return filterItems(passages, func(passage extraction.Passage) bool { return !slices.Contains(narrative.FollowUps, passage) })
 }
 
 func (c *composer) addPassages(introduction string, passages []extraction.Passage, interpreted *report.Interpreted) {
@@ -90,7 +133,7 @@ func (c *composer) addPassages(introduction string, passages []extraction.Passag
 
 func (c *composer) listReportsMentioning(termName string) []*report.Interpreted {
 	return c.listReportsInPeriod(func(interpreted *report.Interpreted) bool {
-		return !interpreted.Narrative.IsEmpty() &&
+		return hasNarrative(interpreted) &&
 			slices.ContainsFunc(listSearchedTexts(interpreted), func(text string) bool { return c.mentionsTerm(text, termName) })
 	})
 }

@@ -19,10 +19,8 @@ func (c *composer) composePatterns() {
 		results = takeFirst(results, 1)
 	}
 	for _, result := range results {
-		c.addPersonal(newParagraph, result.Describe(),
-			citation.CiteMetric(metric.GetDefinition(result.Comparison.Outcome), result.LatestDate),
-			citation.CiteMetric(metric.GetDefinition(result.Comparison.Predictor), result.LatestDate),
-			citation.CiteSource(c.getSource(result.Comparison.SourceTopic)))
+		source := citation.CiteSource(c.getSource(result.Comparison.SourceTopic))
+		c.addPersonal(newParagraph, result.Describe(), append(citation.CitePattern(result), source)...)
 	}
 }
 

@@ -3,49 +3,56 @@ package answer
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
 	"terang/server/internal/citation"
 	"terang/server/internal/explanation"
 	"terang/server/internal/prose"
+	"terang/server/internal/report"
 )
 
 // addReadingSentence writes "Your <qualifier>LDL cholesterol was 3.2 mmol/L on …, within …".
 func (c *composer) addReadingSentence(separator, qualifier string, reading biomarker.Reading) {
 	text := fmt.Sprintf("Your %s%s was %s.", qualifier, reading.Biomarker.SentenceName, c.describeReading(reading))
-	c.addPersonal(separator, text, append(c.citeReadings(reading), citation.CiteSource(reading.Biomarker.Source))...)
-	c.addCriticalNotice(reading)
+	c.addPersonal(separator, text, c.citeWithSource(reading)...)
+	c.addNotices(reading)
 }
 
-// addReadingList lists every reading that needs attention, and as many others as fit.
+// addReadingList lists every reading that needs attention, the most severe first, and as many others as fit.
 func (c *composer) addReadingList(readings []biomarker.Reading) {
-	adverseReadings := filterItems(readings, needsAttention)
-	otherReadings := slices.DeleteFunc(slices.Clone(readings), needsAttention)
-	listedReadings := takeFirst(otherReadings, max(0, maxListLength-len(adverseReadings)))
-	for _, reading := range slices.Concat(adverseReadings, listedReadings) {
+	listedCount := max(maxListLength, len(filterItems(readings, needsAttention)))
+	for _, reading := range takeFirst(sortBySeverity(readings), listedCount) {
 		text := fmt.Sprintf("%s: %s.", prose.Capitalize(reading.Biomarker.SentenceName), c.describeReading(reading))
+		if c.hidesName(reading.Biomarker) {
+			text = prose.Capitalize(describeUnnamedResult(reading)) + " is one to discuss with a doctor."
+		}
 		c.addPersonal(listItem, text, c.citeReadings(reading)...)
-		c.addCriticalNotice(reading)
+		c.addNotices(reading)
 	}
-	if len(listedReadings) < len(otherReadings) {
+	if listedCount < len(readings) {
 		c.addRemark(newParagraph, "You’ll find the rest in your report.")
 	}
 }
 
-func (c *composer) addCriticalNotice(reading biomarker.Reading) {
-	if notice := explanation.ComposeCriticalNotice(reading.Interpretation); notice != "" {
-		c.addPersonal(sameParagraph, notice, c.citeReadings(reading)...)
-	}
+// hidesName reports a sensitive test that the question does not name.
+func (c *composer) hidesName(marker *biomarker.Biomarker) bool {
+	return marker.IsSensitive && !slices.Contains(c.question.ListBiomarkerCodes(), marker.Code)
+}
+
+func describeUnnamedResult(reading biomarker.Reading) string {
+	return fmt.Sprintf("the %s result of %s", strings.ToLower(reading.Biomarker.Panel.Name), calendar.FormatDate(reading.Date))
 }
 
 // addMeaning explains what a reading outside its range, or a qualitative one, can relate to.
 func (c *composer) addMeaning(reading biomarker.Reading) {
 	marker, interpretation := reading.Biomarker, reading.Interpretation
+	isNegativeScreen := isInRange(reading) && (interpretation.IsQualitative || marker.IsTumourMarker)
 	switch {
 	case interpretation.Flag == biomarker.FlagHigh || interpretation.IsPositive:
 		c.addGeneral(newParagraph, marker.Explanation.High, marker.Source)
-	case interpretation.Flag == biomarker.FlagLow || isInRange(reading) && (interpretation.IsQualitative || marker.IsTumourMarker):
+	case interpretation.Flag == biomarker.FlagLow || isNegativeScreen:
 		c.addGeneral(newParagraph, marker.Explanation.Low, marker.Source)
 	}
 }
@@ -65,29 +72,50 @@ func (c *composer) formatDatedQuantity(reading biomarker.Reading) string {
 
 // formatQuantity writes a reading as printed or, when the question names another unit, in both.
 func (c *composer) formatQuantity(reading biomarker.Reading) string {
-	measurement, unit := reading.Measurement, c.question.Unit
-	printedQuantity := biomarker.FormatMeasurement(measurement)
+	printedQuantity := biomarker.FormatMeasurement(reading.Measurement)
 	if reading.Interpretation.IsQualitative {
 		return "“" + printedQuantity + "”"
 	}
-	if unit == "" || measurement.Value == nil || unit == biomarker.NormalizeUnit(measurement.Unit) {
+	quantity, isConvertible := c.formatInAskedUnit(reading)
+	if !isConvertible || c.question.Unit == biomarker.NormalizeUnit(reading.Measurement.Unit) {
 		return printedQuantity
+	}
+	return fmt.Sprintf("%s (printed as %s)", quantity, printedQuantity)
+}
+
+// formatInAskedUnit returns false when the question names no unit that reading converts to.
+func (c *composer) formatInAskedUnit(reading biomarker.Reading) (string, bool) {
+	measurement, unit := reading.Measurement, c.question.Unit
+	if unit == "" || measurement.Value == nil {
+		return "", false
 	}
 	value, isConvertible := reading.Biomarker.ConvertValue(*measurement.Value, measurement.Unit, unit)
-	if !isConvertible {
-		return printedQuantity
-	}
-	return fmt.Sprintf("%s (printed as %s)", biomarker.FormatQuantity(value, biomarker.ChooseDecimals(value), unit), printedQuantity)
+	return formatComputedQuantity(value, unit), isConvertible
+}
+
+func formatComputedQuantity(value float64, unit string) string {
+	return biomarker.FormatQuantity(value, biomarker.ChooseDecimals(value), unit)
 }
 
 func (c *composer) citeReadings(readings ...biomarker.Reading) []citation.Citation {
 	var citations []citation.Citation
 	for _, reading := range readings {
 		if result, isFound := c.History.FindResult(reading.RowID); isFound {
-			citations = append(citations, citation.CiteResult(result))
+			citations = append(citations, c.citeResult(result))
 		}
 	}
 	return citations
+}
+
+func (c *composer) citeWithSource(reading biomarker.Reading) []citation.Citation {
+	return append(c.citeReadings(reading), citation.CiteSource(reading.Biomarker.Source))
+}
+
+func (c *composer) citeResult(result *report.Result) citation.Citation {
+	if c.hidesName(result.Biomarker) {
+		return citation.CiteResultWithoutName(result)
+	}
+	return citation.CiteResult(result)
 }
 
 func joinNames(readings []biomarker.Reading) string {

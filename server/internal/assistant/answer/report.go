@@ -14,25 +14,34 @@ import (
 
 func (c *composer) listAskedReports() []*report.Interpreted {
 	return c.listReportsInPeriod(func(interpreted *report.Interpreted) bool {
-		return c.question.Topic != question.TopicResults || len(interpreted.Results) > 0
+		return c.question.Topic != question.TopicResults || hasResults(interpreted)
 	})
 }
 
+// composeReportSummary covers every report of the selected date, since a screening often yields several.
 func (c *composer) composeReportSummary() {
-	for _, interpreted := range selectByIntent(c.listAskedReports(), c.question.Intent) {
-		introduction := fmt.Sprintf("Here is your %s.", describeReport(interpreted))
-		if interpreted.Date != nil {
-			introduction = fmt.Sprintf("Your %s%s was on %s.",
-				c.chooseQualifier(), describeReportType(interpreted), calendar.FormatDate(*interpreted.Date))
+	reports := selectByIntent(c, c.listAskedReports(), getReportDate)
+	slices.SortStableFunc(reports, func(left, right *report.Interpreted) int { return len(right.Results) - len(left.Results) })
+	for _, interpreted := range takeFirst(reports, maxListLength) {
+		if !hasResults(interpreted) && hasNarrative(interpreted) {
+			c.addConclusion(interpreted)
+		} else {
+			c.addReportSummary(interpreted)
 		}
-		citations := []citation.Citation{citation.CiteReport(interpreted)}
-		for index := range interpreted.Results {
-			if result := &interpreted.Results[index]; result.Interpretation.NeedsAttention && !result.NeedsReview() {
-				citations = append(citations, citation.CiteResult(result))
-			}
-		}
-		c.addPersonal(newParagraph, introduction+" "+interpreted.Summarize().Text, citations...)
 	}
+	c.addOpenItemsOf(filterItems(c.History.Reports, isUndated))
+}
+
+func (c *composer) addReportSummary(interpreted *report.Interpreted) {
+	citations := []citation.Citation{citation.CiteReport(interpreted)}
+	for index := range interpreted.Results {
+		if result := &interpreted.Results[index]; result.Interpretation.NeedsAttention && !result.NeedsReview() {
+			citations = append(citations, c.citeResult(result))
+		}
+	}
+	text := fmt.Sprintf("Your %s%s was on %s. %s",
+		c.chooseQualifier(), describeReportType(interpreted), calendar.FormatDate(*interpreted.Date), interpreted.Summarize().Text)
+	c.addPersonal(newParagraph, text, citations...)
 }
 
 func (c *composer) composeReportList() {
@@ -47,6 +56,7 @@ func (c *composer) composeReportList() {
 	if len(reports) > maxListLength {
 		c.addRemark(newParagraph, "You’ll find the earlier ones in your Locker.")
 	}
+	c.addOpenItemsOf(filterItems(c.History.Reports, isUndated))
 }
 
 // describeReport writes "blood test of 5 Mar 2026".
@@ -61,6 +71,10 @@ func describeReportType(interpreted *report.Interpreted) string {
 	return strings.ToLower(interpreted.Type.GetName())
 }
 
-func isExtracted(interpreted *report.Interpreted) bool {
-	return interpreted.Status.IsExtracted()
+func isUndated(interpreted *report.Interpreted) bool {
+	return interpreted.Date == nil
+}
+
+func hasResults(interpreted *report.Interpreted) bool {
+	return len(interpreted.Results) > 0
 }

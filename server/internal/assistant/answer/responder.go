@@ -60,7 +60,14 @@ func (r *Responder) AnswerQuestion(request Request) (Answer, error) {
 	if reply, isUrgent := urgentReplies[concern]; isUrgent {
 		return reply, nil
 	}
+	reply, err := r.answerFromRecords(request, concern)
+	if err != nil && concern == safety.ConcernPossibleEmergency {
+		return possibleEmergencyReply, nil //nolint:nilerr // A database failure must not withhold the advice.
+	}
+	return reply, err
+}
 
+func (r *Responder) answerFromRecords(request Request, concern safety.Concern) (Answer, error) {
 	previousTurn, err := request.LoadPreviousTurn()
 	if err != nil {
 		return Answer{}, err

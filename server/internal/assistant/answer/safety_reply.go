@@ -1,11 +1,6 @@
 package answer
 
-import (
-	"slices"
-
-	"terang/server/internal/assistant/safety"
-	"terang/server/internal/biomarker"
-)
+import "terang/server/internal/assistant/safety"
 
 var (
 	ambulance  = PhoneContact{Label: "Ambulance", Number: "995"}
@@ -52,7 +47,7 @@ var referralTexts = map[safety.Concern]string{
 func (c *composer) composeReferral(concern safety.Concern) {
 	c.addRemark(newParagraph, referralTexts[concern])
 
-	codes := slices.Concat(c.question.BiomarkerGroups...)
+	codes := c.question.ListBiomarkerCodes()
 	for _, condition := range c.Conditions.MatchConditions(c.question.Text) {
 		codes = append(codes, condition.BiomarkerCodes...)
 	}
@@ -60,12 +55,12 @@ func (c *composer) composeReferral(concern safety.Concern) {
 	readings := c.listLatestReadings(c.findMeasuredBiomarkers(codes))
 	if len(readings) == 0 {
 		introduction = "Separately, these results stood out and may be worth mentioning at the same visit:"
-		readings = filterItems(c.listLatestReadings(c.History.ListBiomarkers()), func(reading biomarker.Reading) bool {
-			return needsAttention(reading) && !reading.Biomarker.IsSensitive
-		})
+		readings = filterItems(c.listLatestReadings(c.History.ListBiomarkers()), needsAttention)
+		readings = takeFirst(sortBySeverity(readings), maxExplainedCount)
 	}
 	if len(readings) > 0 {
 		c.addRemark(newParagraph, introduction)
 		c.addReadingList(readings)
 	}
+	c.addOrganFindings()
 }

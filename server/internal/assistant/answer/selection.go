@@ -1,6 +1,7 @@
 package answer
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -11,7 +12,7 @@ import (
 
 // listMeasuredBiomarkers returns the biomarkers that the question names and the member has readings of.
 func (c *composer) listMeasuredBiomarkers() []*biomarker.Biomarker {
-	return c.findMeasuredBiomarkers(slices.Concat(c.question.BiomarkerGroups...))
+	return c.findMeasuredBiomarkers(c.question.ListBiomarkerCodes())
 }
 
 func (c *composer) findMeasuredBiomarkers(codes []string) []*biomarker.Biomarker {
@@ -26,61 +27,104 @@ func (c *composer) findMeasuredBiomarkers(codes []string) []*biomarker.Biomarker
 }
 
 func (c *composer) listLatestReadings(markers []*biomarker.Biomarker) []biomarker.Reading {
-	var readings []biomarker.Reading
+	var latestReadings []biomarker.Reading
 	for _, marker := range markers {
-		readings = append(readings, takeLast(c.History.ListReadings(marker.Code), 1)...)
+		if readings := c.History.ListReadings(marker.Code); len(readings) > 0 {
+			latestReadings = append(latestReadings, biomarker.SelectNewestReading(readings))
+		}
 	}
-	return readings
+	return latestReadings
 }
 
 // listAskedReadings returns, for each of markers, the reading that the question's time range and intent select.
 func (c *composer) listAskedReadings(markers []*biomarker.Biomarker) []biomarker.Reading {
 	var readings []biomarker.Reading
 	for _, marker := range markers {
-		readings = append(readings, selectByIntent(c.listReadingsInPeriod(marker), c.question.Intent)...)
+		if sameDayReadings := selectByIntent(c, c.listReadingsInPeriod(marker), getReadingDate); len(sameDayReadings) > 0 {
+			readings = append(readings, biomarker.SelectNewestReading(sameDayReadings))
+		}
 	}
 	return readings
 }
 
 func (c *composer) listReadingsInPeriod(marker *biomarker.Biomarker) []biomarker.Reading {
-	return filterByPeriod(c, c.History.ListReadings(marker.Code), func(reading biomarker.Reading) *time.Time {
-		return &reading.Date
-	})
+	return filterByPeriod(c, c.History.ListReadings(marker.Code), getReadingDate)
 }
 
-// listReportsInPeriod returns extracted reports, oldest first.
-func (c *composer) listReportsInPeriod(isKept func(*report.Interpreted) bool) []*report.Interpreted {
+// listDatedReports returns the extracted reports, oldest first. It leaves out an undated one, which may be
+// years old although it was uploaded last.
+func (c *composer) listDatedReports() []*report.Interpreted {
 	reports := filterItems(c.History.Reports, func(interpreted *report.Interpreted) bool {
-		return interpreted.Status.IsExtracted() && isKept(interpreted)
+		return interpreted.Status.IsExtracted() && interpreted.Date != nil
 	})
 	slices.Reverse(reports)
-	return filterByPeriod(c, reports, func(interpreted *report.Interpreted) *time.Time { return interpreted.Date })
+	return reports
+}
+
+func (c *composer) listReportsInPeriod(isKept func(*report.Interpreted) bool) []*report.Interpreted {
+	return filterByPeriod(c, filterItems(c.listDatedReports(), isKept), getReportDate)
 }
 
 // filterByPeriod keeps the items, given oldest first, that lie in the question's time range. An
 // empty range that includes today, such as "this year" in January, selects the latest item.
-func filterByPeriod[T any](c *composer, items []T, getDate func(T) *time.Time) []T {
+func filterByPeriod[T any](c *composer, items []T, getDate func(T) time.Time) []T {
 	period, hasPeriod := c.question.MergePeriods()
 	if !hasPeriod {
 		return items
 	}
-	itemsInPeriod := filterItems(items, func(item T) bool { return getDate(item) != nil && period.Contains(*getDate(item)) })
+	itemsInPeriod := filterItems(items, func(item T) bool { return period.Contains(getDate(item)) })
 	if len(itemsInPeriod) == 0 && period.Contains(c.Today) {
 		return takeLast(items, 1)
 	}
 	return itemsInPeriod
 }
 
-// selectByIntent returns the first, the previous or the latest of items, given oldest first, if it exists.
-func selectByIntent[T any](items []T, intent question.Intent) []T {
-	switch intent {
-	case question.IntentFirst:
-		return takeFirst(items, 1)
-	case question.IntentPrevious:
-		return takeLast(items[:max(0, len(items)-1)], 1)
-	default:
-		return takeLast(items, 1)
+// selectByIntent returns the items, given oldest first, of the first, the previous or the latest date.
+func selectByIntent[T any](c *composer, items []T, getDate func(T) time.Time) []T {
+	var dates []time.Time
+	for _, item := range items {
+		dates = append(dates, getDate(item))
 	}
+	dates = slices.CompactFunc(dates, time.Time.Equal)
+	index := len(dates) - 1
+	switch c.question.Intent {
+	case question.IntentFirst:
+		index = 0
+	case question.IntentPrevious:
+		index--
+	}
+	return filterItems(items, func(item T) bool { return index >= 0 && getDate(item).Equal(dates[index]) })
+}
+
+// sortBySeverity returns readings with the most severe first, then the newest, then the furthest out of range.
+// Readings that need no attention keep their order.
+func sortBySeverity(readings []biomarker.Reading) []biomarker.Reading {
+	computeDeviation := func(reading biomarker.Reading) float64 {
+		return biomarker.ComputeDeviation(reading.Measurement, reading.Interpretation)
+	}
+	return slices.SortedStableFunc(slices.Values(readings), func(left, right biomarker.Reading) int {
+		if order := cmp.Compare(right.GetSeverity(), left.GetSeverity()); order != 0 || !needsAttention(left) {
+			return order
+		}
+		return cmp.Or(compareDates(right, left), cmp.Compare(computeDeviation(right), computeDeviation(left)))
+	})
+}
+
+func compareDates(left, right biomarker.Reading) int {
+	return left.Date.Compare(right.Date)
+}
+
+func getReadingDate(reading biomarker.Reading) time.Time {
+	return reading.Date
+}
+
+func getReportDate(interpreted *report.Interpreted) time.Time {
+	return *interpreted.Date
+}
+
+// isSerious reports a reading that no answer about the member's results as a whole may leave out.
+func isSerious(reading biomarker.Reading) bool {
+	return reading.GetSeverity() >= biomarker.SeverityAbnormal
 }
 
 func needsAttention(reading biomarker.Reading) bool {

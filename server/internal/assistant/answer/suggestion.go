@@ -8,6 +8,7 @@ import (
 	"terang/server/internal/assistant/question"
 	"terang/server/internal/biomarker"
 	"terang/server/internal/metric"
+	"terang/server/internal/report"
 )
 
 const nextQuestionCount = 3
@@ -29,7 +30,7 @@ var biomarkerQuestions = []struct {
 // suggestOpeningQuestions returns questions about what stands out in the member's records.
 func (c *composer) suggestOpeningQuestions() []string {
 	var suggestions []string
-	if slices.ContainsFunc(c.History.Reports, isExtracted) {
+	if slices.ContainsFunc(c.History.Reports, func(stored *report.Interpreted) bool { return stored.Status.IsExtracted() }) {
 		suggestions = append(suggestions, "Summarise my latest report", "What should I ask my doctor?")
 	}
 	notableReadings := filterItems(c.listNotableReadings(c.History.ListBiomarkers()), func(reading biomarker.Reading) bool {

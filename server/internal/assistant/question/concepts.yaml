@@ -35,6 +35,9 @@ concepts:
     - eye on
     - focus|work on
     - weak spot|point|area
+    - anything|RECORD .. urgent|critical
+    - urgent|critical RECORD
+  BEFORE_REPORT: [before|around|leading|prior .. test|report|screening|checkup|bloodwork|draw]
 
   # "It" and "that", but not "this week" or "results that changed".
   BACK_REFERENCE:

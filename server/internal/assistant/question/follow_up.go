@@ -32,8 +32,8 @@ func (p *Parser) completeFollowUp(parsed Question, turn *Turn, tokens []phrase.T
 		}
 	case p.backReference.Matches(tokens):
 		var subjects Subjects
-		subjects.add(previous.Subjects)
-		subjects.add(parsed.Subjects)
+		subjects.addSubjects(previous.Subjects)
+		subjects.addSubjects(parsed.Subjects)
 		parsed.Subjects = subjects
 	}
 
@@ -42,7 +42,7 @@ func (p *Parser) completeFollowUp(parsed Question, turn *Turn, tokens []phrase.T
 	}
 	// "Is that high?" and "and HDL?" stay in the same period; "is it rising?" does not.
 	if len(parsed.Periods) == 0 && (parsed.Intent == "" || parsed.Intent == IntentStatus) {
-		parsed.Periods = previous.Periods
+		parsed.Periods, parsed.IsBeforeReport = previous.Periods, parsed.IsBeforeReport || previous.IsBeforeReport
 	} else if parsed.Intent == "" && !parsed.IsEmpty() {
 		parsed.Intent = IntentValue
 	}

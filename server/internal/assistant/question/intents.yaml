@@ -53,6 +53,12 @@ intents:
   - value: lowest
     match: [lowest|min|minimum|shortest|least|fewest, all time low]
 
+  - value: past_flags
+    match:
+      - ever have|=had|been|be|get|got|go|gone .. ADVERSE
+      - ever ADVERSE
+      - been|=had .. ADVERSE .. before $
+
   - value: strengths
     match:
       - strength|proud|strongest|best
@@ -63,12 +69,12 @@ intents:
       - which|what RECORD .. is|are|was|were|look normal|good|fine|okay|healthy
       - which|what .. is|are|was|were in|within .. range
       - any =positives
-      - what|which|anything .. =improved
+      - what|which|anything .. =improved|=improving
       - what|which|anything .. get|got better $
       - what|which .. stay|remain
 
   - value: declines
-    match: [what|which|anything .. get|got|gotten worse, what|which|anything .. =worsened, wrong direction]
+    match: [what|which|anything .. get|got|gotten worse, what|which|anything .. =worsened|=worsening, wrong direction]
 
   - value: change
     match:

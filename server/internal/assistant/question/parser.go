@@ -26,8 +26,8 @@ type Parser struct {
 	classifyFlag   classifier[biomarker.Flag]
 	classifyUnit   classifier[string]
 
-	outOfScope, unsupportedSubject, otherPersonsRecord, ownInterest   phrase.Pattern
-	firstPerson, possessive, backReference, continuation, wholeRecord phrase.Pattern
+	outOfScope, unsupportedSubject, otherPersonsRecord, ownInterest, beforeReport phrase.Pattern
+	firstPerson, possessive, backReference, continuation, wholeRecord             phrase.Pattern
 }
 
 // unknownToken replaces each content word outside the vocabulary, so that patterns can refer to one.
@@ -67,6 +67,7 @@ func NewParser(
 		unsupportedSubject: compiler.Compile("UNSUPPORTED_SUBJECT"),
 		otherPersonsRecord: compiler.Compile("OTHER_PERSONS_RECORD"),
 		ownInterest:        compiler.Compile("OWN_INTEREST"),
+		beforeReport:       compiler.Compile("BEFORE_REPORT"),
 		firstPerson:        compiler.Compile("FIRST_PERSON"),
 		possessive:         compiler.Compile("my subject"),
 		backReference:      compiler.Compile("BACK_REFERENCE"),
@@ -98,7 +99,7 @@ func (p *Parser) Parse(text string, previous *Turn, today time.Time) (Question, 
 	parsed := Question{
 		Intent: p.classifyIntent(tokens), Topic: p.classifyTopic(tokens), Subjects: subjects,
 		Periods: periods, Unit: p.classifyUnit(tokens), Flag: p.classifyFlag(tokens), Text: text,
-		IsPossessive: p.possessive.Matches(tokens),
+		IsPossessive: p.possessive.Matches(tokens), IsBeforeReport: p.beforeReport.Matches(tokens),
 	}
 	isAboutOtherPerson := p.otherPersonsRecord.Matches(tokens) && !p.ownInterest.Matches(tokens)
 	if isAboutOtherPerson || p.outOfScope.Matches(tokens) || p.namesUnsupportedSubject(parsed, tokens) {

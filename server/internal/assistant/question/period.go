@@ -17,10 +17,12 @@ import (
 type Period = metric.Window
 
 const (
-	monthExpression = `(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`
-	yearExpression  = `((?:19|20)\d\d)`
-	unitExpression  = `(day|night|week|fortnight|month|quarter|year)s?`
-	countExpression = `([1-9]\d{0,2}|an?|one|two|couple of|three|few|four|five|six|seven|ten|twelve|thirty|ninety)`
+	dayExpression         = `([12]\d|3[01]|0?[1-9])`
+	monthNumberExpression = `(1[0-2]|0?[1-9])`
+	monthExpression       = `(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`
+	yearExpression        = `((?:19|20)\d\d)`
+	unitExpression        = `(day|night|week|fortnight|month|quarter|year)s?`
+	countExpression       = `([1-9]\d{0,2}|an?|one|two|couple of|three|few|four|five|six|seven|ten|twelve|thirty|ninety)`
 )
 
 // earliestDate starts a period that has no stated start.
@@ -49,7 +51,13 @@ func newPeriodRule(expression string, resolve func(periodContext, []string) Peri
 
 // An earlier rule claims its text first, so "march 2025" is not also read as "2025".
 var periodRules = []periodRule{
-	newPeriodRule(`([12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)? (?:of )?`+monthExpression+`(?: `+yearExpression+`)?`,
+	newPeriodRule(dayExpression+` `+monthNumberExpression+` `+yearExpression, func(_ periodContext, groups []string) Period {
+		return parseNumericDate(groups[2], groups[1], groups[0])
+	}),
+	newPeriodRule(yearExpression+` `+monthNumberExpression+` `+dayExpression, func(_ periodContext, groups []string) Period {
+		return parseNumericDate(groups[0], groups[1], groups[2])
+	}),
+	newPeriodRule(dayExpression+`(?:st|nd|rd|th)? (?:of )?`+monthExpression+`(?: `+yearExpression+`)?`,
 		func(context periodContext, groups []string) Period {
 			monthStart := context.findMonth(groups[1], groups[2]).Start
 			return findEnclosingPeriod(monthStart.AddDate(0, 0, parseCount(groups[0])-1), "day")
@@ -94,7 +102,8 @@ var periodRules = []periodRule{
 }
 
 // notPeriodPattern matches words that only resemble a period: "may I", "2000 steps", "45 years old".
-var notPeriodPattern = regexp.MustCompile(`\b(?:may (?:i|be|have|not|it|affect|cause|help)|\d000 subject|(?:night|day) before (?:the|my|a)|\d+ years? old)\b`)
+var notPeriodPattern = regexp.MustCompile(
+	`\b(?:may (?:i|be|have|not|it|affect|cause|help)|\d000 subject|(?:night|day) before (?:the|my|a)|\d+ years? old)\b`)
 
 // parsePeriods returns the time ranges that tokens name, in the order in which they were typed.
 func parsePeriods(tokens []phrase.Token, context periodContext) []Period {
@@ -128,6 +137,10 @@ func applyPreposition(preposition string, period Period, today time.Time) Period
 	default:
 		return period
 	}
+}
+
+func parseNumericDate(year, month, day string) Period {
+	return findEnclosingPeriod(calendar.NewDate(parseCount(year), time.Month(parseCount(month)), parseCount(day)), "day")
 }
 
 // parseCount reads digits or a number word. "A", "one" and an absent count are 1.

@@ -2,6 +2,7 @@
 package question
 
 import (
+	"slices"
 	"time"
 
 	"terang/server/internal/biomarker"
@@ -11,10 +12,11 @@ import (
 // Intent is what a question asks about its subjects.
 type Intent string
 
-// The intents. intents.yaml lists the phrases of each.
+// Values of Intent. intents.yaml lists the phrases of each.
 const (
 	IntentValue           Intent = "value"
 	IntentStatus          Intent = "status"
+	IntentPastFlags       Intent = "past_flags"
 	IntentTrend           Intent = "trend"
 	IntentChange          Intent = "change"
 	IntentDeclines        Intent = "declines"
@@ -38,7 +40,7 @@ const (
 // Topic is a whole kind of record that a question names.
 type Topic string
 
-// The topics.
+// Values of Topic.
 const (
 	TopicNone      Topic = ""
 	TopicReports   Topic = "reports"
@@ -59,6 +61,8 @@ type Question struct {
 	Unit string `json:"unit,omitempty"`
 	// Flag is the side of the range that the question names, as in "is it high?".
 	Flag biomarker.Flag `json:"flag,omitempty"`
+	// IsBeforeReport is set when the question is about the days that led up to a test.
+	IsBeforeReport bool `json:"isBeforeReport,omitempty"`
 	// IsVague is set when the text is a sentence of which too little was recognised to be sure of its meaning.
 	IsVague bool `json:"-"`
 	// IsPossessive is set when a subject follows "my".
@@ -73,11 +77,18 @@ type Subjects struct {
 	Metrics         []metric.Key `json:"metrics,omitempty"`
 	// Terms holds names of glossary terms.
 	Terms []string `json:"terms,omitempty"`
+	// OrganWords holds the words that a written report uses for the named organs.
+	OrganWords []string `json:"organWords,omitempty"`
 }
 
 // IsEmpty reports whether nothing specific is named.
 func (s Subjects) IsEmpty() bool {
 	return len(s.BiomarkerGroups)+len(s.Metrics)+len(s.Terms) == 0
+}
+
+// ListBiomarkerCodes returns each code of BiomarkerGroups once.
+func (s Subjects) ListBiomarkerCodes() []string {
+	return appendDistinct(nil, slices.Concat(s.BiomarkerGroups...)...)
 }
 
 // Turn is an earlier question with the date of the first record that its answer cited.

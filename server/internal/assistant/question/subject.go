@@ -65,7 +65,7 @@ func newSubjectFinder(
 
 func resolveSubjects(catalogue *biomarker.Catalogue, definition subjectDefinition) (Subjects, error) {
 	codes := definition.Biomarkers
-	for _, code := range codes {
+	for _, code := range slices.Concat(codes, definition.RelatedBiomarkers) {
 		if _, isKnown := catalogue.FindBiomarker(code); !isKnown {
 			return Subjects{}, fmt.Errorf("subjects.yaml names unknown biomarker %q", code)
 		}
@@ -75,7 +75,8 @@ func resolveSubjects(catalogue *biomarker.Catalogue, definition subjectDefinitio
 			codes = appendDistinct(codes, marker.Code)
 		}
 	}
-	subjects := Subjects{Metrics: definition.Metrics, Terms: definition.Terms}
+	codes = appendDistinct(codes, definition.RelatedBiomarkers...)
+	subjects := Subjects{Metrics: definition.Metrics, Terms: definition.Terms, OrganWords: definition.OrganWords}
 	if len(codes) > 0 {
 		subjects.BiomarkerGroups = [][]string{codes}
 	}
@@ -110,7 +111,7 @@ func (f *subjectFinder) extractSubjects(tokens []phrase.Token) (Subjects, []phra
 		} else {
 			maskedTokens = append(maskedTokens, subjectToken)
 		}
-		subjects.add(named)
+		subjects.addSubjects(named)
 		start = end
 	}
 	return subjects, maskedTokens
@@ -141,10 +142,11 @@ func (f *subjectFinder) matchLongestName(tokens []phrase.Token, start int) (Subj
 	return named, longestEnd
 }
 
-func (s *Subjects) add(other Subjects) {
+func (s *Subjects) addSubjects(other Subjects) {
 	s.BiomarkerGroups = append(s.BiomarkerGroups, other.BiomarkerGroups...)
 	s.Metrics = appendDistinct(s.Metrics, other.Metrics...)
 	s.Terms = appendDistinct(s.Terms, other.Terms...)
+	s.OrganWords = appendDistinct(s.OrganWords, other.OrganWords...)
 }
 
 func appendDistinct[T comparable](items []T, additions ...T) []T {

@@ -1,6 +1,8 @@
 # Catalogue aliases that are everyday words in a question.
 ignored_aliases:
   - appearance
+  - average blood glucose
+  - average glucose
   - blood
   - cast
   - clarity
@@ -19,7 +21,8 @@ ignored_aliases:
   - sg
   - wt
 
-# Lay terms. The longest match wins. A panel's biomarkers follow those that are listed.
+# Lay terms. The longest match wins. Results are listed in the order of biomarkers, panel and
+# related_biomarkers. organ_words selects the written reports that belong beside them.
 subjects:
   # These phrases name nothing, although they contain a name.
   - match:
@@ -63,6 +66,8 @@ subjects:
   - match: [kidney|renal|rft|kft, kidney|renal function|panel|profile]
     biomarkers: [creatinine, egfr]
     panel: kidney
+    related_biomarkers: [urine_protein, urine_blood]
+    organ_words: [kidney, kidneys, renal, hydronephrosis]
   - match: [creatine]
     biomarkers: [creatinine]
   - match: [gout]
@@ -70,8 +75,11 @@ subjects:
   - match: [liver|hepatic|lft|lfts|transaminase, liver function|enzyme|panel|profile, fatty liver]
     biomarkers: [alt, ast, ggt]
     panel: liver
+    related_biomarkers: [hbsag, anti_hcv]
+    organ_words: [liver, hepatic, steatosis, hepatomegaly, cirrhosis]
   - match: [thyroid|tft, thyroid function|hormone|panel|profile]
     panel: thyroid
+    organ_words: [thyroid, goitre]
   - match: [fbc|cbc, blood count|cell, full|complete blood count]
     biomarkers: [haemoglobin, white_cell_count, platelet_count]
     panel: full_blood_count
@@ -102,6 +110,7 @@ subjects:
   - match: [heart|cardiac|cardiovascular|artery, heart health|disease|attack]
     biomarkers: [ldl_cholesterol, hdl_cholesterol, systolic_blood_pressure, triglycerides, hs_crp]
     panel: cardiac
+    organ_words: [heart, cardiac, coronary, cardiomegaly, ecg]
   - match: [troponin]
     biomarkers: [hs_troponin_i, hs_troponin_t]
   - match: [hormone]
@@ -114,8 +123,10 @@ subjects:
     panel: tumour_markers
   - match: [prostate]
     biomarkers: [psa_total, psa_free]
+    organ_words: [prostate, prostatic, prostatomegaly]
   - match: [pancreas|pancreatic]
     biomarkers: [amylase, lipase]
+    organ_words: [pancreas, pancreatic]
   - match: [hepatitis|hep]
     panel: hepatitis_serology
   - match: [hepatitis|hep b, hbv]

@@ -34,11 +34,13 @@ type vocabulary struct {
 }
 
 type subjectDefinition struct {
-	Match      []string     `yaml:"match"`
-	Biomarkers []string     `yaml:"biomarkers"`
-	Panel      string       `yaml:"panel"`
-	Metrics    []metric.Key `yaml:"metrics"`
-	Terms      []string     `yaml:"terms"`
+	Match             []string     `yaml:"match"`
+	Biomarkers        []string     `yaml:"biomarkers"`
+	Panel             string       `yaml:"panel"`
+	Metrics           []metric.Key `yaml:"metrics"`
+	Terms             []string     `yaml:"terms"`
+	RelatedBiomarkers []string     `yaml:"related_biomarkers"`
+	OrganWords        []string     `yaml:"organ_words"`
 }
 
 type ruleDefinition[T any] struct {
