@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"terang/server/internal/assistant/answer"
 	"terang/server/internal/calendar"
 	"terang/server/internal/metric"
 	"terang/server/internal/report"

@@ -19,7 +19,7 @@ import (
 //	^ and $    the start and the end of the text
 type Compiler struct {
 	conceptExpressions map[string][]string
-	patternsByName     map[string]Pattern
+	patternsByName     map[string]indexedPattern
 	words              []string
 	err                error
 }
@@ -28,23 +28,19 @@ type Compiler struct {
 func NewCompiler(conceptExpressions map[string][]string) *Compiler {
 	return &Compiler{
 		conceptExpressions: conceptExpressions,
-		patternsByName: map[string]Pattern{
-			"NUMBER": matchToken(Token.IsNumber),
-			"WORD":   matchToken(func(Token) bool { return true }),
-			"..":     matchGap,
-			"^":      matchTextStart,
-			"$":      matchTextEnd,
+		patternsByName: map[string]indexedPattern{
+			"NUMBER": {match: matchToken(Token.IsNumber)},
+			"WORD":   {match: matchToken(func(Token) bool { return true })},
+			"..":     {match: matchGap},
+			"^":      {match: matchTextStart},
+			"$":      {match: matchTextEnd},
 		},
 	}
 }
 
 // Compile returns a pattern that matches any of expressions. Err reports an invalid expression.
 func (c *Compiler) Compile(expressions ...string) Pattern {
-	var alternatives []Pattern
-	for _, expression := range expressions {
-		alternatives = append(alternatives, c.compileSequence(expression))
-	}
-	return matchAlternatives(alternatives)
+	return c.compileExpressions(expressions).match
 }
 
 // Err returns the errors of all expressions compiled so far.
@@ -57,24 +53,33 @@ func (c *Compiler) ListWords() []string {
 	return c.words
 }
 
-func (c *Compiler) compileSequence(expression string) Pattern {
+func (c *Compiler) compileExpressions(expressions []string) indexedPattern {
+	var alternatives []indexedPattern
+	for _, expression := range expressions {
+		alternatives = append(alternatives, c.compileSequence(expression))
+	}
+	return indexAlternatives(alternatives)
+}
+
+func (c *Compiler) compileSequence(expression string) indexedPattern {
 	element, rest, hasRest := strings.Cut(expression, " ")
-	var alternatives []Pattern
+	var alternatives []indexedPattern
 	for term := range strings.SplitSeq(element, "|") {
 		alternatives = append(alternatives, c.compileTerm(term))
 	}
-	if !hasRest {
-		return matchAlternatives(alternatives)
+	sequence := indexAlternatives(alternatives)
+	if hasRest {
+		sequence.match = matchSequence(sequence.match, c.compileSequence(rest).match)
 	}
-	return matchSequence(matchAlternatives(alternatives), c.compileSequence(rest))
+	return sequence
 }
 
-func (c *Compiler) compileTerm(term string) Pattern {
+func (c *Compiler) compileTerm(term string) indexedPattern {
 	if pattern, isCompiled := c.patternsByName[term]; isCompiled {
 		return pattern
 	}
 	if expressions, isConcept := c.conceptExpressions[term]; isConcept {
-		c.patternsByName[term] = c.Compile(expressions...)
+		c.patternsByName[term] = c.compileExpressions(expressions)
 		return c.patternsByName[term]
 	}
 
@@ -83,9 +88,7 @@ func (c *Compiler) compileTerm(term string) Pattern {
 		c.err = errors.Join(c.err, fmt.Errorf("term %q is neither a word nor a concept", term))
 	}
 	c.words = append(c.words, word)
-	if isExact {
-		return matchToken(func(token Token) bool { return token.Word == word })
-	}
 	stem := newToken(word).Stem
-	return matchToken(func(token Token) bool { return token.Stem == stem })
+	isMatch := func(token Token) bool { return token.Stem == stem && (!isExact || token.Word == word) }
+	return indexedPattern{match: matchToken(isMatch), firstStems: []string{stem}}
 }

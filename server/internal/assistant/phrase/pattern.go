@@ -44,16 +44,6 @@ func matchToken(isMatch func(Token) bool) Pattern {
 	}
 }
 
-func matchAlternatives(alternatives []Pattern) Pattern {
-	return func(tokens []Token, start int) []int {
-		var ends []int
-		for _, alternative := range alternatives {
-			ends = append(ends, alternative(tokens, start)...)
-		}
-		return ends
-	}
-}
-
 func matchSequence(first, rest Pattern) Pattern {
 	return func(tokens []Token, start int) []int {
 		var ends []int

@@ -52,6 +52,12 @@ func TestParseResolvesNameToBiomarker(t *testing.T) {
 	}
 }
 
+func TestParseListsARepeatedNameOnce(t *testing.T) {
+	parsed := parseQuestion(t, createParser(t), "What is my ALT, and is my ALT high?")
+
+	assert.Equal(t, [][]string{{"alt"}}, parsed.BiomarkerGroups)
+}
+
 func TestParsePrefersLongestName(t *testing.T) {
 	parsed := parseQuestion(t, createParser(t), "my heart rate variability")
 

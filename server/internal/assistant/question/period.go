@@ -118,8 +118,8 @@ func parsePeriods(tokens []phrase.Token, context periodContext) []Period {
 			period := applyPreposition(groups[1], rule.resolve(context, groups[2:]), context.today)
 			index, _ := slices.BinarySearch(offsets, location[0])
 			offsets, periods = slices.Insert(offsets, index, location[0]), slices.Insert(periods, index, period)
+			text = text[:location[0]] + eraseText(text[location[0]:location[1]]) + text[location[1]:]
 		}
-		text = rule.pattern.ReplaceAllStringFunc(text, eraseText)
 	}
 	return periods
 }

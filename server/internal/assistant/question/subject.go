@@ -143,7 +143,11 @@ func (f *subjectFinder) matchLongestName(tokens []phrase.Token, start int) (Subj
 }
 
 func (s *Subjects) addSubjects(other Subjects) {
-	s.BiomarkerGroups = append(s.BiomarkerGroups, other.BiomarkerGroups...)
+	for _, codes := range other.BiomarkerGroups {
+		if !slices.ContainsFunc(s.BiomarkerGroups, func(group []string) bool { return slices.Equal(group, codes) }) {
+			s.BiomarkerGroups = append(s.BiomarkerGroups, codes)
+		}
+	}
 	s.Metrics = appendDistinct(s.Metrics, other.Metrics...)
 	s.Terms = appendDistinct(s.Terms, other.Terms...)
 	s.OrganWords = appendDistinct(s.OrganWords, other.OrganWords...)
