@@ -14,6 +14,7 @@ export const locker = {
     title: 'Share reports',
     subtitle: 'Choose the ones to put in a link.',
     cancel: 'Cancel sharing',
+    selectAll: 'Select all',
     existingLinks: 'See your shared links',
     submit: (count: number): string =>
       count === 0 ? 'Choose reports to share' : `Share ${formatCount(count, 'report')}`,

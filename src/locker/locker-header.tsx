@@ -55,7 +55,12 @@ export function BrowsingHeader({ reports, onShare }: BrowsingHeaderProps): React
   );
 }
 
-export function SelectionHeader({ onCancel }: { onCancel: () => void }): ReactElement {
+interface SelectionHeaderProps {
+  onSelectAll: () => void;
+  onCancel: () => void;
+}
+
+export function SelectionHeader({ onSelectAll, onCancel }: SelectionHeaderProps): ReactElement {
   useAndroidBack(onCancel);
   return (
     <View>
@@ -66,12 +71,14 @@ export function SelectionHeader({ onCancel }: { onCancel: () => void }): ReactEl
           <IconButton icon={X} accessibilityLabel={text.selection.cancel} onPress={onCancel} />
         }
       />
-      <TextButton
-        label={text.selection.existingLinks}
-        icon={Link}
-        className="-my-2 self-start"
-        onPress={() => router.push('/shares')}
-      />
+      <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
+        <TextButton
+          label={text.selection.existingLinks}
+          icon={Link}
+          onPress={() => router.push('/shares')}
+        />
+        <TextButton label={text.selection.selectAll} onPress={onSelectAll} />
+      </View>
     </View>
   );
 }

@@ -115,6 +115,17 @@ describe('selection', () => {
     expect(getPathname()).toBe(`/shares/new?reportIds=${xRay.id}`);
   });
 
+  it('selects all the reports that match the filter', async () => {
+    const { getPathname } = await renderLocker();
+    await pressButton('Share');
+    await pressControl('radio', 'Radiology');
+
+    await pressButton('Select all');
+    await pressButton('Share 1 report');
+
+    expect(getPathname()).toBe(`/shares/new?reportIds=${xRay.id}`);
+  });
+
   it('starts with a long press', async () => {
     await renderLocker();
 

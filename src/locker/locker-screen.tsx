@@ -47,6 +47,7 @@ function ShareButton({ selectedIds, onShared }: ShareButtonProps): ReactElement 
   return (
     <Button
       label={text.selection.submit(selectedIds.length)}
+      className="mb-3"
       isDisabled={!isOnline || selectedIds.length === 0}
       onPress={() => {
         openNewShare(selectedIds);
@@ -61,6 +62,7 @@ export function LockerScreen(): ReactElement {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const reports = selectedIds ? allReports.filter(isExtracted) : allReports;
+  const matchingReports = filterReports(reports, filter);
   const endSelection = (): void => setSelectedIds(null);
 
   return (
@@ -68,7 +70,7 @@ export function LockerScreen(): ReactElement {
       footer={selectedIds && <ShareButton selectedIds={selectedIds} onShared={endSelection} />}
     >
       <ScreenList
-        data={buildLockerItems(filterReports(reports, filter))}
+        data={buildLockerItems(matchingReports)}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={({ item }) => (
@@ -83,7 +85,10 @@ export function LockerScreen(): ReactElement {
         ListHeaderComponent={
           <View className="gap-card-gap">
             {selectedIds ? (
-              <SelectionHeader onCancel={endSelection} />
+              <SelectionHeader
+                onSelectAll={() => setSelectedIds(matchingReports.map(({ id }) => id))}
+                onCancel={endSelection}
+              />
             ) : (
               <BrowsingHeader reports={reports} onShare={() => setSelectedIds([])} />
             )}
