@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 // Packages that publish untranspiled source, as prefixes of their names.
 const TRANSPILED_PACKAGES = [
   '@?expo',
@@ -37,4 +41,8 @@ process.env.TZ = 'Asia/Singapore';
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Each test file loads the whole app, and a worker never frees those modules.
+  workerIdleMemoryLimit: '1GB',
 };
