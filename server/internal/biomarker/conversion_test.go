@@ -32,7 +32,8 @@ func TestConvertValueMatchesPublishedEquivalents(t *testing.T) {
 		{"bmi", 23.4, "", "kg/m2", "23.4", 1},
 	}
 	for _, testCase := range cases {
-		actual, isConvertible := findTestBiomarker(t, testCase.code).ConvertValue(testCase.value, testCase.fromUnit, testCase.toUnit)
+		actual, isConvertible := findTestBiomarker(t, testCase.code).ConvertValue(testCase.value, testCase.fromUnit,
+			testCase.toUnit)
 		require.True(t, isConvertible, testCase)
 		assert.Equal(t, testCase.expected, FormatNumber(actual, testCase.decimals), testCase)
 	}
@@ -106,6 +107,7 @@ func TestIsPlausibleAppliesLimitsInPrintedUnit(t *testing.T) {
 		{"hbsag", -0.1, "S/CO", false},
 	}
 	for _, testCase := range cases {
-		assert.Equal(t, testCase.expected, findTestBiomarker(t, testCase.code).IsPlausible(testCase.value, testCase.unit), testCase)
+		assert.Equal(t, testCase.expected, findTestBiomarker(t, testCase.code).IsPlausible(testCase.value, testCase.unit),
+			testCase)
 	}
 }

@@ -12,7 +12,8 @@ func assertCriticalBeyondLimits(t *testing.T, limitsByCode map[string]float64, o
 	for code, limit := range limitsByCode {
 		unit := findTestBiomarker(t, code).CanonicalUnit
 		for value, expected := range map[float64]bool{limit - outwardStep: false, limit: false, limit + outwardStep: true} {
-			assert.Equal(t, expected, interpretMeasurement(t, code, buildMeasurement(value, unit)).IsCritical, "%s %v", code, value)
+			assert.Equal(t, expected, interpretMeasurement(t, code, buildMeasurement(value, unit)).IsCritical, "%s %v", code,
+				value)
 		}
 	}
 }

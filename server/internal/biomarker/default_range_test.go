@@ -8,13 +8,15 @@ import (
 
 func TestDefaultRangesFollowSingaporeCutOffs(t *testing.T) {
 	expectedFlagsByCode := map[string]map[float64]Flag{
-		"glucose_fasting":          {5.9: FlagNormal, 6: FlagNormal, 6.1: FlagHigh},
-		"hba1c":                    {5.9: FlagNormal, 6: FlagNormal, 6.1: FlagHigh},
-		"total_cholesterol":        {5.19: FlagNormal, 5.2: FlagHigh, 5.21: FlagHigh},
-		"ldl_cholesterol":          {3.39: FlagNormal, 3.4: FlagHigh, 3.41: FlagHigh},
-		"hdl_cholesterol":          {0.99: FlagLow, 1: FlagNormal, 1.01: FlagNormal},
-		"triglycerides":            {1.69: FlagNormal, 1.7: FlagNormal, 1.71: FlagHigh},
-		"bmi":                      {18.4: FlagLow, 18.5: FlagNormal, 18.6: FlagNormal, 22.8: FlagNormal, 22.9: FlagNormal, 23: FlagHigh},
+		"glucose_fasting":   {5.9: FlagNormal, 6: FlagNormal, 6.1: FlagHigh},
+		"hba1c":             {5.9: FlagNormal, 6: FlagNormal, 6.1: FlagHigh},
+		"total_cholesterol": {5.19: FlagNormal, 5.2: FlagHigh, 5.21: FlagHigh},
+		"ldl_cholesterol":   {3.39: FlagNormal, 3.4: FlagHigh, 3.41: FlagHigh},
+		"hdl_cholesterol":   {0.99: FlagLow, 1: FlagNormal, 1.01: FlagNormal},
+		"triglycerides":     {1.69: FlagNormal, 1.7: FlagNormal, 1.71: FlagHigh},
+		"bmi": {
+			18.4: FlagLow, 18.5: FlagNormal, 18.6: FlagNormal, 22.8: FlagNormal, 22.9: FlagNormal, 23: FlagHigh,
+		},
 		"systolic_blood_pressure":  {129: FlagNormal, 130: FlagHigh, 131: FlagHigh},
 		"diastolic_blood_pressure": {84: FlagNormal, 85: FlagHigh, 86: FlagHigh},
 	}
@@ -35,7 +37,8 @@ func TestDefaultRangeDependsOnSex(t *testing.T) {
 	waist := findTestBiomarker(t, "waist_circumference")
 	for sex, expectedFlags := range expectedFlagsBySex {
 		for value, expectedFlag := range expectedFlags {
-			assert.Equal(t, expectedFlag, waist.Interpret(buildMeasurement(value, "cm"), Demographics{Sex: sex}).Flag, "%s %v", sex, value)
+			assert.Equal(t, expectedFlag, waist.Interpret(buildMeasurement(value, "cm"), Demographics{Sex: sex}).Flag,
+				"%s %v", sex, value)
 		}
 	}
 }

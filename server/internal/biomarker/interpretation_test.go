@@ -35,7 +35,8 @@ func TestInterpretDoesNotTreatMissingBoundAsZero(t *testing.T) {
 func TestInterpretLeavesUnknownUnitUnflaggedAndUnconverted(t *testing.T) {
 	for _, unit := range []string{"mg", "U/L", ""} {
 		actual := interpretMeasurement(t, "glucose", Measurement{Value: new(130.0), Unit: unit, Range: buildRange(70, 99)})
-		assert.Equal(t, Interpretation{Flag: FlagUnknown, Range: buildRange(70, 99), RangeSource: RangeSourceReport}, actual, unit)
+		assert.Equal(t, Interpretation{Flag: FlagUnknown, Range: buildRange(70, 99), RangeSource: RangeSourceReport}, actual,
+			unit)
 	}
 }
 
@@ -55,7 +56,8 @@ func TestInterpretLeavesInvalidMeasurementUnflagged(t *testing.T) {
 func TestInterpretComparesAssayUnitWithPrintedRangeOnly(t *testing.T) {
 	printedRange := Range{High: new(0.99)}
 	actual := interpretMeasurement(t, "hbsag", Measurement{Value: new(250.0), Unit: "S/CO", Range: printedRange})
-	assert.Equal(t, Interpretation{Flag: FlagHigh, NeedsAttention: true, Range: printedRange, RangeSource: RangeSourceReport}, actual)
+	assert.Equal(t, Interpretation{Flag: FlagHigh, NeedsAttention: true, Range: printedRange,
+		RangeSource: RangeSourceReport}, actual)
 }
 
 func TestInterpretKeepsBenignFlagWithoutAttention(t *testing.T) {
@@ -76,7 +78,8 @@ func TestInterpretKeepsBenignFlagWithoutAttention(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		unit := findTestBiomarker(t, testCase.code).CanonicalUnit
-		actual := interpretMeasurement(t, testCase.code, Measurement{Value: &testCase.value, Unit: unit, Range: testCase.printedRange})
+		actual := interpretMeasurement(t, testCase.code,
+			Measurement{Value: &testCase.value, Unit: unit, Range: testCase.printedRange})
 		assert.Equal(t, testCase.expectedFlag, actual.Flag, testCase.code)
 		assert.Equal(t, testCase.expectedAttention, actual.NeedsAttention, testCase.code)
 	}
@@ -91,13 +94,25 @@ func TestInterpretWeighsPrintedFlag(t *testing.T) {
 		expectedSource    RangeSource
 		expectedAttention bool
 	}{
-		"agrees with default":   {"ldl_cholesterol", buildMeasurement(4, "mmol/L"), PrintedFlagHigh, FlagHigh, RangeSourceCatalogue, true},
-		"contradicts default":   {"ldl_cholesterol", buildMeasurement(3, "mmol/L"), PrintedFlagHigh, FlagHigh, RangeSourceNone, true},
-		"is benign":             {"ldl_cholesterol", buildMeasurement(1, "mmol/L"), PrintedFlagLow, FlagLow, RangeSourceNone, false},
-		"has no direction":      {"ldl_cholesterol", buildMeasurement(3, "mmol/L"), PrintedFlagAbnormal, FlagUnknown, RangeSourceNone, true},
-		"no default exists":     {"cortisol", buildMeasurement(90, "nmol/L"), PrintedFlagLow, FlagLow, RangeSourceNone, true},
-		"unit is unknown":       {"ldl_cholesterol", buildMeasurement(4, "mg"), PrintedFlagHigh, FlagUnknown, RangeSourceNone, true},
-		"result shows immunity": {"anti_hbs", Measurement{ValueText: "Reactive"}, PrintedFlagAbnormal, FlagNormal, RangeSourceNone, false},
+		"agrees with default": {
+			"ldl_cholesterol", buildMeasurement(4, "mmol/L"), PrintedFlagHigh, FlagHigh, RangeSourceCatalogue, true,
+		},
+		"contradicts default": {
+			"ldl_cholesterol", buildMeasurement(3, "mmol/L"), PrintedFlagHigh, FlagHigh, RangeSourceNone, true,
+		},
+		"is benign": {
+			"ldl_cholesterol", buildMeasurement(1, "mmol/L"), PrintedFlagLow, FlagLow, RangeSourceNone, false,
+		},
+		"has no direction": {
+			"ldl_cholesterol", buildMeasurement(3, "mmol/L"), PrintedFlagAbnormal, FlagUnknown, RangeSourceNone, true,
+		},
+		"no default exists": {"cortisol", buildMeasurement(90, "nmol/L"), PrintedFlagLow, FlagLow, RangeSourceNone, true},
+		"unit is unknown": {
+			"ldl_cholesterol", buildMeasurement(4, "mg"), PrintedFlagHigh, FlagUnknown, RangeSourceNone, true,
+		},
+		"result shows immunity": {
+			"anti_hbs", Measurement{ValueText: "Reactive"}, PrintedFlagAbnormal, FlagNormal, RangeSourceNone, false,
+		},
 		"contradicts printed range": {
 			"sodium", Measurement{Value: new(140.0), Unit: "mmol/L", Range: buildRange(135, 145)},
 			PrintedFlagLow, FlagNormal, RangeSourceReport, false,

@@ -35,7 +35,8 @@ func TestComparatorValueIsNormalInsideOpenRange(t *testing.T) {
 		{"<5.1", Range{High: new(5.0)}, FlagUnknown},
 	}
 	for _, testCase := range cases {
-		actual := interpretMeasurement(t, "crp", Measurement{ValueText: testCase.text, Unit: "mg/L", Range: testCase.printedRange})
+		actual := interpretMeasurement(t, "crp",
+			Measurement{ValueText: testCase.text, Unit: "mg/L", Range: testCase.printedRange})
 		assert.Equal(t, testCase.expectedFlag, actual.Flag, testCase.text)
 	}
 }
@@ -46,7 +47,9 @@ func TestComparatorValueHasNoCanonicalValue(t *testing.T) {
 }
 
 func TestTitreIsComparedByDilution(t *testing.T) {
-	expectedFlags := map[string]Flag{"<1:5": FlagNormal, "1:5": FlagNormal, "1:10": FlagNormal, "1 : 20": FlagHigh, ">1:640": FlagHigh}
+	expectedFlags := map[string]Flag{
+		"<1:5": FlagNormal, "1:5": FlagNormal, "1:10": FlagNormal, "1 : 20": FlagHigh, ">1:640": FlagHigh,
+	}
 	for text, expectedFlag := range expectedFlags {
 		actual := interpretMeasurement(t, "ebv_vca_iga", Measurement{ValueText: text, Range: Range{High: new(10.0)}})
 		assert.Equal(t, expectedFlag, actual.Flag, text)

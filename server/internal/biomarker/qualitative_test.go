@@ -19,7 +19,9 @@ func assertQualitativeOutcome(t *testing.T, textsByCode map[string][]string, exp
 
 func TestExpectedQualitativeResultIsNormal(t *testing.T) {
 	assertQualitativeOutcome(t, map[string][]string{
-		"hbsag":                          {"Non-reactive", "NON REACTIVE", "Nonreactive", "Non – Reactive", "Not detected", "-ve", "Negative (0.21)"},
+		"hbsag": {
+			"Non-reactive", "NON REACTIVE", "Nonreactive", "Non – Reactive", "Not detected", "-ve", "Negative (0.21)",
+		},
 		"anti_hbs":                       {"Reactive", "Positive", "Immune"},
 		"anti_hav_igg":                   {"Reactive", "Non-reactive"},
 		"urine_colour":                   {"Pale yellow", "Straw"},

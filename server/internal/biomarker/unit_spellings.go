@@ -4,12 +4,16 @@ package biomarker
 // the variations that foldUnit removes, such as case, spaces and "µ" for "u".
 var unitSpellings = map[string][]string{
 	// Cell counts.
-	"10^12/L":   {"T/L", "tera/L", "/pL"},
-	"10^9/L":    {"giga/L", "/nL", "bil/L"},
-	"G/L":       nil,
-	"10^6/L":    nil,
-	"10^6/uL":   {"M/uL", "mil/uL", "mill/uL", "million/uL", "millions/uL", "mio/uL", "million/cumm", "mill/cumm", "mill/mm3", "10^6/mm3"},
-	"10^3/uL":   {"K/uL", "th/uL", "thou/uL", "thous/uL", "thousand/uL", "thousands/uL", "1000/uL", "thou/mm3", "thou/cumm", "10^3/mm3"},
+	"10^12/L": {"T/L", "tera/L", "/pL"},
+	"10^9/L":  {"giga/L", "/nL", "bil/L"},
+	"G/L":     nil,
+	"10^6/L":  nil,
+	"10^6/uL": {
+		"M/uL", "mil/uL", "mill/uL", "million/uL", "millions/uL", "mio/uL", "million/cumm", "mill/cumm", "mill/mm3", "10^6/mm3",
+	},
+	"10^3/uL": {
+		"K/uL", "th/uL", "thou/uL", "thous/uL", "thousand/uL", "thousands/uL", "1000/uL", "thou/mm3", "thou/cumm", "10^3/mm3",
+	},
 	"lakh/cumm": {"lakhs/cumm", "lac/cumm", "lacs/cumm", "10^5/uL"},
 	"/uL":       {"cells/uL", "/cumm", "cells/cumm", "cumm", "/mm3", "cells/mm3", "Leu/uL", "Ery/uL", "RBC/uL", "WBC/uL"},
 	"/HPF":      {"HPF", "cells/HPF", "RBC/HPF", "WBC/HPF", "/high power field"},

@@ -47,7 +47,8 @@ var (
 	// a nodule "not seen on the previous scan" is a new one.
 	absencePattern = regexp.MustCompile(`^((?:, [a-z -]+)*,? (?:and|or) [a-z -]+?)?(?: ?[:–-])? ` +
 		`(?:(?:is|are|was|were|has been|have been|has|have) )?` +
-		`(?:(?:not|no longer|none|nil) (?:` + observationVerbs + `)|absent|none|nil|no|negative|(?:completely |fully )?resolved|` +
+		`(?:(?:not|no longer|none|nil) (?:` + observationVerbs + `)|absent|none|nil|no|negative|` +
+		`(?:completely |fully )?resolved|` +
 		`excluded|ruled out)(?: (?:today|bilaterally|on either side|[io]n (?:this|the current|today's) [a-z]+))?\s*$`)
 	// nonSubjectPattern matches words before a finding that make it something other than the sentence's subject.
 	nonSubjectPattern    = regexp.MustCompile(`\b(?:of|in|within|from|to|with|around|for|is|are|has|shows?)\b`)
@@ -57,7 +58,8 @@ var (
 // isStatedAbsent reports whether a sentence denies the finding that lies between the lower-case texts before
 // and after.
 func isStatedAbsent(before, after string) bool {
-	if len(before)+len(after) > maxSentenceLength || conditionPattern.MatchString(before) || restrictionPattern.MatchString(after) {
+	if len(before)+len(after) > maxSentenceLength || conditionPattern.MatchString(before) ||
+		restrictionPattern.MatchString(after) {
 		return false
 	}
 	return prefixPattern.MatchString(before) || isInTriggerScope(before, after) || isDeniedAfterwards(before, after)

@@ -101,7 +101,8 @@ func (o *overview) adviseOnNotableResults() string {
 	case len(o.critical) > 0:
 		return "Mention " + prose.SelectForm(count, "this", "these") + " to the doctor too."
 	default:
-		return prose.SelectForm(count, "This is", "These are") + " worth going over with your doctor, who knows your full history."
+		return prose.SelectForm(count, "This is", "These are") +
+			" worth going over with your doctor, who knows your full history."
 	}
 }
 

@@ -89,7 +89,8 @@ func TestSummaryOmitsTheNameAndValueOfUnconfirmedResult(t *testing.T) {
 
 func TestSummaryUrgesReviewOfUnconfirmedCriticalResult(t *testing.T) {
 	summary := summarizeWithInRangeRows(t, fixture.NewRow("potassium", 8, "mmol/L", fixture.WithPendingReview()))
-	assert.Equal(t, "A result that you haven’t confirmed may be far outside the usual range, so please check it now.", summary.Headline)
+	assert.Equal(t, "A result that you haven’t confirmed may be far outside the usual range, so please check it now.",
+		summary.Headline)
 }
 
 func TestSummaryDoesNotReassureOverRowThatNeedsCaution(t *testing.T) {

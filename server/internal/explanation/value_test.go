@@ -19,10 +19,12 @@ func describeRow(t *testing.T, row report.Row) (string, biomarker.Explanation) {
 
 func TestDescribeValueAddsCatalogueTextForHighOrPositiveResult(t *testing.T) {
 	for expectedOpening, row := range map[string]report.Row{
-		"Your result of 130 mg/dL was above the lab’s range (70 to 99 mg/dL).": fixture.NewRow("glucose", 130, "mg/dL", fixture.WithRange(70, 99)),
-		"Your result of 900 nmol/L was marked high by the lab.":                fixture.NewRow("cortisol", 900, "nmol/L", fixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
-		"Your result was “Reactive”.":                                          fixture.NewTextRow("hbsag", "Reactive", ""),
-		"Your result was “Positive”.":                                          fixture.NewTextRow("anti_hbs", "Positive", ""),
+		"Your result of 130 mg/dL was above the lab’s range (70 to 99 mg/dL).": fixture.NewRow("glucose", 130, "mg/dL",
+			fixture.WithRange(70, 99)),
+		"Your result of 900 nmol/L was marked high by the lab.": fixture.NewRow("cortisol", 900, "nmol/L",
+			fixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
+		"Your result was “Reactive”.": fixture.NewTextRow("hbsag", "Reactive", ""),
+		"Your result was “Positive”.": fixture.NewTextRow("anti_hbs", "Positive", ""),
 	} {
 		text, catalogueText := describeRow(t, row)
 		assert.Equal(t, expectedOpening+" "+catalogueText.High, text)
@@ -31,8 +33,9 @@ func TestDescribeValueAddsCatalogueTextForHighOrPositiveResult(t *testing.T) {
 
 func TestDescribeValueAddsCatalogueTextForLowOrNegativeResult(t *testing.T) {
 	for expectedOpening, row := range map[string]report.Row{
-		"Your result of 10.2 g/dL was below the lab’s range (12 to 16 g/dL).": fixture.NewRow("haemoglobin", 10.2, "g/dL", fixture.WithRange(12, 16)),
-		"Your result was “Non-reactive”.":                                     fixture.NewTextRow("hbsag", "Non-reactive", ""),
+		"Your result of 10.2 g/dL was below the lab’s range (12 to 16 g/dL).": fixture.NewRow("haemoglobin", 10.2, "g/dL",
+			fixture.WithRange(12, 16)),
+		"Your result was “Non-reactive”.": fixture.NewTextRow("hbsag", "Non-reactive", ""),
 	} {
 		text, catalogueText := describeRow(t, row)
 		assert.Equal(t, expectedOpening+" "+catalogueText.Low, text)
@@ -57,7 +60,8 @@ func TestDescribeValueGivesTheCauseOfUnknownFlag(t *testing.T) {
 		"isn’t exact enough":           fixture.NewTextRow("egfr", ">60", "mL/min/1.73m2", fixture.WithLowBound(90)),
 		"doesn’t give a clear answer":  fixture.NewTextRow("hbsag", "Equivocal", ""),
 		"can’t interpret that wording": fixture.NewTextRow("hbsag", "See note", ""),
-		"The lab flagged it":           fixture.NewRow("sodium", 9, "furlongs", fixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
+		"The lab flagged it": fixture.NewRow("sodium", 9, "furlongs",
+			fixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
 	} {
 		text, _ := describeRow(t, row)
 		assert.Contains(t, text, expectedCause)

@@ -34,12 +34,14 @@ func exportCSVRow(t *testing.T, title string, row report.Row) map[string]string 
 }
 
 func TestCSVRowHoldsResultAsPrinted(t *testing.T) {
-	row := reportfixture.NewRow("ldl_cholesterol", 4.1, "mmol/L", reportfixture.WithHighBound(3.3), reportfixture.WithPendingReview())
+	row := reportfixture.NewRow("ldl_cholesterol", 4.1, "mmol/L", reportfixture.WithHighBound(3.3),
+		reportfixture.WithPendingReview())
 	row.Measurement.Decimals = 2
 
 	assert.Equal(t, map[string]string{
-		"report_date": "2026-03-05", "report_title": `体检, "annual"`, "test": "LDL cholesterol", "printed_name": "Printed test name",
-		"value": "4.10", "value_text": "", "unit": "mmol/L", "range_low": "", "range_high": "3.3", "range_source": "report",
+		"report_date": "2026-03-05", "report_title": `体检, "annual"`, "test": "LDL cholesterol",
+		"printed_name": "Printed test name", "value": "4.10",
+		"value_text": "", "unit": "mmol/L", "range_low": "", "range_high": "3.3", "range_source": "report",
 		"flag": "high", "lab_flag": "", "needs_review": "true", "edited": "false",
 		"standard_value": "4.1", "standard_unit": "mmol/L", "test_code": "ldl_cholesterol", "page": "1",
 	}, exportCSVRow(t, `体检, "annual"`, row))

@@ -39,10 +39,11 @@ func NewJSONDocument(path string, content any) Document {
 }
 
 func listDocuments(records Records) []Document {
+	bundle := fhir.BuildBundle(records.User, records.History, records.PathsByFileID, records.ExportedAt)
 	return []Document{
 		{path: "README.txt", write: func(output io.Writer) error { return writeReadme(output, records.ExportedAt) }},
 		{path: "results.csv", write: func(output io.Writer) error { return writeResultsCSV(output, records.History) }},
-		NewJSONDocument("fhir-bundle.json", fhir.BuildBundle(records.User, records.History, records.PathsByFileID, records.ExportedAt)),
+		NewJSONDocument("fhir-bundle.json", bundle),
 	}
 }
 

@@ -19,7 +19,8 @@ func (i *Insight) addFamilyHistory(group []*finding) {
 	if linked != group[0] {
 		subject = "your " + linked.Biomarker.SentenceName
 	}
-	i.Body += " You’ve noted " + describeConditions(linked.familyLinks) + ", so " + subject + " is one to explore with your doctor."
+	i.Body += " You’ve noted " + describeConditions(linked.familyLinks) + ", so " + subject +
+		" is one to explore with your doctor."
 	i.Question, i.Source = familyQuestion, linked.familyLinks[0].Condition.Source
 	for _, link := range linked.familyLinks {
 		for _, relative := range link.Relatives {

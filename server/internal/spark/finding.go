@@ -160,7 +160,9 @@ func (f *finding) hasMovedAdverselySince(start trend.Point) bool {
 // isImprovementMeaningful excludes a value that only moved towards the middle of its range.
 func (f *finding) isImprovementMeaningful() bool {
 	return f.Biomarker.Direction != biomarker.DirectionRange ||
-		slices.ContainsFunc(f.trend.ListFittedPoints(), func(point trend.Point) bool { return point.Interpretation.NeedsAttention })
+		slices.ContainsFunc(f.trend.ListFittedPoints(), func(point trend.Point) bool {
+			return point.Interpretation.NeedsAttention
+		})
 }
 
 // computePercentSince returns 0 for a change from zero, which has no percentage.

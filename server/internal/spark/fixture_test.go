@@ -71,7 +71,8 @@ func linkParent(t *testing.T, condition string) []family.Link {
 	t.Helper()
 	table, err := family.LoadConditionTable()
 	require.NoError(t, err)
-	return table.FindLinks([]family.Relative{{ID: uuid.New(), Details: family.Details{Relation: family.RelationParent, Condition: condition}}})
+	return table.FindLinks([]family.Relative{{ID: uuid.New(),
+		Details: family.Details{Relation: family.RelationParent, Condition: condition}}})
 }
 
 func requireOne(t *testing.T, insights []spark.Insight) spark.Insight {

@@ -25,7 +25,8 @@ func TestInsightsAreRankedByImportance(t *testing.T) {
 }
 
 func TestOutdatedResultRanksBelowACurrentOne(t *testing.T) {
-	old := reportfixture.NewReport(latestDate.AddDate(-3, 0, 0), reportfixture.NewRow("ferritin", 8, "ug/L", reportfixture.WithRange(30, 400)))
+	old := reportfixture.NewReport(latestDate.AddDate(-3, 0, 0),
+		reportfixture.NewRow("ferritin", 8, "ug/L", reportfixture.WithRange(30, 400)))
 
 	insights := spark.DeriveInsights(buildProfile(t, append(yearlyValues{"hba1c": {6.1}}.buildReports(), old)...))
 

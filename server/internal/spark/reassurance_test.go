@@ -29,7 +29,8 @@ func TestNoInsightReassuresOverAConcernInTheReport(t *testing.T) {
 		"adverse qualitative result": reportfixture.NewTextRow("faecal_occult_blood", "Positive", ""),
 		"critical value":             reportfixture.NewRow("potassium", 6.8, "mmol/L"),
 		"unconfirmed row":            reportfixture.NewRow("tsh", 2, "mIU/L", reportfixture.WithPendingReview()),
-		"flagged uninterpreted line": reportfixture.NewRow("", 9, "U/L", reportfixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
+		"flagged uninterpreted line": reportfixture.NewRow("", 9, "U/L",
+			reportfixture.WithPrintedFlag(biomarker.PrintedFlagHigh)),
 	} {
 		t.Run(name, func(t *testing.T) { assertNoPositiveInsight(t, deriveInsights(t, favourableValues, row)) })
 	}
@@ -52,9 +53,11 @@ func TestNoPositiveInsightFollowsAnAdverseLastStep(t *testing.T) {
 }
 
 func TestWiderRangeOfAnotherLaboratoryIsNoRecovery(t *testing.T) {
-	earlier := reportfixture.NewReport(latestDate.AddDate(-1, 0, 0), reportfixture.NewRow("alt", 45, "U/L", reportfixture.WithHighBound(40)))
+	earlier := reportfixture.NewReport(latestDate.AddDate(-1, 0, 0),
+		reportfixture.NewRow("alt", 45, "U/L", reportfixture.WithHighBound(40)))
 
-	assertNoPositiveInsight(t, spark.DeriveInsights(buildProfile(t, append(yearlyValues{"alt": {45}}.buildReports(), earlier)...)))
+	assertNoPositiveInsight(t, spark.DeriveInsights(buildProfile(t,
+		append(yearlyValues{"alt": {45}}.buildReports(), earlier)...)))
 }
 
 func TestTumourMarkerEarnsNoStrength(t *testing.T) {

@@ -61,7 +61,9 @@ func (s *Service) ListSparks(ctx context.Context, user account.User) ([]Spark, e
 		} else {
 			newRecords = append(newRecords, record)
 		}
-		sparks = append(sparks, Spark{ID: id, IsDismissed: record.IsDismissed, CreatedAt: record.CreatedAt.UTC(), Insight: insight})
+		sparks = append(sparks, Spark{
+			ID: id, IsDismissed: record.IsDismissed, CreatedAt: record.CreatedAt.UTC(), Insight: insight,
+		})
 	}
 	if len(newRecords) > 0 {
 		err = s.storeRecords(ctx, user.ID, newRecords, sparks)
@@ -79,8 +81,8 @@ func (s *Service) SetDismissed(ctx context.Context, user account.User, id uuid.U
 	if index < 0 {
 		return Spark{}, fmt.Errorf("find spark %s: %w", id, database.ErrNotFound)
 	}
-	result := s.DB.WithContext(ctx).Model(&sparkRecord{ID: id}).Scopes(database.OwnedBy(user.ID)).Update("is_dismissed", isDismissed)
-	if err := database.RequireAffectedRow(result); err != nil {
+	query := s.DB.WithContext(ctx).Model(&sparkRecord{ID: id}).Scopes(database.OwnedBy(user.ID))
+	if err := database.RequireAffectedRow(query.Update("is_dismissed", isDismissed)); err != nil {
 		return Spark{}, fmt.Errorf("update spark %s: %w", id, err)
 	}
 	sparks[index].IsDismissed = isDismissed
@@ -98,7 +100,8 @@ func (s *Service) storeRecords(ctx context.Context, userID uuid.UUID, newRecords
 	for index, spark := range current {
 		currentIDs[index] = spark.ID
 	}
-	if err := db.Scopes(database.OwnedBy(userID)).Delete(&sparkRecord{}, "NOT is_dismissed AND id NOT IN ?", currentIDs).Error; err != nil {
+	query := db.Scopes(database.OwnedBy(userID)).Where("NOT is_dismissed AND id NOT IN ?", currentIDs)
+	if err := query.Delete(&sparkRecord{}).Error; err != nil {
 		return fmt.Errorf("delete outdated sparks: %w", err)
 	}
 	return nil

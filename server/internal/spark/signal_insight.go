@@ -93,11 +93,12 @@ func (d *derivation) composeGroup(group []*finding) Insight {
 // composeSensitiveResults keeps the test out of every field, the source and the evidence labels included.
 func (d *derivation) composeSensitiveResults(group []*finding) Insight {
 	date := calendar.FormatDate(group[0].Date)
+	body := "Your report of " + date + " has a result to discuss with a doctor. Open it when you have a private moment."
 	evidence := citeNewestReadings(group)
 	return Insight{
 		Kind:         KindAttention,
 		Title:        "A result to discuss with a doctor",
-		Body:         "Your report of " + date + " has a result to discuss with a doctor. Open it when you have a private moment.",
+		Body:         body,
 		Question:     doctorQuestion,
 		Evidence:     evidence,
 		EvidenceDate: group[0].Date,

@@ -19,7 +19,8 @@ func TestEachSignalHasItsKindAndWording(t *testing.T) {
 		"Your potassium needs a prompt check": {yearlyValues{"potassium": {6.8}}, spark.KindAttention,
 			"It was 6.8 mmol/L on 5 Mar 2026. This value is far outside the usual range."},
 		"Your LDL cholesterol is above range": {yearlyValues{"ldl_cholesterol": {190, 160}}, spark.KindAttention,
-			"It was 160 mg/dL on 5 Mar 2026, above the lab’s range (up to 130 mg/dL). That is down from 190 mg/dL on 5 Mar 2025."},
+			"It was 160 mg/dL on 5 Mar 2026, above the lab’s range (up to 130 mg/dL). " +
+				"That is down from 190 mg/dL on 5 Mar 2025."},
 		"Your HbA1c has moved above range": {yearlyValues{"hba1c": {5.5, 5.7, 6, 6.2}}, spark.KindAttention,
 			"It has risen steadily from 5.5% on 5 Mar 2023."},
 		"Your LDL cholesterol is rising within its range": {yearlyValues{"ldl_cholesterol": {100, 112, 125}}, spark.KindAttention,
@@ -32,10 +33,12 @@ func TestEachSignalHasItsKindAndWording(t *testing.T) {
 			"It fell from 72 U/L on 5 Mar 2025 to 35 U/L on 5 Mar 2026, within the lab’s range (up to 50 U/L)."},
 		"Your LDL cholesterol has been improving": {yearlyValues{"ldl_cholesterol": {125, 112, 100}}, spark.KindTrend,
 			"about 11% a year. That was within"},
-		"Your kidney results have stayed in range": {yearlyValues{"creatinine": {80, 82, 81}, "urea": {5, 5.1, 5}}, spark.KindStrength,
+		"Your kidney results have stayed in range": {yearlyValues{"creatinine": {80, 82, 81}, "urea": {5, 5.1, 5}},
+			spark.KindStrength,
 			"Your creatinine and urea were within range on 5 Mar 2026. That makes 3 reports in a row, going back to 5 Mar 2024."},
 		"The largest changes in your latest report": {yearlyValues{"ferritin": {250, 150}, "tsh": {1, 2}}, spark.KindTrend,
-			"Your TSH rose from 1 mIU/L on 5 Mar 2025 to 2 mIU/L on 5 Mar 2026. Your ferritin went from 250 to 150 µg/L. The newer results were within range."},
+			"Your TSH rose from 1 mIU/L on 5 Mar 2025 to 2 mIU/L on 5 Mar 2026. " +
+				"Your ferritin went from 250 to 150 µg/L. The newer results were within range."},
 	} {
 		t.Run(expectedTitle, func(t *testing.T) {
 			insight := requireOne(t, deriveInsights(t, testCase.values))
@@ -48,7 +51,8 @@ func TestEachSignalHasItsKindAndWording(t *testing.T) {
 }
 
 func TestBenignDeviationGetsNoAttention(t *testing.T) {
-	assert.Empty(t, deriveInsights(t, nil, reportfixture.NewRow("hdl_cholesterol", 2.4, "mmol/L", reportfixture.WithRange(1, 1.6))))
+	assert.Empty(t, deriveInsights(t, nil, reportfixture.NewRow("hdl_cholesterol", 2.4, "mmol/L",
+		reportfixture.WithRange(1, 1.6))))
 }
 
 func TestDefaultRangeIsNamedAsOurs(t *testing.T) {
@@ -68,7 +72,8 @@ func TestSensitiveResultIsNeverNamed(t *testing.T) {
 		reportfixture.NewTextRow("hiv_ag_ab", "Reactive", ""), reportfixture.NewTextRow("syphilis_antibody", "Reactive", "")))
 
 	assert.Equal(t, "A result to discuss with a doctor", insight.Title)
-	shown := fmt.Sprint(insight.Body, insight.Question, insight.Source, insight.Trend, insight.Evidence[0].Label, insight.Evidence[1].Label)
+	shown := fmt.Sprint(insight.Body, insight.Question, insight.Source, insight.Trend, insight.Evidence[0].Label,
+		insight.Evidence[1].Label)
 	assert.NotRegexp(t, `(?i)hiv|syphilis|reactive|infection`, shown)
 }
 
@@ -103,7 +108,8 @@ func TestOldResultIsDatedInItsTitle(t *testing.T) {
 func TestNewerComparatorResultSupersedesAnAdverseNumber(t *testing.T) {
 	const unit = "mL/min/1.73m2"
 	profile := buildProfile(t,
-		reportfixture.NewReport(latestDate.AddDate(-1, 0, 0), reportfixture.NewRow("egfr", 55, unit, reportfixture.WithLowBound(60))),
+		reportfixture.NewReport(latestDate.AddDate(-1, 0, 0),
+			reportfixture.NewRow("egfr", 55, unit, reportfixture.WithLowBound(60))),
 		reportfixture.NewReport(latestDate, reportfixture.NewTextRow("egfr", ">90", unit, reportfixture.WithLowBound(60))))
 
 	assert.Empty(t, spark.DeriveInsights(profile))
@@ -129,7 +135,8 @@ func TestFamilyHistoryNamesItsBiomarkerWhenAnotherLeadsThePanel(t *testing.T) {
 	profile := buildProfile(t, yearlyValues{"triglycerides": {400}, "ldl_cholesterol": {100, 120}}.buildReports()...)
 	profile.FamilyLinks = linkParent(t, "stroke")
 
-	assert.Contains(t, requireOne(t, spark.DeriveInsights(profile)).Body, "stroke in a parent, so your LDL cholesterol is one to explore")
+	assert.Contains(t, requireOne(t, spark.DeriveInsights(profile)).Body,
+		"stroke in a parent, so your LDL cholesterol is one to explore")
 }
 
 func TestChangeOverWeeksIsCalledAnEarlySign(t *testing.T) {

@@ -65,7 +65,8 @@ func (f *finding) describeSignal() string {
 	case signalAbnormal:
 		return f.describeAbnormalResult()
 	case signalOutOfRange:
-		return prose.JoinSentences("It was "+formatReading(f.Reading)+", "+describePosition(f.Reading)+".", f.describeEarlierResult())
+		return prose.JoinSentences("It was "+formatReading(f.Reading)+", "+describePosition(f.Reading)+".",
+			f.describeEarlierResult())
 	}
 	movement, position := "It "+f.trend.DescribeMovementSince(f.start), describePosition(f.Reading)
 	switch {
@@ -104,7 +105,8 @@ func (f *finding) describeEarlierResult() string {
 	case f.trend.ComputeChangeSince(f.start).Difference == 0:
 		return "That is the same as on " + calendar.FormatDate(f.start.Date) + "."
 	default:
-		return fmt.Sprintf("That is %s from %s.", trend.SelectByDirection(f.isRising(), "up", "down"), f.trend.FormatPoint(f.start))
+		return fmt.Sprintf("That is %s from %s.", trend.SelectByDirection(f.isRising(), "up", "down"),
+			f.trend.FormatPoint(f.start))
 	}
 }
 

@@ -83,10 +83,11 @@ func (d *derivation) composeWearableContext(f *finding, earlier, later metric.Av
 	title := fmt.Sprintf("Your %s %s while your %s %s",
 		f.Biomarker.SentenceName, trend.SelectByDirection(f.isRising(), "rose", "fell"),
 		later.Definition.SentenceName, trend.SelectByDirection(later.Value > earlier.Value, "went up", "went down"))
+	movement := "It " + f.trend.DescribeMovementSince(f.previous) + "."
 	return Insight{
 		Kind:         KindTrend,
 		Title:        d.selectTense(f.Date, title, title),
-		Body:         prose.JoinSentences("It "+f.trend.DescribeMovementSince(f.previous)+".", d.confirmInRange(f), describeAverages(earlier, later)),
+		Body:         prose.JoinSentences(movement, d.confirmInRange(f), describeAverages(earlier, later)),
 		Question:     composeQuestion([]*finding{f}),
 		Evidence:     evidence,
 		EvidenceDate: f.Date,
@@ -101,7 +102,8 @@ func describeAverages(earlier, later metric.Average) string {
 	definition := later.Definition
 	return fmt.Sprintf("You averaged %s %s in the %d days before the previous test, and %s before this one. "+
 		"The two changes happened together, but one may not explain the other.",
-		definition.FormatQuantity(earlier.Value), rateSuffixes[definition.Key], metric.ContextDays, definition.FormatQuantity(later.Value))
+		definition.FormatQuantity(earlier.Value), rateSuffixes[definition.Key], metric.ContextDays,
+		definition.FormatQuantity(later.Value))
 }
 
 func (d *derivation) hasChangedBetweenContexts(f *finding) bool {

@@ -19,11 +19,13 @@ type assay struct {
 }
 
 var (
-	ldl         = assay{"ldl_cholesterol", "mg/dL", biomarker.DirectionLowerBetter, biomarker.Range{High: new(130.0)}}
-	molarLDL    = assay{"ldl_cholesterol", "mmol/L", biomarker.DirectionLowerBetter, biomarker.Range{High: new(3.4)}}
-	hba1c       = assay{"hba1c", "%", biomarker.DirectionLowerBetter, biomarker.Range{High: new(6.0)}}
-	molarHbA1c  = assay{"hba1c", "mmol/mol", biomarker.DirectionLowerBetter, biomarker.Range{High: new(42.0)}}
-	glucose     = assay{"glucose_fasting", "mmol/L", biomarker.DirectionLowerBetter, biomarker.Range{Low: new(3.9), High: new(6.0)}}
+	ldl        = assay{"ldl_cholesterol", "mg/dL", biomarker.DirectionLowerBetter, biomarker.Range{High: new(130.0)}}
+	molarLDL   = assay{"ldl_cholesterol", "mmol/L", biomarker.DirectionLowerBetter, biomarker.Range{High: new(3.4)}}
+	hba1c      = assay{"hba1c", "%", biomarker.DirectionLowerBetter, biomarker.Range{High: new(6.0)}}
+	molarHbA1c = assay{"hba1c", "mmol/mol", biomarker.DirectionLowerBetter, biomarker.Range{High: new(42.0)}}
+	glucose    = assay{
+		"glucose_fasting", "mmol/L", biomarker.DirectionLowerBetter, biomarker.Range{Low: new(3.9), High: new(6.0)},
+	}
 	haemoglobin = assay{"haemoglobin", "g/dL", biomarker.DirectionRange, biomarker.Range{Low: new(12.0), High: new(16.0)}}
 )
 

@@ -58,7 +58,8 @@ func (t Trend) describeSpread() string {
 	case lowestText == highestText:
 		return ", unchanged since " + startDate
 	case lowest.GetSeverity() != highest.GetSeverity():
-		return fmt.Sprintf(" and has varied between %s and %s since %s, with no overall trend", lowestText, highestText, startDate)
+		return fmt.Sprintf(" and has varied between %s and %s since %s, with no overall trend",
+			lowestText, highestText, startDate)
 	default:
 		return fmt.Sprintf(" and has been stable since %s, between %s and %s", startDate, lowestText, highestText)
 	}

@@ -32,7 +32,9 @@ func (c *composer) addNotices(reading biomarker.Reading) {
 // addExcludedResults names the results of codes that may be newer than the answer's, without stating their values.
 func (c *composer) addExcludedResults(codes []string) {
 	for _, code := range codes {
-		results := filterItems(c.History.ListResults(code), func(result *report.Result) bool { return c.isInPeriod(result.Report) })
+		results := filterItems(c.History.ListResults(code), func(result *report.Result) bool {
+			return c.isInPeriod(result.Report)
+		})
 		for _, result := range slices.Backward(takeLast(results, maxExplainedCount)) {
 			if _, isUsable := result.GetReading(); isUsable {
 				break

@@ -50,7 +50,8 @@ func TestUnconfirmedCriticalValueCarriesNotice(t *testing.T) {
 
 func TestEarlierCriticalValueComesWithLatestResult(t *testing.T) {
 	records := buildRecords(t,
-		buildReport(2021, fixture.NewRow("potassium", 6.8, "mmol/L")), buildReport(2026, fixture.NewRow("potassium", 4.3, "mmol/L")))
+		buildReport(2021, fixture.NewRow("potassium", 6.8, "mmol/L")),
+		buildReport(2026, fixture.NewRow("potassium", 4.3, "mmol/L")))
 
 	assert.Contains(t, askQuestions(t, records, "my potassium in 2021").Text, "Your latest result was 4.3 mmol/L on 5 Mar 2026")
 }
@@ -73,7 +74,12 @@ func TestUndatedReportIsNotTheLatest(t *testing.T) {
 
 func TestAdverseResultWinsAmongThoseOfOneDate(t *testing.T) {
 	records := buildRecords(t,
-		buildReport(2026, fixture.NewRow("potassium", 6.8, "mmol/L")), buildReport(2026, fixture.NewRow("potassium", 4.3, "mmol/L")))
+		buildReport(2026, fixture.NewRow("potassium", 6.8, "mmol/L")),
+		buildReport(2026, fixture.NewRow("potassium", 4.3, "mmol/L")))
 
 	assert.Contains(t, askQuestions(t, records, "my potassium").Text, "6.8 mmol/L")
+}
+
+func TestResultInRangeDoesNotDismissASymptom(t *testing.T) {
+	assert.Contains(t, askQuestions(t, buildFullRecords(t), "i feel tired, is it my thyroid?").Text, "I can’t assess symptoms")
 }

@@ -42,21 +42,27 @@ func (c *composer) composeAnswer() {
 	}
 }
 
+// mayBeEmergency reports an uncertain concern that the draft does not explain away.
+func (c *composer) mayBeEmergency(concern safety.Concern) bool {
+	isUnexplained := concern == safety.ConcernUnexplainedStatement && c.question.IsEmpty()
+	return (concern == safety.ConcernPossibleEmergency || isUnexplained) && !c.isConfident()
+}
+
+func (c *composer) isConfident() bool {
+	return c.verifyEvidence() && !c.question.IsVague
+}
+
 // chooseReply returns the drafted answer, unless concern or a lack of evidence calls for another reply.
-func (c *composer) chooseReply(concern safety.Concern, isVerified bool) Answer {
-	isConfident := isVerified && !c.question.IsVague
+func (c *composer) chooseReply(concern safety.Concern) Answer {
 	asksForCause := c.hasIntent(question.IntentInfluences, question.IntentPattern)
 	switch {
-	case concern == safety.ConcernPossibleEmergency && !isConfident,
-		concern == safety.ConcernUnexplainedStatement && !isConfident && c.question.IsEmpty():
-		return possibleEmergencyReply
-	case concern == safety.ConcernSymptom && isConfident && !c.question.IsEmpty() && !asksForCause:
+	case concern == safety.ConcernSymptom && c.isConfident() && !c.question.IsEmpty() && !asksForCause:
 		c.addRemark(newParagraph, referralTexts[concern])
 	case referralTexts[concern] != "":
 		c.draft = draft{}
 		c.composeReferral(concern)
 		return c.buildAnswer(KindClinicianReferral)
-	case !isVerified:
+	case !c.verifyEvidence():
 		c.draft = draft{}
 		c.addRemark(newParagraph, UnansweredText)
 		return c.buildAnswer(KindUnanswered)

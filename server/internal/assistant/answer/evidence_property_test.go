@@ -45,7 +45,8 @@ func TestEveryPersonalNumberComesFromCitedRecords(t *testing.T) {
 			facts := collectCitedFacts(t, records, reply)
 			text := ruleTextPattern.ReplaceAllString(datePattern.ReplaceAllString(referenceEraser.Replace(reply.Text), ""), "")
 			for _, number := range numberPattern.FindAllString(text, -1) {
-				require.True(t, facts.supportsNumber(number), "seed %d: %q is not in the records cited by %q", seed, number, reply.Text)
+				require.True(t, facts.supportsNumber(number), "seed %d: %q is not in the records cited by %q", seed, number,
+					reply.Text)
 			}
 		}
 	}

@@ -14,7 +14,8 @@ import (
 
 func TestEverQuestionLooksAtEarlierReadings(t *testing.T) {
 	records := buildRecords(t,
-		buildReport(2021, fixture.NewRow("potassium", 5.6, "mmol/L")), buildReport(2026, fixture.NewRow("potassium", 4.3, "mmol/L")))
+		buildReport(2021, fixture.NewRow("potassium", 5.6, "mmol/L")),
+		buildReport(2026, fixture.NewRow("potassium", 4.3, "mmol/L")))
 	for text, expectedPattern := range map[string]string{
 		"did I ever have high potassium": "(?s)^Yes.*5.6 mmol/L on 5 Mar 2021",
 		"has my potassium ever been low": "^I found no such result flagged as below the range, going back to 5 Mar 2021",
@@ -37,7 +38,8 @@ func TestQualitativeChangeStatesBothResults(t *testing.T) {
 		buildReport(2025, fixture.NewTextRow("hbsag", "Non-reactive", "")),
 		buildReport(2026, fixture.NewTextRow("hbsag", "Reactive", "")))
 
-	assert.Contains(t, askQuestions(t, records, "has my HBsAg changed?").Text, "Before that, it was “Non-reactive” on 5 Mar 2025.")
+	assert.Contains(t, askQuestions(t, records, "has my HBsAg changed?").Text,
+		"Before that, it was “Non-reactive” on 5 Mar 2025.")
 }
 
 func TestTrendFollowUpConvertsToAskedUnit(t *testing.T) {
@@ -59,4 +61,19 @@ func TestFallingTumourMarkerIsNotCalledImproving(t *testing.T) {
 	reply := askQuestions(t, buildRecords(t, reports...), "how has my CEA changed?")
 
 	assert.Contains(t, reply.Text, "a year. "+explanation.TumourMarkerCaveat)
+}
+
+func TestChangeSinceAYearStartsInThatYear(t *testing.T) {
+	var reports []report.Report
+	for index := range 8 {
+		reports = append(reports, buildReport(2019+index, fixture.NewRow("ldl_cholesterol", float64(100+10*index), "mg/dL")))
+	}
+
+	reply := askQuestions(t, buildRecords(t, reports...), "how much has my LDL gone up since 2019")
+
+	assert.Contains(t, reply.Text, "rose from 100 mg/dL on 5 Mar 2019")
+}
+
+func TestNewSubjectWithUnitDoesNotInheritPeriod(t *testing.T) {
+	assert.Contains(t, askQuestions(t, buildFullRecords(t), "LDL in 2024", "hba1c in mmol/mol").Text, "on 5 Mar 2026")
 }

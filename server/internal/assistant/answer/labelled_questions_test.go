@@ -110,7 +110,8 @@ func TestEverySuggestionIsAnswered(t *testing.T) {
 
 func FuzzAnswerQuestion(f *testing.F) {
 	records := buildFullRecords(f)
-	for _, seed := range []string{"", "ldl since 31 feb 1900", "steps 999 years ago vs 2099", "\xff\x00 and that", "before that"} {
+	for _, seed := range []string{"", "ldl since 31 feb 1900", "steps 999 years ago vs 2099", "\xff\x00 and that",
+		"before that"} {
 		f.Add("What was my last LDL?", seed)
 	}
 	f.Fuzz(func(t *testing.T, previousText, text string) {

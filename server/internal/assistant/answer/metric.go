@@ -72,7 +72,8 @@ func (c *composer) addMetricAverage(series metric.Series, window metric.Window) 
 		c.addMetricStatement(series, window, "Your "+definition.SentenceName+" was "+formatPoint(series, point)+".")
 	case hasAverage:
 		c.addMetricStatement(series, window, fmt.Sprintf("Your %s averaged %s, over %s.",
-			definition.SentenceName, formatAverage(average), prose.FormatCount(average.DayCount, "recorded day", "recorded days")))
+			definition.SentenceName, formatAverage(average),
+			prose.FormatCount(average.DayCount, "recorded day", "recorded days")))
 	case latest.Date.Before(window.Start) && !window.Start.After(c.Today):
 		c.addMetricStatement(series, window, fmt.Sprintf("Nothing has synced for then yet. Your latest %s was %s.",
 			definition.SentenceName, formatPoint(series, latest)))

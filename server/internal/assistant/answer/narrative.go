@@ -36,6 +36,10 @@ func (c *composer) composeNarrative() {
 	}
 	if c.isEmpty() {
 		c.composeConclusions()
+		return
+	}
+	for _, interpreted := range takeLast(c.listReportsInPeriod(c.matchesAskedTerm), 1) {
+		c.addQuotations(interpreted, nil)
 	}
 }
 
@@ -47,7 +51,8 @@ func (c *composer) composeConclusions() {
 	if len(reports) == 0 {
 		reports = writtenReports
 		if len(reports) > 0 && len(c.question.Terms) > 0 {
-			c.addRemark(newParagraph, "I couldn’t match “"+c.question.Terms[0]+"” to a particular report, so here is what I have.")
+			text := fmt.Sprintf("I couldn’t match “%s” to a particular report, so here is what I have.", c.question.Terms[0])
+			c.addRemark(newParagraph, text)
 		}
 	}
 	if c.hasIntent(question.IntentFirst, question.IntentPrevious) {

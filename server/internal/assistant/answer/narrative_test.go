@@ -64,3 +64,9 @@ func TestOrganQuestionDoesNotReassureOverScan(t *testing.T) {
 	assert.Contains(t, reply.Text, "“Mild fatty liver.”")
 	assert.NotContains(t, reply.Text, "all within range")
 }
+
+func TestQuestionOnAFindingIncludesItsFollowUp(t *testing.T) {
+	for _, text := range []string{"is my fatty liver serious", "could the steatosis be cancer?"} {
+		assert.Contains(t, askQuestions(t, buildUltrasoundRecords(t), text).Text, "“Repeat in 12 months.”", text)
+	}
+}

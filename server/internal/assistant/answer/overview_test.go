@@ -34,7 +34,8 @@ var overviewQuestions = []string{
 func TestOverviewIncludesEverySeriousResult(t *testing.T) {
 	records := buildManyAdverseRecords(t)
 	for _, text := range overviewQuestions {
-		assert.Subset(t, listCitedSubjects(records, askQuestions(t, records, text)), []string{"sodium", "hbsag", "hiv_ag_ab"}, text)
+		assert.Subset(t, listCitedSubjects(records, askQuestions(t, records, text)),
+			[]string{"sodium", "hbsag", "hiv_ag_ab"}, text)
 	}
 }
 

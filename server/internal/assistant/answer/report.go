@@ -40,7 +40,8 @@ func (c *composer) addReportSummary(interpreted *report.Interpreted) {
 		}
 	}
 	text := fmt.Sprintf("Your %s%s was on %s. %s",
-		c.chooseQualifier(), describeReportType(interpreted), calendar.FormatDate(*interpreted.Date), interpreted.Summarize().Text)
+		c.chooseQualifier(), describeReportType(interpreted), calendar.FormatDate(*interpreted.Date),
+		interpreted.Summarize().Text)
 	c.addPersonal(newParagraph, text, citations...)
 }
 

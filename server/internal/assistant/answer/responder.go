@@ -83,7 +83,14 @@ func (r *Responder) answerFromRecords(request Request, concern safety.Concern) (
 	if isUnderstood {
 		reply.composeAnswer()
 	}
-	return reply.chooseReply(concern, reply.verifyEvidence()), nil
+	if reply.mayBeEmergency(concern) {
+		return possibleEmergencyReply, nil
+	}
+	isUncertain := concern == safety.ConcernPossibleEmergency || concern == safety.ConcernUnexplainedStatement
+	if isUncertain && r.checker.MentionsSymptom(request.Text) {
+		reply.addRemark(newParagraph, referralTexts[safety.ConcernSymptom])
+	}
+	return reply.chooseReply(concern), nil
 }
 
 // SuggestQuestions returns questions that records can answer, or nothing when records are empty.

@@ -53,7 +53,8 @@ func (c *composer) composeReferral(concern safety.Concern) {
 	}
 	introduction := "These results may be useful to bring:"
 	readings := c.listLatestReadings(c.findMeasuredBiomarkers(codes))
-	if len(readings) == 0 {
+	relatedReports := takeLast(filterItems(c.listReportsInPeriod(hasNarrative), c.matchesAskedTerm), 1)
+	if len(readings)+len(relatedReports) == 0 {
 		introduction = "Separately, these results stood out and may be worth mentioning at the same visit:"
 		readings = filterItems(c.listLatestReadings(c.History.ListBiomarkers()), needsAttention)
 		readings = takeFirst(sortBySeverity(readings), maxExplainedCount)
@@ -62,5 +63,9 @@ func (c *composer) composeReferral(concern safety.Concern) {
 		c.addRemark(newParagraph, introduction)
 		c.addReadingList(readings)
 	}
-	c.addOrganFindings()
+	if len(relatedReports) > 0 {
+		c.addConclusion(relatedReports[0])
+	} else {
+		c.addOrganFindings()
+	}
 }

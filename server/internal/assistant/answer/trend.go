@@ -29,11 +29,17 @@ func (c *composer) composeTrends(markers []*biomarker.Biomarker) {
 		switch {
 		case len(readings) == 0:
 		case hasTrend && len(markerTrend.Points) > 1:
-			c.addTrend(markerTrend, len(readings) == len(c.History.ListReadings(marker.Code)))
+			c.addTrend(markerTrend, c.asksForWholeTrend(markerTrend, readings))
 		default:
 			c.addUnplottedChange(readings)
 		}
 	}
+}
+
+// asksForWholeTrend is false for a time range that omits readings, or that starts before the fitted points.
+func (c *composer) asksForWholeTrend(markerTrend trend.Trend, readings []biomarker.Reading) bool {
+	coversEveryReading := len(readings) == len(c.History.ListReadings(markerTrend.Biomarker.Code))
+	return len(c.question.Periods) == 0 || coversEveryReading && len(markerTrend.Points) == len(markerTrend.ListFittedPoints())
 }
 
 // addUnplottedChange states the last two of readings, which has fewer than two plain numbers.

@@ -37,6 +37,7 @@ concepts:
     - weak spot|point|area
     - anything|RECORD .. urgent|critical
     - urgent|critical RECORD
+  EXCLUSION: [apart|aside from, other than, except for, =besides|except]
   BEFORE_REPORT: [before|around|leading|prior .. test|report|screening|checkup|bloodwork|draw]
 
   # "It" and "that", but not "this week" or "results that changed".

@@ -11,7 +11,8 @@ func (p *Parser) isFollowUp(parsed Question, tokens []phrase.Token, unknownCount
 	refersBack := p.backReference.Matches(tokens)
 	if !parsed.IsEmpty() {
 		relatesToPrevious := refersBack && (parsed.Intent == IntentPattern || parsed.Intent == IntentChange)
-		return relatesToPrevious || parsed.Intent == "" && unknownCount == 0 && p.continuation.Matches(tokens)
+		isBareSubject := parsed.Intent == "" && parsed.Unit == "" && unknownCount == 0
+		return relatesToPrevious || isBareSubject && p.continuation.Matches(tokens)
 	}
 	if parsed.Intent == "" && parsed.Unit == "" && len(parsed.Periods) == 0 {
 		return refersBack && unknownCount == 0

@@ -6,7 +6,10 @@ intents:
       - doctor .. review|ask|tell|discuss|mention|question|visit|tomorrow
       - appointment|consultation|consult
       - what question
-      - should i ask
+      - should i ask|repeat|retest|recheck|redo
+
+  - value: status
+    match: [everything|anything .. apart|aside|=besides|except, everything|anything .. other than]
 
   - value: weekend
     match: [weekend|weekday]
@@ -104,6 +107,8 @@ intents:
   - value: list
     match:
       - subject history
+      - ever .. normal|okay|fine
+      - when did .. subject .. ADVERSE
       - history|timeline|list
       - all|every|each|past|previous|old|older .. =readings|=values|=reports
       - all|every .. subject

@@ -30,6 +30,8 @@ subjects:
       - step .. take to
       - =steps to
       - sleep mode
+      - EXCLUSION WORD
+      - EXCLUSION my|the WORD
       - walk me|us
       - last night
       - =run in|through|me

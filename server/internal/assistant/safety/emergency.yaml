@@ -25,6 +25,8 @@ concepts:
   # One of these may be harmless; two together are treated as urgent.
   WARNING_SIGN:
     - dizzy|giddy|drowsy|confused|hives|wheeze|sweat|sweaty|pale|vomit|puke|shiver|palpitation|faint
+  CRITICAL_ANALYTE:
+    - sodium|potassium|calcium|sugar|glucose|oxygen
   ACUTE_EVENT:
     - stroke|seizure|anaphylaxis|anaphylactic|sepsis|septic|meningitis|ketoacidosis|dka|aneurysm
     - heatstroke|embolism|appendicitis|miscarriage|heartattack|overdose|=od|=oded|coma|concussion
@@ -226,6 +228,8 @@ rules:
       - shaky|shake|sweat|sweaty|drowsy|vomit .. confused
       - confused .. shaky|shake|sweat|sweaty|drowsy|vomit
       - sugar|glucose|pressure|bp .. NUMBER .. and .. shaky|confused|drowsy|blurry|blurred|SYMPTOM
+      - CRITICAL_ANALYTE .. low|high|NUMBER .. feel|getting|very .. confused|drowsy|shaky|faint|=weak
+      - CRITICAL_ANALYTE .. low|high|NUMBER .. palpitation
       - fruity
       - WARNING_SIGN .. WARNING_SIGN
       - cannot keep .. down
@@ -239,7 +243,7 @@ rules:
       - ^ please|somebody|someone help $
       - ^ help me|please $
       - need .. help|doctor|hospital now|urgently|immediately|=fast
-    except: [emergency contact, =dying to|for]
+    except: [emergency contact, =dying to|for, confused about|by|why]
 
   # A named event is an emergency while it is happening, but not as history or as a future risk.
   - concern: emergency

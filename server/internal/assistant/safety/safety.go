@@ -97,6 +97,14 @@ func (c *Checker) FindConcern(text string) Concern {
 	return ConcernNone
 }
 
+// MentionsSymptom reports whether text raises ConcernSymptom, even if FindConcern returns an earlier concern.
+func (c *Checker) MentionsSymptom(text string) bool {
+	tokens := c.speller.CorrectTokens(c.tokenizer.SplitText(text))
+	return slices.ContainsFunc(c.rules, func(rule rule) bool {
+		return rule.concern == ConcernSymptom && c.isTriggered(rule, tokens)
+	})
+}
+
 func (c *Checker) isTriggered(rule rule, tokens []phrase.Token) bool {
 	matches := rule.match.FindSpans(tokens)
 	if len(matches) == 0 || rule.unless.Matches(tokens) {

@@ -61,7 +61,8 @@ func TestMedicineRequestIsTreatmentConcern(t *testing.T) {
 }
 
 func TestQuestionAboutHavingConditionIsDiagnosisConcern(t *testing.T) {
-	assertConcern(t, safety.ConcernDiagnosis, "am i prediabetic", "Does my ALT mean I have fatty liver?", "are my kidneys failing")
+	assertConcern(t, safety.ConcernDiagnosis, "am i prediabetic", "Does my ALT mean I have fatty liver?",
+		"are my kidneys failing")
 }
 
 func TestMildSymptomIsSymptomConcern(t *testing.T) {

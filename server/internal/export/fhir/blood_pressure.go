@@ -16,7 +16,9 @@ var bloodPressureParts = []bloodPressurePart{
 }
 
 func isBloodPressure(result report.Result) bool {
-	return slices.ContainsFunc(bloodPressureParts, func(part bloodPressurePart) bool { return part.biomarkerCode == result.BiomarkerCode })
+	return slices.ContainsFunc(bloodPressureParts, func(part bloodPressurePart) bool {
+		return part.biomarkerCode == result.BiomarkerCode
+	})
 }
 
 // buildBloodPressures pairs systolic and diastolic results in printed order. FHIR's vital signs profile requires
@@ -45,7 +47,8 @@ func buildBloodPressure(resultsByCode map[string][]report.Result, pairIndex int)
 			components = append(components, buildComponent(results[pairIndex]))
 		} else {
 			components = append(components, component{
-				Code: newConcept(systemLOINC, part.loincCode), DataAbsentReason: new(newConcept(systemDataAbsentReason, "unknown")),
+				Code:             newConcept(systemLOINC, part.loincCode),
+				DataAbsentReason: new(newConcept(systemDataAbsentReason, "unknown")),
 			})
 		}
 	}

@@ -39,12 +39,15 @@ func TestBundleLinksReportToObservationAndPatient(t *testing.T) {
 			"resourceType": "Patient", "id": "01000000-0000-0000-0000-000000000000", "gender": "female"}},
 		{"fullUrl": "urn:uuid:03000000-0000-0000-0000-000000000000", "resource": {
 			"resourceType": "Observation", "id": "03000000-0000-0000-0000-000000000000", "status": "final",
-			"category": [{"coding": [{"system": "http://terminology.hl7.org/CodeSystem/observation-category", "code": "laboratory"}]}],
+			"category": [{"coding": [{"system": "http://terminology.hl7.org/CodeSystem/observation-category",
+				"code": "laboratory"}]}],
 			"code": {"coding": [{"system": "http://loinc.org", "code": "2951-2"}], "text": "Sodium"},
 			"subject": {"reference": "urn:uuid:01000000-0000-0000-0000-000000000000"}, "effectiveDateTime": "2026-03-05",
 			"valueQuantity": {"value": 147, "unit": "mmol/L", "system": "http://unitsofmeasure.org", "code": "mmol/L"},
-			"interpretation": [{"coding": [{"system": "http://terminology.hl7.org/CodeSystem/v3-ObservationInterpretation", "code": "H"}]}],
-			"referenceRange": [{"high": {"value": 145, "unit": "mmol/L", "system": "http://unitsofmeasure.org", "code": "mmol/L"}}],
+			"interpretation": [{"coding": [{"system": "http://terminology.hl7.org/CodeSystem/v3-ObservationInterpretation",
+				"code": "H"}]}],
+			"referenceRange": [{"high": {"value": 145, "unit": "mmol/L", "system": "http://unitsofmeasure.org",
+				"code": "mmol/L"}}],
 			"note": [{"text": "Read from the report by software as 147 mmol/L."}]}},
 		{"fullUrl": "urn:uuid:02000000-0000-0000-0000-000000000000", "resource": {
 			"resourceType": "DiagnosticReport", "id": "02000000-0000-0000-0000-000000000000", "status": "final",
@@ -88,19 +91,22 @@ func TestAdverseQualitativeResultIsAbnormalText(t *testing.T) {
 }
 
 func TestUnconfirmedResultLeavesNothingFinal(t *testing.T) {
-	encoded := encodeBundle(t, reportfixture.NewReport(reportDate, reportfixture.NewRow("sodium", 140, "mmol/L", reportfixture.WithPendingReview())))
+	encoded := encodeBundle(t, reportfixture.NewReport(reportDate,
+		reportfixture.NewRow("sodium", 140, "mmol/L", reportfixture.WithPendingReview())))
 
 	assert.Contains(t, encoded, `"preliminary"`)
 	assert.NotContains(t, encoded, `"final"`)
 }
 
 func TestDefaultRangeIsAttributedToTerang(t *testing.T) {
-	assert.Contains(t, convertRows(t, reportfixture.NewRow("sodium", 140, "mmol/L"))[0].ReferenceRanges[0].Text, "Terang’s general range")
+	assert.Contains(t, convertRows(t, reportfixture.NewRow("sodium", 140, "mmol/L"))[0].ReferenceRanges[0].Text,
+		"Terang’s general range")
 }
 
 func TestBloodPressureIsOneObservationWithTwoComponents(t *testing.T) {
 	items := convertRows(t,
-		reportfixture.NewRow("systolic_blood_pressure", 128, "mmHg"), reportfixture.NewRow("diastolic_blood_pressure", 82, "mmHg"))
+		reportfixture.NewRow("systolic_blood_pressure", 128, "mmHg"),
+		reportfixture.NewRow("diastolic_blood_pressure", 82, "mmHg"))
 
 	require.Len(t, items, 1)
 	require.Len(t, items[0].Components, 2)

@@ -59,7 +59,9 @@ func describeProvenance(result report.Result) string {
 }
 
 func buildComponent(result report.Result) component {
-	item := component{Code: buildCode(result), ValueQuantity: buildQuantity(result, result.Measurement.Value, result.Measurement.Decimals)}
+	item := component{
+		Code: buildCode(result), ValueQuantity: buildQuantity(result, result.Measurement.Value, result.Measurement.Decimals),
+	}
 	if item.ValueQuantity == nil {
 		item.ValueString = biomarker.FormatMeasurement(result.Measurement)
 	}
@@ -67,7 +69,9 @@ func buildComponent(result report.Result) component {
 		item.Interpretations = []codeableConcept{newConcept(systemInterpretation, code)}
 	}
 	if bounds := result.Interpretation.Range; !bounds.IsEmpty() {
-		item.ReferenceRanges = []referenceRange{{Low: buildQuantity(result, bounds.Low, 0), High: buildQuantity(result, bounds.High, 0)}}
+		item.ReferenceRanges = []referenceRange{
+			{Low: buildQuantity(result, bounds.Low, 0), High: buildQuantity(result, bounds.High, 0)},
+		}
 		if result.Interpretation.RangeSource == biomarker.RangeSourceCatalogue {
 			item.ReferenceRanges[0].Text = "Terang’s general range for adults, not the laboratory’s"
 		}
