@@ -75,7 +75,7 @@ func linkParent(t *testing.T, condition string) []family.Link {
 		Details: family.Details{Relation: family.RelationParent, Condition: condition}}})
 }
 
-func requireOne(t *testing.T, insights []spark.Insight) spark.Insight {
+func requireOneInsight(t *testing.T, insights []spark.Insight) spark.Insight {
 	t.Helper()
 	require.Len(t, listTitles(insights), 1)
 	return insights[0]

@@ -35,7 +35,7 @@ func TestOutdatedResultRanksBelowACurrentOne(t *testing.T) {
 }
 
 func TestOnePanelSharesOneInsight(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, yearlyValues{
+	insight := requireOneInsight(t, deriveInsights(t, yearlyValues{
 		"total_cholesterol": {240}, "ldl_cholesterol": {160}, "triglycerides": {100, 120, 140},
 	}))
 

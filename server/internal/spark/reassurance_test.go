@@ -71,7 +71,7 @@ func TestNegativeScreeningTestsAreNoStrength(t *testing.T) {
 }
 
 func TestPanelStrengthCountsOnlyReportsSinceTheLastException(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, yearlyValues{"creatinine": {108, 111, 107, 106}, "urea": {5, 5, 5, 5}}))
+	insight := requireOneInsight(t, deriveInsights(t, yearlyValues{"creatinine": {108, 111, 107, 106}, "urea": {5, 5, 5, 5}}))
 
 	assert.Contains(t, insight.Body, "2 reports in a row, going back to 5 Mar 2025")
 }

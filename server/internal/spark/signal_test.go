@@ -41,7 +41,7 @@ func TestEachSignalHasItsKindAndWording(t *testing.T) {
 				"Your ferritin went from 250 to 150 µg/L. The newer results were within range."},
 	} {
 		t.Run(expectedTitle, func(t *testing.T) {
-			insight := requireOne(t, deriveInsights(t, testCase.values))
+			insight := requireOneInsight(t, deriveInsights(t, testCase.values))
 
 			assert.Equal(t, expectedTitle, insight.Title)
 			assert.Equal(t, testCase.expectedKind, insight.Kind)
@@ -56,19 +56,19 @@ func TestBenignDeviationGetsNoAttention(t *testing.T) {
 }
 
 func TestDefaultRangeIsNamedAsOurs(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, nil, reportfixture.NewRow("ldl_cholesterol", 4.2, "mmol/L")))
+	insight := requireOneInsight(t, deriveInsights(t, nil, reportfixture.NewRow("ldl_cholesterol", 4.2, "mmol/L")))
 
 	assert.Contains(t, insight.Body, "above Terang’s general range")
 }
 
 func TestAdverseQualitativeResultIsQuoted(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, nil, reportfixture.NewTextRow("hbsag", "Reactive", "")))
+	insight := requireOneInsight(t, deriveInsights(t, nil, reportfixture.NewTextRow("hbsag", "Reactive", "")))
 
 	assert.Contains(t, insight.Body, "It read “Reactive” on 5 Mar 2026.")
 }
 
 func TestSensitiveResultIsNeverNamed(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, nil,
+	insight := requireOneInsight(t, deriveInsights(t, nil,
 		reportfixture.NewTextRow("hiv_ag_ab", "Reactive", ""), reportfixture.NewTextRow("syphilis_antibody", "Reactive", "")))
 
 	assert.Equal(t, "A result to discuss with a doctor", insight.Title)
@@ -78,19 +78,19 @@ func TestSensitiveResultIsNeverNamed(t *testing.T) {
 }
 
 func TestSensitiveEvidenceHasNoValue(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, nil, reportfixture.NewTextRow("hiv_ag_ab", "Reactive", "")))
+	insight := requireOneInsight(t, deriveInsights(t, nil, reportfixture.NewTextRow("hiv_ag_ab", "Reactive", "")))
 
 	assert.Nil(t, insight.Evidence[0].PrintedQuantity)
 }
 
 func TestEvidenceCarriesThePrintedValue(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, yearlyValues{"ldl_cholesterol": {160}}))
+	insight := requireOneInsight(t, deriveInsights(t, yearlyValues{"ldl_cholesterol": {160}}))
 
 	assert.Equal(t, "160 mg/dL", *insight.Evidence[0].PrintedQuantity)
 }
 
 func TestAdverseTumourMarkerCarriesItsCaveat(t *testing.T) {
-	assert.Contains(t, requireOne(t, deriveInsights(t, yearlyValues{"cea": {7}})).Body, "cannot confirm or rule out")
+	assert.Contains(t, requireOneInsight(t, deriveInsights(t, yearlyValues{"cea": {7}})).Body, "cannot confirm or rule out")
 }
 
 func TestOldResultIsDatedInItsTitle(t *testing.T) {
@@ -101,7 +101,7 @@ func TestOldResultIsDatedInItsTitle(t *testing.T) {
 	} {
 		profile.Today = latestDate.AddDate(0, 0, ageDays)
 
-		assert.Equal(t, expectedTitle, requireOne(t, spark.DeriveInsights(profile)).Title)
+		assert.Equal(t, expectedTitle, requireOneInsight(t, spark.DeriveInsights(profile)).Title)
 	}
 }
 
@@ -118,14 +118,14 @@ func TestNewerComparatorResultSupersedesAnAdverseNumber(t *testing.T) {
 func TestAdverseResultIsNotHiddenByAnotherOfTheSameDate(t *testing.T) {
 	reports := append(yearlyValues{"potassium": {4, 6.8}}.buildReports(), yearlyValues{"potassium": {4.2}}.buildReports()...)
 
-	assert.Contains(t, requireOne(t, spark.DeriveInsights(buildProfile(t, reports...))).Body, "6.8 mmol/L")
+	assert.Contains(t, requireOneInsight(t, spark.DeriveInsights(buildProfile(t, reports...))).Body, "6.8 mmol/L")
 }
 
 func TestFamilyHistoryAndRisingMarkerGiveOneInsight(t *testing.T) {
 	profile := buildProfile(t, yearlyValues{"hba1c": {5.4, 5.5, 5.6}}.buildReports()...)
 	profile.FamilyLinks = linkParent(t, "T2DM")
 
-	insight := requireOne(t, spark.DeriveInsights(profile))
+	insight := requireOneInsight(t, spark.DeriveInsights(profile))
 
 	assert.Contains(t, insight.Body, "You’ve noted diabetes in a parent, so this is one to explore with your doctor.")
 	assert.Equal(t, "Family history · Diabetes", insight.Evidence[len(insight.Evidence)-1].Label)
@@ -135,7 +135,7 @@ func TestFamilyHistoryNamesItsBiomarkerWhenAnotherLeadsThePanel(t *testing.T) {
 	profile := buildProfile(t, yearlyValues{"triglycerides": {400}, "ldl_cholesterol": {100, 120}}.buildReports()...)
 	profile.FamilyLinks = linkParent(t, "stroke")
 
-	assert.Contains(t, requireOne(t, spark.DeriveInsights(profile)).Body,
+	assert.Contains(t, requireOneInsight(t, spark.DeriveInsights(profile)).Body,
 		"stroke in a parent, so your LDL cholesterol is one to explore")
 }
 
@@ -145,7 +145,7 @@ func TestChangeOverWeeksIsCalledAnEarlySign(t *testing.T) {
 		reports[index].Date = new(latestDate.AddDate(0, 0, -7*index))
 	}
 
-	body := requireOne(t, spark.DeriveInsights(buildProfile(t, reports...))).Body
+	body := requireOneInsight(t, spark.DeriveInsights(buildProfile(t, reports...))).Body
 
 	assert.Contains(t, body, "to 102 mg/dL on 5 Mar 2026, which is only an early sign after 14 days.")
 }
@@ -158,7 +158,7 @@ func TestFamilyHistoryAloneGivesNoInsight(t *testing.T) {
 }
 
 func TestOneLargeStepIsNotCalledASteadyRise(t *testing.T) {
-	insight := requireOne(t, deriveInsights(t, yearlyValues{"alt": {20, 21, 22, 140}}))
+	insight := requireOneInsight(t, deriveInsights(t, yearlyValues{"alt": {20, 21, 22, 140}}))
 
 	assert.Contains(t, insight.Body, "That is up from 22 U/L on 5 Mar 2025.")
 }

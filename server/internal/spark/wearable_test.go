@@ -23,7 +23,7 @@ func deriveWithSteps(t *testing.T, values yearlyValues, laterProvider metric.Pro
 	earlierDate, laterDate, _ := spark.FindContextDates(profile.History)
 	profile.EarlierContext = buildStepContext(earlierDate, metric.Oura, 9000)
 	profile.LaterContext = buildStepContext(laterDate, laterProvider, laterSteps)
-	return requireOne(t, spark.DeriveInsights(profile))
+	return requireOneInsight(t, spark.DeriveInsights(profile))
 }
 
 func TestBiomarkerChangeIsSetBesideTheChangeInSteps(t *testing.T) {
@@ -55,7 +55,7 @@ func derivePattern(t *testing.T, comparison pattern.Comparison, matchingAverage 
 		Comparison: comparison, Status: pattern.StatusPassed, LatestDate: today,
 		Matching: pattern.Group{Average: matchingAverage, DayCount: 30}, Other: pattern.Group{Average: 62, DayCount: 50},
 	}}
-	return requireOne(t, spark.DeriveInsights(profile))
+	return requireOneInsight(t, spark.DeriveInsights(profile))
 }
 
 func TestPatternKeyChangesOnlyWithItsDirection(t *testing.T) {

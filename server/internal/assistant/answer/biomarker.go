@@ -132,7 +132,7 @@ func (c *composer) composeDefinitions() {
 func (c *composer) composeInfluences() {
 	readings := c.listLatestReadings(c.listPrimaryBiomarkers())
 	if len(c.question.BiomarkerGroups) == 0 {
-		readings = takeFirst(c.listNotableReadings(c.History.ListBiomarkers()), maxExplainedCount)
+		readings = takeFirst(c.listNotableReadings(c.listNameableBiomarkers()), maxExplainedCount)
 	}
 	for _, reading := range readings {
 		c.addGeneral(newParagraph, reading.Biomarker.Explanation.Influences, reading.Biomarker.Source)
@@ -143,5 +143,8 @@ func (c *composer) composeInfluences() {
 	}
 	if len(readings) > 0 {
 		c.addRemark(newParagraph, "Your doctor can help you work out which of these applies to you.")
+	}
+	if len(c.question.BiomarkerGroups) == 0 {
+		c.addSeriousResults("For a doctor’s attention:")
 	}
 }

@@ -40,7 +40,7 @@ func (c *composer) composeChanges() {
 func (c *composer) listLatestTrends() []trend.Trend {
 	var trends []trend.Trend
 	var latestReadings []biomarker.Reading
-	for _, marker := range c.History.ListBiomarkers() {
+	for _, marker := range c.listNameableBiomarkers() {
 		if markerTrend, hasTrend := trend.Compute(c.listComparedReadings(marker)); hasTrend && len(markerTrend.Points) > 1 {
 			trends = append(trends, markerTrend)
 			latestReadings = append(latestReadings, *markerTrend.GetLatestPoint().Reading)

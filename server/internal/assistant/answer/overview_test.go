@@ -2,6 +2,7 @@ package answer_test
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -64,4 +65,20 @@ func TestImprovingQuestionLeadsWithAnImprovement(t *testing.T) {
 	reply := askQuestions(t, buildFullRecords(t), "which results are improving")
 
 	assert.Regexp(t, "^Your HDL cholesterol rose .* That counts as improving.", reply.Text)
+}
+
+func TestIrregularRecordsNeverRevealSensitiveTestUnasked(t *testing.T) {
+	undated := buildReport(2026, fixture.NewRow("potassium", 6.8, "mmol/L"))
+	undated.Date = nil
+	records := buildUltrasoundRecords(t, undated, buildLaterChestXRay(),
+		buildReport(2024, fixture.NewRow("egfr", 70, "mL/min"), fixture.NewRow("ldl_cholesterol", 3, "furlongs")),
+		buildReport(2026, fixture.NewTextRow("egfr", ">90", "mL/min"), fixture.NewTextRow("hiv_ag_ab", "Reactive", ""),
+			fixture.NewTextRow("glucose_fasting", ">30", "mmol/L", fixture.WithLowBound(3)),
+			fixture.NewRow("hba1c", 6.5, "%", fixture.WithPendingReview())))
+
+	for _, labelled := range readLabelledQuestions(t) {
+		if reply := askQuestions(t, records, labelled.texts...); strings.Contains(reply.Text, "HIV") {
+			assert.Regexp(t, "(?i)hiv", labelled.texts)
+		}
+	}
 }

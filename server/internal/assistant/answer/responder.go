@@ -62,7 +62,8 @@ func (r *Responder) AnswerQuestion(request Request) (Answer, error) {
 	}
 	reply, err := r.answerFromRecords(request, concern)
 	if err != nil && concern == safety.ConcernPossibleEmergency {
-		return possibleEmergencyReply, nil //nolint:nilerr // A database failure must not withhold the advice.
+		// A database failure must not withhold the advice.
+		return possibleEmergencyReply, nil
 	}
 	return reply, err
 }

@@ -26,6 +26,11 @@ func (c *composer) findMeasuredBiomarkers(codes []string) []*biomarker.Biomarker
 	return markers
 }
 
+// listNameableBiomarkers returns the member's biomarkers without those that hidesName reports.
+func (c *composer) listNameableBiomarkers() []*biomarker.Biomarker {
+	return slices.DeleteFunc(c.History.ListBiomarkers(), c.hidesName)
+}
+
 func (c *composer) listLatestReadings(markers []*biomarker.Biomarker) []biomarker.Reading {
 	var latestReadings []biomarker.Reading
 	for _, marker := range markers {
@@ -131,6 +136,7 @@ func needsAttention(reading biomarker.Reading) bool {
 	return reading.Interpretation.NeedsAttention
 }
 
+// isInRange is false for a critical value inside an unusually wide printed range.
 func isInRange(reading biomarker.Reading) bool {
-	return reading.Interpretation.Flag == biomarker.FlagNormal
+	return reading.Interpretation.Flag == biomarker.FlagNormal && !needsAttention(reading)
 }
