@@ -23,8 +23,8 @@ func (b builder) buildCellResult(result, reference *report.Result) cellResult {
 	measurement := result.Measurement
 	converted := convertValue(result, reference.Measurement.Unit)
 	switch {
-	case !isNumeric(result) || cell.Unit == formatUnit(reference):
-	case converted == nil || !isNumeric(reference):
+	case !result.Measurement.IsNumeric() || cell.Unit == formatUnit(reference):
+	case converted == nil || !reference.Measurement.IsNumeric():
 		cell.UnitNote = cmp.Or(cell.Unit, "no unit")
 	case *converted != *measurement.Value:
 		cell.Value = biomarker.FormatNumber(*converted, biomarker.ChooseDecimals(*converted))
@@ -53,7 +53,7 @@ func convertValue(result *report.Result, unit string) *float64 {
 }
 
 func needsOwnRange(result, reference *report.Result, converted *float64) bool {
-	isOutsideOwnRange := isNumeric(result) && result.Interpretation.Flag.IsOutOfRange()
+	isOutsideOwnRange := result.Measurement.IsNumeric() && result.Interpretation.Flag.IsOutOfRange()
 	isOutsideRowRange := converted != nil && reference.Interpretation.Range.ClassifyValue(*converted).IsOutOfRange()
 	if !isOutsideOwnRange && !isOutsideRowRange {
 		return false

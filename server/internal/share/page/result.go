@@ -81,9 +81,9 @@ func buildFlagView(result *report.Result) flagView {
 	flag, isCritical := result.Interpretation.Flag, result.Interpretation.IsCritical
 	item := flagView{Label: "Flagged", Symbol: "!", Tone: toneNeutral}
 	switch {
-	case flag == biomarker.FlagHigh && isNumeric(result):
+	case flag == biomarker.FlagHigh && result.Measurement.IsNumeric():
 		item.Label, item.Symbol = "High", "H"
-	case flag == biomarker.FlagLow && isNumeric(result):
+	case flag == biomarker.FlagLow && result.Measurement.IsNumeric():
 		item.Label, item.Symbol = "Low", "L"
 	case !flag.IsOutOfRange() && !needsAttention(result) && result.Measurement.PrintedFlag == biomarker.PrintedFlagNone:
 		return flagView{}
@@ -107,14 +107,10 @@ func needsAttention(result *report.Result) bool {
 
 // formatUnit returns "" for a qualitative result.
 func formatUnit(result *report.Result) string {
-	if !isNumeric(result) {
+	if !result.Measurement.IsNumeric() {
 		return ""
 	}
 	return biomarker.FormatUnit(result.Measurement.Unit)
-}
-
-func isNumeric(result *report.Result) bool {
-	return result.Measurement.Value != nil || biomarker.IsIntervalValue(result.Measurement.ValueText)
 }
 
 func hasGeneralRange(result *report.Result) bool {

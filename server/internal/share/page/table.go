@@ -103,7 +103,7 @@ func (b builder) buildTableRow(marker *biomarker.Biomarker, reports []*report.In
 // a known unit, or failing that the latest.
 func selectReference(results []*report.Result) *report.Result {
 	for _, result := range slices.Backward(results) {
-		if _, isUsable := result.GetReading(); isUsable && isNumeric(result) && result.Biomarker.AcceptsUnit(result.Measurement.Unit) {
+		if _, isUsable := result.GetReading(); isUsable && result.Measurement.IsNumeric() && result.Biomarker.AcceptsUnit(result.Measurement.Unit) {
 			return result
 		}
 	}
