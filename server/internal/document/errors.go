@@ -6,6 +6,7 @@ import (
 
 	"terang/server/internal/document/ocr"
 	"terang/server/internal/document/pdf"
+	"terang/server/internal/document/pdfprocess"
 )
 
 // Errors caused by the file. Reading it again gives the same error.
@@ -30,7 +31,7 @@ func translatePDFError(err error, password string) error {
 		return ErrPasswordRequired
 	case errors.Is(err, pdf.ErrPassword):
 		return ErrPasswordIncorrect
-	case errors.Is(err, pdf.ErrMalformed), errors.Is(err, pdf.ErrTimeout):
+	case errors.Is(err, pdf.ErrMalformed), errors.Is(err, pdfprocess.ErrTimeout):
 		return fmt.Errorf("%w: %w", ErrDamagedFile, err)
 	default:
 		return err

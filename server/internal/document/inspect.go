@@ -9,6 +9,7 @@ import (
 	"net/http"
 
 	"terang/server/internal/document/pdf"
+	"terang/server/internal/document/pdfprocess"
 )
 
 // The supported content types.
@@ -45,7 +46,7 @@ func (r *Reader) InspectFile(ctx context.Context, data []byte, password string) 
 	}
 	info := FileInfo{ContentType: contentType, PageCount: 1}
 	if contentType == ContentTypePDF {
-		info.IsLocked, err = r.withUnlockedPDF(ctx, data, password, func(file *pdf.Document) error {
+		info.IsLocked, err = r.withUnlockedPDF(ctx, data, password, func(file *pdfprocess.Document) error {
 			info.PageCount = file.PageCount
 			return checkPageSizes(file)
 		})
@@ -62,7 +63,7 @@ func (r *Reader) InspectFile(ctx context.Context, data []byte, password string) 
 // pageNumbers it copies every page.
 func (r *Reader) CopyPages(ctx context.Context, data []byte, password string, pageNumbers []int) ([]byte, error) {
 	var copied []byte
-	_, err := r.withUnlockedPDF(ctx, data, password, func(file *pdf.Document) error {
+	_, err := r.withUnlockedPDF(ctx, data, password, func(file *pdfprocess.Document) error {
 		pageIndexes, err := resolvePageIndexes(pageNumbers, file.PageCount)
 		if err != nil {
 			return err
@@ -73,7 +74,7 @@ func (r *Reader) CopyPages(ctx context.Context, data []byte, password string, pa
 	return copied, err
 }
 
-func (r *Reader) withUnlockedPDF(ctx context.Context, data []byte, password string, use func(*pdf.Document) error) (isLocked bool, err error) {
+func (r *Reader) withUnlockedPDF(ctx context.Context, data []byte, password string, use func(*pdfprocess.Document) error) (isLocked bool, err error) {
 	err = r.withPDF(ctx, data, "", use)
 	if errors.Is(err, ErrPasswordRequired) && password != "" {
 		return true, r.withPDF(ctx, data, password, use)
@@ -95,7 +96,7 @@ func detectContentType(data []byte) (string, error) {
 	}
 }
 
-func checkPageSizes(file *pdf.Document) error {
+func checkPageSizes(file *pdfprocess.Document) error {
 	for pageIndex := range min(file.PageCount, maxInspectedPageCount) {
 		if err := checkPageSize(file, pageIndex); err != nil {
 			return err
@@ -104,7 +105,7 @@ func checkPageSizes(file *pdf.Document) error {
 	return nil
 }
 
-func checkPageSize(file *pdf.Document, pageIndex int) error {
+func checkPageSize(file *pdfprocess.Document, pageIndex int) error {
 	size, err := file.ReadPageSize(pageIndex)
 	if err == nil && max(size.Width, size.Height) > MaxPageEdgePoints {
 		return fmt.Errorf("%w: page %d is %.0f x %.0f points", ErrDimensionsTooLarge, pageIndex+1, size.Width, size.Height)
@@ -112,7 +113,7 @@ func checkPageSize(file *pdf.Document, pageIndex int) error {
 	return err
 }
 
-func readPageText(file *pdf.Document, pageIndex int) (pdf.PageText, error) {
+func readPageText(file *pdfprocess.Document, pageIndex int) (pdf.PageText, error) {
 	if err := checkPageSize(file, pageIndex); err != nil {
 		return pdf.PageText{}, err
 	}

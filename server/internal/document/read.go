@@ -7,6 +7,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"terang/server/internal/document/pdf"
+	"terang/server/internal/document/pdfprocess"
 )
 
 // pageSource is a page with the words of its text layer, and where to find its image.
@@ -53,7 +54,7 @@ func (r *Reader) listPageSources(ctx context.Context, data []byte) ([]pageSource
 		return []pageSource{{data: data, needsRecognition: true}}, nil
 	}
 	var sources []pageSource
-	err = r.withPDF(ctx, data, "", func(file *pdf.Document) error {
+	err = r.withPDF(ctx, data, "", func(file *pdfprocess.Document) error {
 		for pageIndex := range file.PageCount {
 			text, err := readPageText(file, pageIndex)
 			if err != nil {

@@ -3,15 +3,13 @@ package document
 import (
 	"cmp"
 	"context"
-	"os"
-	"path/filepath"
 	"runtime"
 	"time"
 
 	"golang.org/x/sync/semaphore"
 
 	"terang/server/internal/document/ocr"
-	"terang/server/internal/document/pdf"
+	"terang/server/internal/document/pdfprocess"
 )
 
 const (
@@ -37,7 +35,7 @@ type Options struct {
 
 // Reader inspects, reads and renders files. It is safe for concurrent use; a process needs one.
 type Reader struct {
-	pdfEngine  *pdf.Engine
+	pdfPool    *pdfprocess.Pool
 	recognizer *ocr.Recognizer
 	// pixelSemaphore bounds the pixels of the images that are decoded at once.
 	pixelSemaphore  *semaphore.Weighted
@@ -47,20 +45,14 @@ type Reader struct {
 // NewReader returns a Reader. It loads PDFium when it first opens a PDF.
 func NewReader(options Options) (*Reader, error) {
 	parallelism := cmp.Or(options.Parallelism, runtime.GOMAXPROCS(0))
-	if options.CacheDirectory == "" {
-		options.CacheDirectory = createDefaultCacheDirectory()
-	}
-	pdfEngine, err := pdf.NewEngine(pdf.EngineOptions{
-		CacheDirectory: options.CacheDirectory,
-		// Recognition and rendering take at most a third each, so a text PDF waits for neither.
-		MaxInstanceCount: 3 * parallelism,
-		Timeout:          cmp.Or(options.PDFTimeout, defaultPDFTimeout),
-	})
-	if err != nil {
-		return nil, err
-	}
 	return &Reader{
-		pdfEngine: pdfEngine,
+		pdfPool: pdfprocess.NewPool(pdfprocess.Options{
+			CacheDirectory: options.CacheDirectory,
+			// Recognition and rendering take at most a third each, so a text PDF waits for neither.
+			MaxProcessCount: 3 * parallelism,
+			MaxIdleCount:    parallelism + 1,
+			Timeout:         cmp.Or(options.PDFTimeout, defaultPDFTimeout),
+		}),
 		recognizer: ocr.NewRecognizer(ocr.Options{
 			TesseractPath: cmp.Or(options.TesseractPath, "tesseract"),
 			Parallelism:   parallelism,
@@ -73,28 +65,14 @@ func NewReader(options Options) (*Reader, error) {
 
 // Preload loads PDFium now, so that the first PDF does not wait for it.
 func (r *Reader) Preload() error {
-	return r.pdfEngine.Preload()
+	return r.pdfPool.Preload()
 }
 
 // Close releases PDFium. No other call may be in progress.
 func (r *Reader) Close() error {
-	return r.pdfEngine.Close()
+	return r.pdfPool.Close()
 }
 
-func (r *Reader) withPDF(ctx context.Context, data []byte, password string, use func(*pdf.Document) error) error {
-	return translatePDFError(r.pdfEngine.WithDocument(ctx, data, password, use), password)
-}
-
-// createDefaultCacheDirectory returns "" where the user has no writable cache directory, as in a
-// read-only container.
-func createDefaultCacheDirectory() string {
-	userDirectory, err := os.UserCacheDir()
-	if err != nil {
-		return ""
-	}
-	directory := filepath.Join(userDirectory, "terang", "pdfium")
-	if err := os.MkdirAll(directory, 0o700); err != nil {
-		return ""
-	}
-	return directory
+func (r *Reader) withPDF(ctx context.Context, data []byte, password string, use func(*pdfprocess.Document) error) error {
+	return translatePDFError(r.pdfPool.WithDocument(ctx, data, password, use), password)
 }

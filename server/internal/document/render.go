@@ -12,7 +12,7 @@ import (
 	"github.com/disintegration/imaging"
 
 	"terang/server/internal/document/geometry"
-	"terang/server/internal/document/pdf"
+	"terang/server/internal/document/pdfprocess"
 )
 
 const (
@@ -73,7 +73,8 @@ func (r *Reader) withPageImage(ctx context.Context, data []byte, pageIndex, long
 		}
 		return r.withImage(ctx, data, use)
 	}
-	return r.withPDF(ctx, data, "", func(file *pdf.Document) error {
+	var page *image.RGBA
+	err = r.withPDF(ctx, data, "", func(file *pdfprocess.Document) error {
 		if err := checkPageIndex(pageIndex, file.PageCount); err != nil {
 			return err
 		}
@@ -81,8 +82,13 @@ func (r *Reader) withPageImage(ctx context.Context, data []byte, pageIndex, long
 		if err != nil {
 			return err
 		}
-		return file.WithPageImage(pageIndex, scaleToLongEdge(size, longEdgePixels), use)
+		page, err = file.RenderPage(pageIndex, scaleToLongEdge(size, longEdgePixels))
+		return err
 	})
+	if err == nil {
+		use(page)
+	}
+	return err
 }
 
 func measureImage(source image.Image) geometry.Size {

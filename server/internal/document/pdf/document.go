@@ -40,6 +40,11 @@ func openDocument(instance pdfium.Pdfium, data []byte, password string) (*Docume
 	return &Document{PageCount: counted.PageCount, instance: instance, handle: opened.Document}, nil
 }
 
+// Close discards the PDFium instance, with everything that it holds of the document.
+func (d *Document) Close() error {
+	return d.instance.Close()
+}
+
 // isTruncated detects an incomplete download, which PDFium would open with content missing.
 func isTruncated(data []byte) bool {
 	markerIndex := bytes.LastIndex(data, []byte("%%EOF"))

@@ -9,18 +9,18 @@ import (
 
 const opaqueWhite = 0xFFFFFFFF
 
-// WithPageImage draws a page as a viewer shows it and passes it to use. The image is a view of the
-// sandbox's memory, so use must not retain it.
-func (d *Document) WithPageImage(pageIndex int, size image.Point, use func(image.Image)) error {
+// RenderPage draws a page as a viewer shows it. The image is a view of the sandbox's memory, which
+// is valid until the next call on d and is released by Close.
+func (d *Document) RenderPage(pageIndex int, size image.Point) (*image.RGBA, error) {
 	created, err := d.instance.FPDFBitmap_Create(&requests.FPDFBitmap_Create{Width: size.X, Height: size.Y, Alpha: 1})
 	if err != nil {
-		return wrapError("create bitmap", err)
+		return nil, wrapError("create bitmap", err)
 	}
 	_, err = d.instance.FPDFBitmap_FillRect(&requests.FPDFBitmap_FillRect{
 		Bitmap: created.Bitmap, Width: size.X, Height: size.Y, Color: opaqueWhite,
 	})
 	if err != nil {
-		return wrapError("clear bitmap", err)
+		return nil, wrapError("clear bitmap", err)
 	}
 	_, err = d.instance.FPDF_RenderPageBitmap(&requests.FPDF_RenderPageBitmap{
 		Bitmap: created.Bitmap,
@@ -30,15 +30,11 @@ func (d *Document) WithPageImage(pageIndex int, size image.Point, use func(image
 		Flags:  enums.FPDF_RENDER_FLAG_ANNOT | enums.FPDF_RENDER_FLAG_REVERSE_BYTE_ORDER,
 	})
 	if err != nil {
-		return wrapError("render page", err)
+		return nil, wrapError("render page", err)
 	}
 	pixels, err := d.instance.FPDFBitmap_GetBuffer(&requests.FPDFBitmap_GetBuffer{Bitmap: created.Bitmap})
 	if err != nil {
-		return wrapError("read bitmap", err)
+		return nil, wrapError("read bitmap", err)
 	}
-	use(&image.RGBA{Pix: pixels.Buffer, Stride: 4 * size.X, Rect: image.Rectangle{Max: size}})
-	if _, err := d.instance.FPDFBitmap_Destroy(&requests.FPDFBitmap_Destroy{Bitmap: created.Bitmap}); err != nil {
-		return wrapError("destroy bitmap", err)
-	}
-	return nil
+	return &image.RGBA{Pix: pixels.Buffer, Stride: 4 * size.X, Rect: image.Rectangle{Max: size}}, nil
 }
