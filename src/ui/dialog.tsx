@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { strings } from '@/i18n';
 
 import type { Action } from './action';
 import { Button } from './button';
+import { FormScrollView } from './form-scroll-view';
 import { Overlay, type OverlayControlProps } from './overlay';
 import { Text } from './text';
 import { spacing } from './tokens';
@@ -45,16 +46,13 @@ export function Dialog({
       />
       <Animated.View style={[{ flexShrink: 1, marginHorizontal: spacing.gutter }, scaleStyle]}>
         <View className="w-full max-w-md shrink self-center rounded-dialog border border-border bg-sheet">
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 p-gutter"
-          >
+          <FormScrollView className="gap-3 p-gutter">
             <Text role="heading" variant="heading">
               {title}
             </Text>
             {message ? <Text color="secondary">{message}</Text> : null}
             {children}
-          </ScrollView>
+          </FormScrollView>
           <View className="flex-row flex-wrap gap-2.5 px-gutter pb-gutter">
             <Button
               label={cancelLabel}

@@ -3,18 +3,21 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
+import { OverlayLayer, type OverlayLayerProps } from './overlay-layer';
 import { useTheme } from './theme';
 import { ThemeScope } from './theme-scope';
 import { motion } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 /**
  * An element drawn over every sheet and dialog. A native modal is above the whole React tree,
@@ -30,22 +33,22 @@ export interface OverlayControlProps {
   onClosed?: () => void;
 }
 
-interface OverlayProps extends OverlayControlProps {
+interface OverlayProps extends OverlayControlProps, OverlayLayerProps {
   accessibilityLabel: string;
-  /** Animated by the overlay from 0 (closed) to 1 (open). */
-  progress: SharedValue<number>;
-  children: ReactNode;
 }
 
-/** Returns true while open and for the duration of the exit animation. */
-function useIsPresented(isOpen: boolean, onClosed: (() => void) | undefined): boolean {
+type NestedOverlaySetter = Dispatch<SetStateAction<OverlayProps | null>>;
+
+const NestedOverlayContext = createContext<NestedOverlaySetter | null>(null);
+
+/** Returns true while open and for the duration of the exit animation, then calls `onExited`. */
+function useIsPresented(isOpen: boolean, onExited: (() => void) | undefined): boolean {
   const [isPresented, setIsPresented] = useState(isOpen);
   if (isOpen && !isPresented) setIsPresented(true);
 
   const finishClosing = useEffectEvent(() => {
     setIsPresented(false);
-    // Modal does not call onDismiss on Android.
-    if (Platform.OS === 'android') onClosed?.();
+    onExited?.();
   });
 
   useEffect(() => {
@@ -57,50 +60,74 @@ function useIsPresented(isOpen: boolean, onClosed: (() => void) | undefined): bo
   return isPresented;
 }
 
-/** The modal, backdrop and keyboard avoidance shared by Sheet and Dialog. */
-export function Overlay({
-  isOpen,
-  onClose,
-  onClosed,
-  accessibilityLabel,
-  progress,
-  children,
-}: OverlayProps): ReactElement {
+function ModalOverlay({ overlay }: { overlay: OverlayProps }): ReactElement {
+  const { isOpen, onClosed, children } = overlay;
   const { scheme } = useTheme();
   const cover = use(OverlayCoverContext);
-  const isPresented = useIsPresented(isOpen, onClosed);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-
-  useEffect(() => {
-    progress.set(withTiming(isOpen ? 1 : 0, { duration: motion.overlayMs }));
-  }, [isOpen, progress]);
+  const [nestedOverlay, setNestedOverlay] = useState<OverlayProps | null>(null);
+  // Modal does not call onDismiss on Android.
+  const isPresented = useIsPresented(isOpen, Platform.OS === 'android' ? onClosed : undefined);
+  const topOverlay = nestedOverlay ?? overlay;
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={accessibilityLabel}
+      aria-label={topOverlay.accessibilityLabel}
       visible={isPresented}
-      onRequestClose={onClose}
+      onRequestClose={topOverlay.onClose}
       onDismiss={onClosed}
     >
       <GestureHandlerRootView>
         <ThemeScope scheme={scheme} className="flex-1">
-          <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-            <View className="flex-1 bg-backdrop" />
-          </Animated.View>
-          <KeyboardAvoidingView
-            aria-hidden={Boolean(cover)}
-            behavior="padding"
-            style={StyleSheet.absoluteFill}
-          >
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-            {children}
-          </KeyboardAvoidingView>
+          <OverlayLayer {...overlay} isCovered={Boolean(cover) || nestedOverlay !== null}>
+            <NestedOverlayContext value={setNestedOverlay}>{children}</NestedOverlayContext>
+          </OverlayLayer>
+          {nestedOverlay && (
+            <OverlayLayer
+              key={nestedOverlay.accessibilityLabel}
+              {...nestedOverlay}
+              isCovered={Boolean(cover)}
+            />
+          )}
           {cover}
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+interface NestedOverlayProps {
+  overlay: OverlayProps;
+  setNestedOverlay: NestedOverlaySetter;
+}
+
+/** A portal to the enclosing overlay's modal, because iOS can drop a stacked modal's dismissal. */
+function NestedOverlay({ overlay, setNestedOverlay }: NestedOverlayProps): null {
+  const { isOpen, onClosed, accessibilityLabel } = overlay;
+  const isPresented = useIsPresented(isOpen, onClosed);
+  useAnnouncement(isOpen ? accessibilityLabel : undefined);
+
+  useLayoutEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  useLayoutEffect(() => {
+    if (!isPresented) return undefined;
+    setNestedOverlay(overlay);
+    return (): void => setNestedOverlay((current) => (current === overlay ? null : current));
+  }, [isPresented, overlay, setNestedOverlay]);
+
+  return null;
+}
+
+/** Presents a Sheet or Dialog. One inside another's children shares that overlay's native modal. */
+export function Overlay(overlay: OverlayProps): ReactElement {
+  const setNestedOverlay = use(NestedOverlayContext);
+  return setNestedOverlay ? (
+    <NestedOverlay overlay={overlay} setNestedOverlay={setNestedOverlay} />
+  ) : (
+    <ModalOverlay overlay={overlay} />
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Modal } from 'react-native';
 
 import { OptionSheet } from './option-sheet';
 import { OverlayCoverContext } from './overlay';
@@ -59,6 +60,34 @@ describe('Sheet', () => {
     finishExitAnimation();
 
     expect(screen.queryByText('Content')).toBeNull();
+  });
+
+  it('presents a nested dialog without a second native modal', () => {
+    render(<OpenSheet hasUnsavedChanges />);
+
+    pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  it('hides its content from screen readers under a nested dialog', () => {
+    render(<OpenSheet hasUnsavedChanges />);
+
+    pressButton('Close');
+
+    expect(screen.queryByText('Content')).toBeNull();
+  });
+
+  it('closes only the nested dialog on Android back', () => {
+    render(<OpenSheet hasUnsavedChanges />);
+    pressButton('Close');
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    finishExitAnimation();
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByText('Content')).toBeOnTheScreen();
   });
 
   it('hides its content from screen readers under a cover', () => {

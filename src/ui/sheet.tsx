@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscardChangesDialog } from './discard-changes-dialog';
+import { FormScrollView } from './form-scroll-view';
 import { Overlay, type OverlayControlProps } from './overlay';
 import { SheetHeader } from './sheet-header';
 import { spacing } from './tokens';
@@ -48,7 +49,6 @@ export function Sheet({
       />
       <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
         <View
-          onAccessibilityEscape={requestClose}
           className="shrink rounded-t-sheet bg-sheet"
           style={{ paddingBottom: Math.max(insets.bottom, spacing.cardGap) }}
         >
@@ -58,12 +58,7 @@ export function Sheet({
             dragOffset={dragOffset}
             onClose={requestClose}
           />
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-gutter pb-3 pt-1"
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView className="gap-4 px-gutter pb-3 pt-1">{children}</FormScrollView>
           {footer ? <View className="gap-2 px-gutter py-2">{footer}</View> : null}
         </View>
       </Animated.View>

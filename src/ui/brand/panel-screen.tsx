@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { FormScrollView } from '../form-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from '../screen-header';
 import { useBottomInset } from '../screen-insets';
 import { useTheme } from '../theme';
@@ -45,13 +46,10 @@ export function PanelScreen({
             className="shrink overflow-hidden rounded-t-sheet bg-sheet"
             style={{ paddingBottom: bottomInset }}
           >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-gutter pb-2 pt-5"
-            >
+            <FormScrollView className="gap-3 px-gutter pb-2 pt-5">
               <ScreenHeader {...header} />
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer ? <View className="gap-1 px-gutter py-3">{footer}</View> : null}
           </View>
         </ThemeScope>
