@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text, type TextColor } from './text';
-
-/** One space in Manrope's caption size is too narrow beside a large figure. */
-const UNIT_SEPARATOR = '  ';
+import { Text, UnitText, type TextColor } from './text';
 
 interface QuantityProps {
   /** Already formatted, so that it keeps its printed precision. */
@@ -18,11 +15,7 @@ export function Quantity({ value, unit, variant = 'heading', color }: QuantityPr
   return (
     <Text variant={variant} color={color} isNumeric>
       {value}
-      {unit ? (
-        <Text variant={variant === 'display' ? 'body' : 'caption'} color="secondary">
-          {UNIT_SEPARATOR + unit}
-        </Text>
-      ) : null}
+      {unit ? <UnitText unit={unit} figureVariant={variant} /> : null}
     </Text>
   );
 }

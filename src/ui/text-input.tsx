@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 
 import { useTheme } from './theme';
-import { typography } from './tokens';
+import { MAX_FONT_SCALE, typography } from './tokens';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   accessibilityLabel: string;
@@ -26,7 +26,7 @@ export function TextInput({
   return (
     <NativeTextInput
       aria-label={accessibilityLabel}
-
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
       className={clsx(

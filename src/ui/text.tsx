@@ -6,6 +6,8 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { MAX_FONT_SCALE, typography } from './tokens';
+
 const variantClasses = {
   display: 'font-manrope-extrabold text-display',
   title: 'font-manrope-extrabold text-title',
@@ -31,7 +33,7 @@ const colorClasses = {
   neutral: 'text-neutral',
 };
 
-export type TextVariant = keyof typeof variantClasses;
+type TextVariant = keyof typeof variantClasses;
 export type TextColor = keyof typeof colorClasses;
 
 // Beyond these multipliers a single long word no longer fits a 320-point screen.
@@ -43,7 +45,7 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
 
 const tabularStyle: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export interface TextProps extends Omit<NativeTextProps, 'style'> {
+interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
   color?: TextColor;
   /** Uses tabular figures, so that values align in a column. */
@@ -59,10 +61,32 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       className={clsx(variantClasses[variant], colorClasses[color], className)}
       style={isNumeric ? tabularStyle : undefined}
       {...textProps}
     />
+  );
+}
+
+/** One space in the unit's size is too narrow beside a large figure. */
+export const UNIT_SEPARATOR = '  ';
+
+interface UnitTextProps {
+  unit: string;
+  /** The variant of the enclosing `Text`. */
+  figureVariant: TextVariant;
+}
+
+/**
+ * A smaller unit inside a figure's `Text`. It sets no line height, because Android applies the last
+ * span's line height to the whole line, which clips the figure.
+ */
+export function UnitText({ unit, figureVariant }: UnitTextProps): ReactElement {
+  const { fontSize, letterSpacing } = typography[figureVariant === 'display' ? 'body' : 'caption'];
+  return (
+    <NativeText className="font-manrope text-secondary" style={{ fontSize, letterSpacing }}>
+      {UNIT_SEPARATOR + unit}
+    </NativeText>
   );
 }

@@ -109,6 +109,9 @@ export const typography = {
   micro: { fontSize: 11, lineHeight: 14, letterSpacing: 0 },
 } as const;
 
+/** Larger system text would leave no room for content between a pinned header and footer. */
+export const MAX_FONT_SCALE = 2;
+
 export const radii = {
   small: 7,
   tile: 12,

@@ -1,11 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { Text } from '@/ui/text';
+import { Text, UNIT_SEPARATOR, UnitText } from '@/ui/text';
 
 import { splitDisplayValue } from './metric-text';
-
-/** One space in the unit's size is too narrow beside a large figure. */
-const SEPARATOR = '  ';
 
 interface MetricValueProps {
   value: string;
@@ -21,10 +18,10 @@ export function MetricValue({ value, unit, variant }: MetricValueProps): ReactEl
       {parts.map((part, index) => (
         <Fragment key={part.unit}>
           {part.figure}
-          <Text variant={variant === 'display' ? 'label' : 'overline'} color="secondary">
-            {SEPARATOR + part.unit}
-            {index < parts.length - 1 && SEPARATOR}
-          </Text>
+          <UnitText
+            unit={index < parts.length - 1 ? part.unit + UNIT_SEPARATOR : part.unit}
+            figureVariant={variant}
+          />
         </Fragment>
       ))}
     </Text>
