@@ -1,4 +1,5 @@
 import { createMember, seedReport, signInDemoMember } from './harness/member';
+import { defineQueryScenes } from './harness/query-scenes';
 import { defineScene } from './harness/scene';
 import { createMemberWithSeries, RISING_LDL } from './harness/yearly-reports';
 
@@ -19,17 +20,7 @@ defineScene('home-failed-report', async ({ app }) => {
   await app.findText('couldn’t read this report').waitFor();
 });
 
-defineScene('home-loading', async ({ app, page }) => {
-  await app.stallRequests('GET /reports');
-  await app.openScreen('/', await createMember());
-  await page.getByRole('progressbar').first().waitFor();
-});
-
-defineScene('home-error', async ({ app }) => {
-  await app.failRequests('GET /reports');
-  await app.openScreen('/', await createMember());
-  await app.findText('This didn’t load').waitFor();
-});
+defineQueryScenes('home', '/', 'GET /reports');
 
 defineScene('home-offline', async ({ app }) => {
   await app.openScreen('/', await signInDemoMember());
@@ -44,7 +35,7 @@ defineScene('spark-evidence', async ({ app, page }) => {
     .getByRole('button', { name: /^See evidence/ })
     .first()
     .click();
-  await app.findText('From your records').waitFor();
+  await page.getByRole('dialog').waitFor();
 });
 
 defineScene('spark-pattern', async ({ app }) => {

@@ -1,4 +1,5 @@
 import { createMember, seedReport, signInDemoMember } from './harness/member';
+import { defineQueryScenes } from './harness/query-scenes';
 import { defineScene } from './harness/scene';
 import { createMemberWithSeries, RISING_LDL } from './harness/yearly-reports';
 
@@ -16,6 +17,16 @@ defineScene('trends-first-report', async ({ app }) => {
   await app.findText('Need 3 reports').waitFor();
 });
 
+defineScene('trends-offline', async ({ app }) => {
+  await app.openScreen(
+    '/trends',
+    await createMemberWithSeries({ ...RISING_LDL, values: ['112', '142'] }),
+  );
+  await app.findText('Need 3 reports').waitFor();
+  await app.setOffline(true);
+  await app.findText('You’re offline').waitFor();
+});
+
 defineScene('trends-no-matches', async ({ app, page }) => {
   await app.openScreen('/trends', await signInDemoMember());
   await page.getByLabel('Search biomarkers').fill('selenium');
@@ -27,19 +38,8 @@ defineScene('trends-empty', async ({ app }) => {
   await app.findText('No trends yet').waitFor();
 });
 
-for (const [name, path] of Object.entries({ trends: '/trends', biomarker: LDL_PATH })) {
-  defineScene(`${name}-loading`, async ({ app, page }) => {
-    await app.stallRequests('GET /trends*');
-    await app.openScreen(path, await createMember());
-    await page.getByRole('progressbar').first().waitFor();
-  });
-
-  defineScene(`${name}-error`, async ({ app }) => {
-    await app.failRequests('GET /trends*');
-    await app.openScreen(path, await createMember());
-    await app.findText('This didn’t load').waitFor();
-  });
-}
+defineQueryScenes('trends', '/trends', 'GET /trends');
+defineQueryScenes('biomarker', LDL_PATH, 'GET /trends/*');
 
 defineScene('biomarker', async ({ app }) => {
   await app.openScreen(LDL_PATH, await signInDemoMember());

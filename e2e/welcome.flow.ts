@@ -14,3 +14,13 @@ test('swiping moves through the three demos and back to the first', async ({ app
     await expect(page.getByRole('radio', { name })).toBeChecked();
   }
 });
+
+test('a small phone shows every way to sign in without scrolling', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await app.openScreen('/');
+
+  for (const name of ['Sign in with Apple', 'Sign in with Google', 'Use email']) {
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
+});

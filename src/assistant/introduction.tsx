@@ -5,8 +5,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AddReportButton } from '@/home/add-report-button';
 import { strings } from '@/i18n';
+import { AddReportButton } from '@/ui/add-report-button';
 import { BrandBackground } from '@/ui/brand/brand-background';
 import { SunriseArtwork } from '@/ui/brand/sunrise-artwork';
 import { RowGroup } from '@/ui/card';

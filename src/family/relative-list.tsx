@@ -11,18 +11,17 @@ import { strings } from '@/i18n';
 import type { IconComponent } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { SectionLabel } from '@/ui/section-label';
-import type { Tone } from '@/ui/tokens';
 
 import { RELATIONS } from './relative-form';
 
 const text = strings.family;
 
-const RELATION_ICONS: Record<Relation, { icon: IconComponent; tone: Tone }> = {
-  parent: { icon: UserRound, tone: 'accent' },
-  sibling: { icon: UsersRound, tone: 'info' },
-  grandparent: { icon: TreeDeciduous, tone: 'pattern' },
-  child: { icon: Baby, tone: 'accent' },
-  other: { icon: PersonStanding, tone: 'neutral' },
+const RELATION_ICONS: Record<Relation, IconComponent> = {
+  parent: UserRound,
+  sibling: UsersRound,
+  grandparent: TreeDeciduous,
+  child: Baby,
+  other: PersonStanding,
 };
 
 function describeOnset({ onsetAge }: FamilyMember): string {
@@ -42,7 +41,7 @@ export function RelativeList({ relatives, onSelect }: RelativeListProps): ReactE
       {relativesByRelation.get(relation)?.map((relative) => (
         <ListRow
           key={relative.id}
-          {...RELATION_ICONS[relation]}
+          icon={RELATION_ICONS[relation]}
           title={relative.condition}
           subtitle={describeOnset(relative)}
           accessibilityLabel={`${text.relations[relation]}, ${relative.condition}, ${describeOnset(relative)}`}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/i18n';
+import { AddReportButton } from '@/ui/add-report-button';
 import { BrandBackground } from '@/ui/brand/brand-background';
 import { SunriseArtwork } from '@/ui/brand/sunrise-artwork';
 import { Card } from '@/ui/card';
@@ -12,8 +13,6 @@ import { Entrance } from '@/ui/entrance';
 import { FeatureRow } from '@/ui/feature-row';
 import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
-
-import { AddReportButton } from './add-report-button';
 
 export function FirstReportPrompt(): ReactElement {
   const text = strings.home.empty;

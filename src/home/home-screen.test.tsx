@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildReport } from '@test/api/report-builders';
+import { setAppState } from '@test/app-state';
 import { renderApp } from '@test/render-app';
 
 it('invites a first upload, without Sparks, on an empty account', async () => {
@@ -73,4 +74,15 @@ it('disables Add report while offline', async () => {
   act(() => device.networkMonitor.setConnected(false));
 
   expect(screen.getByRole('button', { name: 'Add report' })).toBeDisabled();
+});
+
+it('updates the greeting on a return from the background', async () => {
+  await renderApp({ state: { now: new Date('2026-03-14T09:00') } });
+  await screen.findByText('Good morning.');
+
+  await setAppState('background');
+  jest.setSystemTime(new Date('2026-03-14T20:00'));
+  await setAppState('active');
+
+  expect(screen.getByText('Good evening.')).toBeOnTheScreen();
 });

@@ -16,10 +16,10 @@ import { TabScreen } from '@/ui/screen';
 import { CardSkeleton, ListSkeleton } from '@/ui/skeleton';
 import { HomeMetricsSection } from '@/wearables/metrics/metric-sections';
 
-import { AddReportButton } from './add-report-button';
 import { FirstReportPrompt } from './first-report-prompt';
 import { getGreeting } from './greeting';
 import { LatestReportCard } from './latest-report-card';
+import { useCurrentTime } from './use-current-time';
 
 const skeleton = (
   <>
@@ -28,23 +28,9 @@ const skeleton = (
   </>
 );
 
-function LatestReportSection({ report }: { report: Report | undefined }): ReactElement {
-  if (!report) return <FirstReportPrompt />;
-  return (
-    <>
-      <Entrance>
-        <LatestReportCard report={report} />
-      </Entrance>
-      <Entrance index={1}>
-        <AddReportButton />
-      </Entrance>
-    </>
-  );
-}
-
 export function HomeScreen(): ReactElement {
   const reports = useQuery(reportListQuery);
-  const now = new Date();
+  const now = useCurrentTime();
   return (
     <TabScreen
       overline={formatWeekdayDate(now)}
@@ -59,7 +45,15 @@ export function HomeScreen(): ReactElement {
       onRefresh={invalidateHealthData}
     >
       <QueryView query={reports} skeleton={skeleton}>
-        {([latestReport]) => <LatestReportSection report={latestReport} />}
+        {([latestReport]) =>
+          latestReport ? (
+            <Entrance>
+              <LatestReportCard report={latestReport} />
+            </Entrance>
+          ) : (
+            <FirstReportPrompt />
+          )
+        }
       </QueryView>
       {reports.data && <HomeMetricsSection />}
       <SparksSection hasReports={Boolean(reports.data?.length)} />

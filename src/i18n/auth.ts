@@ -4,8 +4,9 @@ export const auth = {
   welcome: {
     providers: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
     email: 'Continue with email',
+    shortEmail: 'Use email',
     disclaimer:
-      'For education and wellness. Terang is not a medical device and gives no diagnosis or treatment.',
+      'For education only. Terang is not a medical device and gives no diagnosis or treatment.',
   },
   demos: {
     selector: 'Demos',

@@ -7,7 +7,7 @@ import { common } from './common';
 const MINUTE_MS = 60_000;
 
 /** A Date, or an API string: a calendar date (`2026-03-12`) or a timestamp. */
-export type DateInput = Date | string;
+type DateInput = Date | string;
 
 /** Parses a calendar date as local midnight. `new Date` would use UTC and can shift the day. */
 export function parseDate(date: DateInput): Date {

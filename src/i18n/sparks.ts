@@ -2,6 +2,7 @@ import { formatCount } from './plural';
 
 export const sparks = {
   title: 'Sparks',
+  subtitle: 'What stands out in your records',
   kinds: { strength: 'Strength', attention: 'Worth attention', trend: 'Trend', pattern: 'Pattern' },
   asOf: (date: string): string => `As of ${date}`,
   dismiss: 'Dismiss',

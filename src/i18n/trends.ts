@@ -1,7 +1,7 @@
 export const trends = {
   title: 'Trends',
   sourceFilter: 'Kind of data',
-  sources: { labResults: 'Lab results', wearables: 'Wearables' },
+  sources: { labResults: 'Labs', wearables: 'Wearables' },
   search: 'Search biomarkers',
   panelFilter: 'Filter by panel',
   allPanels: 'All',
@@ -39,7 +39,7 @@ export const trends = {
     printedAs: (quantity: string): string => `Printed as ${quantity}`,
     edited: 'Edited',
     noDate: 'No date',
-    selectedRange: 'Range for the reading below',
+    selectedRange: (date: string): string => `Reference range on ${date}`,
     since: (date: string): string => `since ${date}`,
     question: (name: string): string => `How has my ${name} changed?`,
     readingsTitle: 'Readings',

@@ -4,7 +4,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/error-message';
 import { useUpdateAccountMutation } from '@/auth/account-hooks';
 import { DISCLAIMER_VERSION } from '@/auth/session-store';
 import { strings } from '@/i18n';
@@ -15,7 +14,7 @@ import { Button } from '@/ui/button';
 import { Divider } from '@/ui/card';
 import { Checkbox } from '@/ui/checkbox';
 import { FeatureRow } from '@/ui/feature-row';
-import { Notice } from '@/ui/notice';
+import { ErrorNotice } from '@/ui/request-error';
 
 import type { PersonalDetails } from './personal-details';
 
@@ -46,7 +45,7 @@ export function ConsentStep({ details, onBack }: ConsentStepProps): ReactElement
         <Divider />
         <Checkbox label={text.agreement} isChecked={isAgreed} onChange={setIsAgreed} />
       </View>
-      {update.error && <Notice tone="danger" message={getErrorMessage(update.error)} />}
+      <ErrorNotice error={update.error} />
       <Button
         label={text.accept}
         isDisabled={!isAgreed}

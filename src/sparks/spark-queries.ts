@@ -6,10 +6,9 @@ import {
 } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
-import { getErrorMessage } from '@/api/error-message';
 import { queryKeys } from '@/api/query-keys';
 import type { Spark } from '@/api/schema';
-import { showToast } from '@/ui/toast';
+import { showErrorToast } from '@/ui/request-error';
 
 /** Most important first. */
 export const sparkListQuery = queryOptions({
@@ -41,7 +40,7 @@ export function useUpdateSparkMutation(): UseMutationResult<Spark, Error, Dismis
     },
     onError(error, { id, dismissed }) {
       updateCachedSpark({ id, dismissed: !dismissed });
-      showToast({ message: getErrorMessage(error), isError: true });
+      showErrorToast(error);
     },
     onSettled() {
       // A refetch during another pending dismissal would show that Spark again.

@@ -75,6 +75,20 @@ describe('feed', () => {
     );
   });
 
+  it('lists the values of a biomarker under one heading', async () => {
+    await renderSparks({
+      evidence: [
+        { kind: 'data', ref: 'row:2', label: 'ALT · 12 Mar 2026', printedQuantity: '61 U/L' },
+        { kind: 'data', ref: 'row:1', label: 'ALT · 12 Mar 2025', printedQuantity: '38 U/L' },
+      ],
+    });
+
+    await pressButton('See evidence: Spark 1');
+
+    expect(screen.getAllByText(/ALT/)).toHaveLength(1);
+    expect(screen.getByRole('button', { name: /12 Mar 2025/ })).toHaveTextContent(/38 U\/L/);
+  });
+
   it('opens the row behind a piece of evidence', async () => {
     const { getPathname } = await renderSparks({
       evidence: [{ kind: 'data', ref: 'row:row-1', reportId: 'report-1', label: 'LDL' }],

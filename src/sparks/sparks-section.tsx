@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { strings } from '@/i18n';
 import { Entrance } from '@/ui/entrance';
+import { ListHeading } from '@/ui/list-heading';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
-import { SectionLabel } from '@/ui/section-label';
 import { CardSkeleton } from '@/ui/skeleton';
 import { showToast } from '@/ui/toast';
 
@@ -32,15 +33,17 @@ export function SparksSection({ hasReports }: { hasReports: boolean }): ReactEle
 
   if (!hasReports && !sparks.data?.length) return null;
   return (
-    <Entrance index={3} className="gap-card-gap">
-      <SectionLabel title={text.title} />
-      <QueryView
-        query={sparks}
-        skeleton={<CardSkeleton />}
-        empty={<ListRow icon={Sparkles} title={text.empty.title} subtitle={text.empty.body} />}
-      >
-        {(items) => <SparkFeed sparks={items} onDismiss={dismissSpark} />}
-      </QueryView>
+    <Entrance index={1} className="-mt-1">
+      <ListHeading title={text.title} detail={text.subtitle} />
+      <View className="gap-card-gap">
+        <QueryView
+          query={sparks}
+          skeleton={<CardSkeleton />}
+          empty={<ListRow icon={Sparkles} title={text.empty.title} subtitle={text.empty.body} />}
+        >
+          {(items) => <SparkFeed sparks={items} onDismiss={dismissSpark} />}
+        </QueryView>
+      </View>
     </Entrance>
   );
 }

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { Trend } from '@/api/schema';
 import { Card } from '@/ui/card';
+import { createChartPoints } from '@/ui/charts/series-points';
 import { TrendChart } from '@/ui/charts/trend-chart';
 
 import { LatestValue } from './latest-value';
-import { createChartPoints } from './series-points';
 import { getLineTone } from './trend-badges';
 import { describeTrend } from './trend-text';
 

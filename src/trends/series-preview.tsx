@@ -7,12 +7,12 @@ import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { BandLegend } from '@/ui/charts/band-legend';
 import { RangeBar } from '@/ui/charts/range-bar';
+import { createChartPoints } from '@/ui/charts/series-points';
 import { Sparkline } from '@/ui/charts/sparkline';
 import { Quantity } from '@/ui/quantity';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 
-import { createChartPoints } from './series-points';
 import { describeSeries } from './trend-text';
 
 interface EndpointLabelProps {

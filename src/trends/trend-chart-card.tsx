@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Trend, TrendReading } from '@/api/schema';
 import { strings } from '@/i18n';
-import { parseDate } from '@/i18n/dates';
+import { formatDate, parseDate } from '@/i18n/dates';
 import { Card, Divider } from '@/ui/card';
 import { BandLegend } from '@/ui/charts/band-legend';
 import { RangeBar } from '@/ui/charts/range-bar';
@@ -72,7 +72,9 @@ export function TrendChartCard(props: TrendChartCardProps): ReactElement {
       <ReadingsChart {...props} />
       {selectedReading.displayRange !== null && (
         <View className="px-card pb-3.5">
-          <BandLegend label={strings.trends.detail.selectedRange} />
+          <BandLegend
+            label={strings.trends.detail.selectedRange(formatDate(selectedReading.date))}
+          />
         </View>
       )}
       <Divider />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { Trend } from '@/api/schema';
 import { strings } from '@/i18n';
-import { Card } from '@/ui/card';
 import { CountBar } from '@/ui/charts/count-bar';
 
 import { labelTones } from './trend-badges';
@@ -17,9 +16,5 @@ export function TrendOverview({ trends }: { trends: readonly Trend[] }): ReactEl
     count: trends.filter((trend) => trend.label === label).length,
     tone: labelTones[label],
   }));
-  return (
-    <Card>
-      <CountBar segments={segments} />
-    </Card>
-  );
+  return <CountBar segments={segments} />;
 }

@@ -6,14 +6,14 @@ import type { Trend } from '@/api/schema';
 import { formatDate } from '@/i18n/dates';
 import { PressableCard } from '@/ui/card';
 import { RangeBar } from '@/ui/charts/range-bar';
+import { createChartPoints } from '@/ui/charts/series-points';
 import { Sparkline } from '@/ui/charts/sparkline';
 import { getFlagTone } from '@/ui/flag-badge';
 import { Quantity } from '@/ui/quantity';
 import { Text } from '@/ui/text';
 
-import { createChartPoints } from './series-points';
 import { getLineTone, TrendBadges } from './trend-badges';
-import { describeChange, describeTrend, listChanges } from './trend-text';
+import { describeChange, describeTrend } from './trend-text';
 
 /** A sparkline, or a range bar when there is only one reading. */
 function TrendThumbnail({ trend }: { trend: Trend }): ReactElement | null {
@@ -36,44 +36,38 @@ function TrendThumbnail({ trend }: { trend: Trend }): ReactElement | null {
       accessibilityLabel={trend.name}
       points={createChartPoints(trend)}
       tone={getLineTone(trend)}
-      height={44}
+      height={48}
     />
   );
 }
 
 export const TrendRow = memo(function TrendRow({ trend }: { trend: Trend }): ReactElement {
-  const changes = listChanges(trend);
   return (
     <PressableCard
       accessibilityLabel={describeTrend(trend)}
       onPress={() => router.push(`/biomarkers/${trend.biomarkerCode}`)}
-      className="gap-1.5"
+      hasPadding={false}
+      className="gap-0.5 px-card py-3.5"
     >
-      <View className="flex-row items-start gap-3">
-        <Text variant="label" className="flex-1">
-          {trend.name}
-        </Text>
-        <Text variant="caption" color="tertiary" className="max-w-[40%] pt-0.5 text-right">
-          {formatDate(trend.latestDate)}
-        </Text>
-      </View>
-      <View className="min-h-touch flex-row items-center gap-3">
-        <View className="flex-1">
-          <Quantity value={trend.displayValue} unit={trend.displayUnit} variant="title" />
+      <Text variant="label">{trend.name}</Text>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-2">
+          <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+            <Quantity value={trend.displayValue} unit={trend.displayUnit} />
+            <Text variant="caption" color="tertiary">
+              {formatDate(trend.latestDate)}
+            </Text>
+          </View>
+          <TrendBadges trend={trend} />
         </View>
-        <View aria-hidden className="w-2/5">
+        <View aria-hidden className="w-1/4">
           <TrendThumbnail trend={trend} />
         </View>
       </View>
-      <TrendBadges trend={trend} />
-      {changes.length > 0 && (
-        <View className="mt-1 flex-row flex-wrap gap-x-4">
-          {changes.map((change) => (
-            <Text key={change.previousRowId} variant="caption" color="secondary">
-              {describeChange(change)}
-            </Text>
-          ))}
-        </View>
+      {trend.label === null && trend.latestChange && (
+        <Text variant="caption" color="secondary" className="mt-1.5">
+          {describeChange(trend.latestChange)}
+        </Text>
       )}
     </PressableCard>
   );

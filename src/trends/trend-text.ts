@@ -31,7 +31,7 @@ export function describeChange({ difference, displayDifference, previousDate }: 
   );
 }
 
-/** Returns everything that a trend's row shows, as one screen-reader label. */
+/** Returns a trend's latest result, label and changes as one screen-reader label. */
 export function describeTrend(trend: Trend): string {
   return [
     trend.name,

@@ -28,6 +28,23 @@ it('asks for three reports instead of a label when there are two', async () => {
   expect(screen.queryByText(/stable|improving|worth attention/i)).toBeNull();
 });
 
+it('shows the change so far for a trend without a label', async () => {
+  const latestChange = {
+    previousRowId: 'row-1',
+    previousReportId: 'report-1',
+    previousDate: '2025-03-12',
+    previousValue: 5.4,
+    displayPreviousValue: '5.4',
+    difference: 0.5,
+    displayDifference: '+0.5',
+    percent: 9,
+  };
+
+  await renderTrends({ ...hba1c, label: null, latestChange });
+
+  expect(await findRow('HbA1c')).toHaveTextContent(/\+0.5 since Mar 2025/);
+});
+
 it('shows a high flag beside a stable label', async () => {
   await renderTrends({ ...hba1c, label: 'stable', flag: 'high', needsAttention: true });
 

@@ -108,12 +108,16 @@ export function TrendsScreen(): ReactElement {
         onRefresh={invalidateHealthData}
         ListHeaderComponent={
           <View className="gap-card-gap pb-card-gap">
-            <ScreenHeader title={text.title} />
-            <SegmentedControl
-              accessibilityLabel={text.sourceFilter}
-              options={sourceOptions}
-              value={source}
-              onChange={setSource}
+            <ScreenHeader
+              title={text.title}
+              actions={
+                <SegmentedControl
+                  accessibilityLabel={text.sourceFilter}
+                  options={sourceOptions}
+                  value={source}
+                  onChange={setSource}
+                />
+              }
             />
             <TrendOverview trends={trends} />
             {trends.length > 0 && (

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
+import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 
 const variants = {
@@ -19,6 +20,7 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof variants;
   isDisabled?: boolean;
+  isLoading?: boolean;
   className?: string;
 }
 
@@ -28,13 +30,17 @@ export function IconButton({
   onPress,
   variant = 'outlined',
   isDisabled = false,
+  isLoading = false,
   className,
 }: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { color } = variants[variant];
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
         'h-touch w-touch items-center justify-center rounded-full active:opacity-60',
@@ -43,7 +49,11 @@ export function IconButton({
         className,
       )}
     >
-      <Icon icon={icon} color={variants[variant].color} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} />
+      )}
     </Pressable>
   );
 }

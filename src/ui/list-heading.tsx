@@ -10,7 +10,7 @@ export interface ListHeadingProps {
   hint?: string;
 }
 
-/** The heading of a group in a virtualised list, which has no gap between its items. */
+/** The heading of a list or of a group in one. It includes its own spacing. */
 export function ListHeading({ title, detail, hint }: ListHeadingProps): ReactElement {
   return (
     <View className="gap-1 pb-card-gap pt-4">

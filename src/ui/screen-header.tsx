@@ -24,8 +24,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   return (
     <View className="gap-1 pb-2 pt-2">
-      <View className="min-h-touch flex-row items-center gap-2">
-        <View className="flex-1 gap-1">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center gap-2">
+        <View className="grow basis-28 gap-1">
           {overline ? (
             <Text variant="overline" color="accent">
               {overline}

@@ -1,4 +1,5 @@
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -13,8 +14,6 @@ import { useBottomClearance, useTopInset } from './screen-insets';
 import { spacing } from './tokens';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 import { useTitleCollapse } from './use-title-collapse';
-
-export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const paddingTop = useTopInset();
@@ -61,24 +60,25 @@ export function FixedScreen({ children, footer }: FixedScreenProps): ReactElemen
 
 interface ScrollContentProps extends FixedScreenProps {
   onRefresh?: RefreshHandler;
-  scrollRef?: Ref<ScreenScrollRef>;
 }
 
 function ScrollContent({
   children,
   footer,
   onRefresh,
-  scrollRef,
   onScroll,
 }: ScrollContentProps & Pick<ScrollViewProps, 'onScroll'>): ReactElement {
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(bottomClearance);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <>
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
         bottomOffset={footerHeight - bottomClearance + spacing.touch}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onScroll={onScroll}

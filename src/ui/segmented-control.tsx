@@ -34,7 +34,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-touch grow items-center justify-center rounded-tile px-2.5 active:opacity-70',
+              'min-h-touch min-w-[60px] grow items-center justify-center rounded-tile px-2.5 active:opacity-70',
               isSelected ? 'bg-accent' : 'bg-card',
             )}
           >

@@ -16,12 +16,12 @@ const PULSE_DURATION_MS = 900;
 const PULSE_MIN_OPACITY = 0.55;
 
 /** A placeholder shape, sized by `className`. */
-export function SkeletonBlock({ className }: { className: string }): ReactElement {
+function SkeletonBlock({ className }: { className: string }): ReactElement {
   return <View className={clsx('rounded-tile bg-neutral-tint', className)} />;
 }
 
 /** Pulses its placeholder children and exposes them as one loading indicator. */
-export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

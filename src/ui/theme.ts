@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { palettes, type ColorScheme, type Palette } from './tokens';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Palette;
 }

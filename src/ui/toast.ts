@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Action } from './action';
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: Action;

@@ -6,7 +6,7 @@ import { Text } from '../text';
 import type { Tone } from '../tokens';
 import { fillClasses } from '../tone-classes';
 
-export interface CountSegment {
+interface CountSegment {
   label: string;
   count: number;
   tone: Tone;
@@ -19,25 +19,21 @@ export function CountBar({ segments }: { segments: readonly CountSegment[] }): R
   const summary = visibleSegments.map(({ count, label }) => `${count} ${label}`).join(', ');
 
   return (
-    <View accessible role="img" aria-label={summary} className="gap-3">
-      <View className="h-2.5 flex-row gap-1">
+    <View accessible role="img" aria-label={summary} className="gap-2.5">
+      <View className="h-2 flex-row gap-1">
         {visibleSegments.map(({ label, count, tone }) => (
           <View
             key={label}
-            className={clsx('min-w-2.5 rounded-full', fillClasses[tone])}
+            className={clsx('min-w-2 rounded-full', fillClasses[tone])}
             style={{ flex: count }}
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+      <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
         {visibleSegments.map(({ label, count, tone }) => (
-          <View key={label}>
-            <View className="flex-row items-center gap-1.5">
-              <View className={clsx('h-2 w-2 rounded-full', fillClasses[tone])} />
-              <Text variant="heading" isNumeric>
-                {count}
-              </Text>
-            </View>
+          <View key={label} className="flex-row items-center gap-1">
+            <View className={clsx('mr-0.5 h-2 w-2 rounded-full', fillClasses[tone])} />
+            <Text variant="badge">{count}</Text>
             <Text variant="caption" color="secondary">
               {label}
             </Text>

@@ -4,7 +4,7 @@ export interface Band {
   high?: number | null;
 }
 
-export type Domain = [min: number, max: number];
+type Domain = [min: number, max: number];
 
 /** Margin on each side, as a fraction of the span, that keeps marks off the chart's edges. */
 const MARGIN_RATIO = 0.2;

@@ -11,12 +11,12 @@ import { useDevice } from '@/device/device';
 import { isSourceApp } from '@/device/health-store/source-apps';
 import { strings } from '@/i18n';
 import { formatRelativeTime } from '@/i18n/dates';
-import { showErrorToast } from '@/ui/request-error';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import type { IconComponent } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
 import { Notice } from '@/ui/notice';
+import { showErrorToast } from '@/ui/request-error';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 
@@ -27,12 +27,12 @@ import { useProviderSync, type ProviderSync } from './use-provider-sync';
 
 const text = strings.wearables.connections;
 
-const PROVIDER_ICONS: Record<Provider, { icon: IconComponent; tone: Tone }> = {
-  apple_health: { icon: Heart, tone: 'accent' },
-  google_health: { icon: HeartPulse, tone: 'accent' },
-  oura: { icon: CircleDot, tone: 'pattern' },
-  whoop: { icon: AudioWaveform, tone: 'warning' },
-  fitbit: { icon: Grip, tone: 'info' },
+const PROVIDER_ICONS: Record<Provider, IconComponent> = {
+  apple_health: Heart,
+  google_health: HeartPulse,
+  oura: CircleDot,
+  whoop: AudioWaveform,
+  fitbit: Grip,
 };
 
 const STATUS_TONES: Record<ConnectionStatus, Tone> = {
@@ -58,10 +58,9 @@ function ProviderHeader({
   sync: ProviderSync;
 }): ReactElement {
   const { provider, name, connection, isActive, unavailableReason } = state;
-  const { icon, tone } = PROVIDER_ICONS[provider];
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <IconTile icon={icon} tone={unavailableReason ? 'neutral' : tone} />
+      <IconTile icon={PROVIDER_ICONS[provider]} tone={unavailableReason ? 'neutral' : 'pattern'} />
       <View className="grow-[100] basis-24 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text role="heading" variant="label">

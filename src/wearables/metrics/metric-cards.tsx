@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import type { MetricSeries } from '@/api/schema';
 import { strings } from '@/i18n';
 import { formatDayMonth } from '@/i18n/dates';
-import { createChartPoints } from '@/trends/series-points';
-import { formatQuantity } from '@/trends/trend-text';
 import { PressableCard } from '@/ui/card';
+import { createChartPoints } from '@/ui/charts/series-points';
 import { Sparkline } from '@/ui/charts/sparkline';
 import { Text } from '@/ui/text';
 
@@ -16,21 +15,23 @@ import { MetricLabel } from './metric-label';
 import { formatMetricDate } from './metric-text';
 import { MetricValue } from './metric-value';
 
-const TILE_POINT_COUNT = 14;
+const TILE_POINT_COUNT = 7;
 const ROW_WINDOW_DAYS = 30;
 
 interface MetricSparklineProps {
   series: MetricSeries;
   pointCount: number;
+  height?: number;
 }
 
-function MetricSparkline({ series, pointCount }: MetricSparklineProps): ReactElement {
+function MetricSparkline({ series, pointCount, height }: MetricSparklineProps): ReactElement {
   return (
     <View aria-hidden>
       <Sparkline
         accessibilityLabel={series.name}
         points={createChartPoints({ ...series, points: series.points.slice(-pointCount) })}
         tone={METRIC_DEFINITIONS[series.metric].tone}
+        height={height}
       />
     </View>
   );
@@ -44,19 +45,23 @@ export function MetricTile({ series }: { series: MetricSeries }): ReactElement |
   const dateLabel = formatMetricDate(metric, point.date, formatDayMonth);
   return (
     <PressableCard
-      accessibilityLabel={`${name}, ${formatQuantity(point.displayValue, displayUnit)}, ${dateLabel}`}
+      accessibilityLabel={`${name}, ${point.displayValue} ${displayUnit}, ${dateLabel}`}
       onPress={() => openMetric(metric)}
       hasPadding={false}
-      className="min-w-36 gap-2 p-3.5"
+      className="min-w-36 gap-1 px-3.5 py-3"
     >
-      <MetricLabel metric={metric} />
-      <View>
-        <MetricValue value={point.displayValue} unit={displayUnit} variant="title" />
+      <View className="flex-row items-center justify-between gap-3">
+        <MetricLabel metric={metric} />
         <Text variant="caption" color="tertiary">
           {dateLabel}
         </Text>
       </View>
-      <MetricSparkline series={series} pointCount={TILE_POINT_COUNT} />
+      <View className="flex-row items-center justify-between gap-2.5">
+        <MetricValue value={point.displayValue} unit={displayUnit} variant="heading" />
+        <View className="w-11">
+          <MetricSparkline series={series} pointCount={TILE_POINT_COUNT} height={26} />
+        </View>
+      </View>
     </PressableCard>
   );
 }
@@ -69,7 +74,7 @@ export function MetricRow({ series }: { series: MetricSeries }): ReactElement | 
   const caption = strings.wearables.metric.average(average.windowDays);
   return (
     <PressableCard
-      accessibilityLabel={`${name}, ${caption} ${formatQuantity(average.displayAverage, displayUnit)}`}
+      accessibilityLabel={`${name}, ${caption} ${average.displayAverage} ${displayUnit}`}
       onPress={() => openMetric(metric)}
       className="flex-row items-center gap-3"
     >

@@ -25,25 +25,18 @@ function ReconnectPrompt(): ReactElement | null {
 }
 
 interface MetricSectionProps {
-  title: string;
   children: (seriesList: MetricSeries[]) => ReactNode;
 }
 
 /** Supplements another screen, so it has no loading or error state of its own. */
-function MetricSection({ title, children }: MetricSectionProps): ReactElement | null {
+function MetricSection({ children }: MetricSectionProps): ReactElement | null {
   const overview = useQuery(metricOverviewQuery).data;
   if (!overview) return null;
   if (overview.items.length === 0) {
-    return (
-      <View className="gap-card-gap">
-        <SectionLabel title={title} />
-        <ListRow icon={Watch} tone="pattern" {...text.prompt} onPress={openConnections} />
-      </View>
-    );
+    return <ListRow icon={Watch} tone="pattern" {...text.prompt} onPress={openConnections} />;
   }
   return (
     <View className="gap-card-gap">
-      <SectionLabel title={title} action={{ label: text.manage, onPress: openConnections }} />
       <ReconnectPrompt />
       {children(overview.items)}
       <PatternProgress overview={overview} />
@@ -53,13 +46,13 @@ function MetricSection({ title, children }: MetricSectionProps): ReactElement | 
 
 export function HomeMetricsSection(): ReactElement {
   return (
-    <MetricSection title={text.title}>
+    <MetricSection>
       {(seriesList) => (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           className="-mx-gutter"
-          contentContainerClassName="gap-2.5 px-gutter"
+          contentContainerClassName="gap-2 px-gutter"
         >
           {seriesList.map((series) => (
             <MetricTile key={series.metric} series={series} />
@@ -72,10 +65,18 @@ export function HomeMetricsSection(): ReactElement {
 
 export function TrendMetricsSection(): ReactElement {
   return (
-    <MetricSection title={text.averagesTitle}>
-      {(seriesList) =>
-        seriesList.map((series) => <MetricRow key={series.metric} series={series} />)
-      }
+    <MetricSection>
+      {(seriesList) => (
+        <>
+          <SectionLabel
+            title={text.averagesTitle}
+            action={{ label: text.manage, onPress: openConnections }}
+          />
+          {seriesList.map((series) => (
+            <MetricRow key={series.metric} series={series} />
+          ))}
+        </>
+      )}
     </MetricSection>
   );
 }

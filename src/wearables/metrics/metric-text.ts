@@ -20,7 +20,7 @@ export function formatMetricDate(
   return isYesterday(parseDate(date)) ? text.yesterday : formatOtherDate(date);
 }
 
-export interface ValuePart {
+interface ValuePart {
   figure: string;
   unit: string;
 }

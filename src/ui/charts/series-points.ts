@@ -3,7 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Metric } from '@/api/schema';
 import { parseDate } from '@/i18n/dates';
-import type { ChartPoint } from '@/ui/charts/chart-point';
+
+import type { ChartPoint } from './chart-point';
 
 interface Series {
   metric?: Metric;

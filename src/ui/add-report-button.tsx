@@ -4,14 +4,16 @@ import type { ReactElement } from 'react';
 
 import { useIsOnline } from '@/api/connectivity';
 import { strings } from '@/i18n';
-import { Button } from '@/ui/button';
 
-export function AddReportButton(): ReactElement {
+import { Button, type ButtonProps } from './button';
+
+export function AddReportButton({ size }: Pick<ButtonProps, 'size'>): ReactElement {
   const isOnline = useIsOnline();
   return (
     <Button
       label={strings.common.addReport}
       icon={Plus}
+      size={size}
       isDisabled={!isOnline}
       onPress={() => router.push('/reports/new')}
     />
