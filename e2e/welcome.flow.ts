@@ -20,7 +20,7 @@ test('a small phone shows every way to sign in without scrolling', async ({ app,
 
   await app.openScreen('/');
 
-  for (const name of ['Sign in with Apple', 'Sign in with Google', 'Use email']) {
+  for (const name of ['Sign in with Apple', 'Sign in with Google', 'Continue with email']) {
     await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
   }
 });

@@ -4,7 +4,7 @@ export const auth = {
   welcome: {
     providers: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
     email: 'Continue with email',
-    shortEmail: 'Use email',
+    shortEmail: 'Email',
     disclaimer:
       'For education only. Terang is not a medical device and gives no diagnosis or treatment.',
   },

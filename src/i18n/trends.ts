@@ -7,7 +7,7 @@ export const trends = {
   allPanels: 'All',
   labels: { attention: 'Worth attention', improving: 'Improving', stable: 'Stable' },
   tooFewReports: 'Need 3 reports',
-  sameDate: 'Need another date',
+  unclear: 'No clear trend',
   earlySign: 'Early sign',
   change: (difference: string, date: string): string => `${difference} since ${date}`,
   referenceRange: 'Reference range',

@@ -9,14 +9,14 @@ import type { ReactElement } from 'react';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { StackScreen } from '@/ui/screen';
 
+import { LegalScreen } from './legal-screen';
 import { LegalSection } from './legal-section';
 
 export function DisclaimerScreen(): ReactElement {
   const text = strings.legal.disclaimer;
   return (
-    <StackScreen overline={text.overline} title={text.title} subtitle={text.summary}>
+    <LegalScreen text={text}>
       <Notice
         tone="warning"
         icon={Phone}
@@ -32,6 +32,6 @@ export function DisclaimerScreen(): ReactElement {
         variant="plain"
         onPress={() => router.push('/privacy')}
       />
-    </StackScreen>
+    </LegalScreen>
   );
 }

@@ -13,12 +13,12 @@ import { publicConfigQuery } from '@/api/shared-queries';
 import { strings } from '@/i18n';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
-import { StackScreen } from '@/ui/screen';
 import { SectionLabel } from '@/ui/section-label';
 import { ListSkeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
+import { LegalScreen } from './legal-screen';
 import { LegalSection } from './legal-section';
 
 const text = strings.legal.privacy;
@@ -32,7 +32,7 @@ function composeEmail(address: string): void {
 export function PrivacyScreen(): ReactElement {
   const config = useQuery(publicConfigQuery);
   return (
-    <StackScreen overline={text.overline} title={text.title} subtitle={text.summary}>
+    <LegalScreen text={text}>
       <LegalSection icon={FolderHeart} {...text.sections.collection} />
       <LegalSection icon={Target} {...text.sections.purposes} />
       <LegalSection icon={Eye} {...text.sections.disclosure} />
@@ -53,6 +53,6 @@ export function PrivacyScreen(): ReactElement {
       <Text variant="caption" color="secondary">
         {text.contact.regulator}
       </Text>
-    </StackScreen>
+    </LegalScreen>
   );
 }

@@ -20,8 +20,8 @@ const change: Change = {
   percent: 14,
 };
 
-it('asks for another date when three readings have no label', () => {
-  expect(describeLabel(buildTrend({ label: null }))).toBe('Need another date');
+it('reports no clear trend when three readings have no label', () => {
+  expect(describeLabel(buildTrend({ label: null }))).toBe('No clear trend');
 });
 
 it('lists the change once when there are two readings', () => {

@@ -4,7 +4,7 @@ import { formatDate, formatMonthYear } from '@/i18n/dates';
 
 const text = strings.trends;
 
-/** The server labels a trend from this many readings, unless they all share one date. */
+/** The server labels a trend from this many readings, unless they show no clear direction. */
 const MIN_LABELLED_POINT_COUNT = 3;
 
 export function formatQuantity(displayValue: string, displayUnit: string): string {
@@ -13,7 +13,7 @@ export function formatQuantity(displayValue: string, displayUnit: string): strin
 
 export function describeLabel({ label, points }: Trend): string {
   if (label) return text.labels[label];
-  return points.length < MIN_LABELLED_POINT_COUNT ? text.tooFewReports : text.sameDate;
+  return points.length < MIN_LABELLED_POINT_COUNT ? text.tooFewReports : text.unclear;
 }
 
 /** Returns the latest change, then the total change unless both start from the same reading. */

@@ -50,6 +50,7 @@ export function SignInOptions({ isCompact }: { isCompact: boolean }): ReactEleme
         {providerButtons}
         <Button
           label={isRow ? text.shortEmail : text.email}
+          accessibilityLabel={text.email}
           icon={Mail}
           variant={providers.length > 0 ? 'secondary' : 'primary'}
           size={isCompact ? 'compact' : 'regular'}
