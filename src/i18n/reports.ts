@@ -99,6 +99,11 @@ const detail = {
   addMissedResult: 'Add a result we missed',
   addAnother: 'Add a clearer copy',
   unconfirmedCritical: (name: string): string => `${name}, if we read it right`,
+  criticalResults: {
+    title: (count: number): string => `${count} results to check today`,
+    message:
+      'These values are far outside the usual range. Check them against your report and, if no doctor has seen them, contact one today.',
+  },
   viewResult: 'View result',
   missingDate: {
     title: 'When was this report?',

@@ -15,13 +15,13 @@ interface DecisionNoticeProps {
   actions: Action[];
 }
 
-/** A question about the report, with one button for each answer. */
+/** A notice about the report, with one button for each choice. */
 export function DecisionNotice({ actions, ...notice }: DecisionNoticeProps): ReactElement {
   return (
     <Notice {...notice}>
       <View className="-mb-1 mt-1 flex-row flex-wrap gap-x-2">
-        {actions.map((action) => (
-          <Chip key={action.label} {...action} />
+        {actions.map((action, index) => (
+          <Chip key={index} {...action} />
         ))}
       </View>
     </Notice>

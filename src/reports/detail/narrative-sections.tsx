@@ -69,7 +69,7 @@ function GlossaryRow({ term, definition, isNegated, source }: GlossaryTerm): Rea
         label={source.publisher}
         icon={BookOpen}
         color="info"
-        className="-mt-1.5"
+        className="-mt-1.5 py-3"
         onPress={() => openWebPage(source.url)}
       />
     </View>

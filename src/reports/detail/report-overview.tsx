@@ -15,6 +15,7 @@ import { OriginalCard } from '../pages/original-card';
 import { openAddReport } from '../report-navigation';
 import { isDamaged, isExtracted } from '../report-status';
 import { describeReport } from '../report-text';
+import { CriticalNotice } from './critical-notice';
 import { FailureCard } from './failure-card';
 import { NarrativeQuotes } from './narrative-sections';
 import { ProcessingCard } from './processing-card';
@@ -33,17 +34,7 @@ function ExtractedOverview({ report, onOpenResult, onDelete }: ReportOverviewPro
   const isOnline = useIsOnline();
   return (
     <Entrance className="gap-card-gap">
-      {report.rows.map(({ id, name, needsReview, criticalNotice }) =>
-        criticalNotice ? (
-          <Notice
-            key={id}
-            tone="danger"
-            title={needsReview ? text.unconfirmedCritical(name) : name}
-            message={criticalNotice}
-            action={{ label: text.viewResult, onPress: () => onOpenResult(id) }}
-          />
-        ) : null,
-      )}
+      <CriticalNotice rows={report.rows} onOpenResult={onOpenResult} />
       <ReportWarnings report={report} onDelete={onDelete} />
       <SummaryCard report={report} />
       {report.isRetakeAdvised && (
@@ -83,8 +74,8 @@ function OverviewContent(props: ReportOverviewProps): ReactElement {
       {report.status === 'processing' && <ProcessingCard />}
       {report.status === 'failed' && <FailureCard report={report} />}
       {isExtracted(report) && <ExtractedOverview {...props} />}
-      <OriginalCard report={report} />
       {report.narrative && <NarrativeQuotes reportId={report.id} narrative={report.narrative} />}
+      <OriginalCard report={report} />
     </>
   );
 }

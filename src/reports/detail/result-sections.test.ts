@@ -49,8 +49,15 @@ it('does not single out a favourable result that is out of range', () => {
   expect(listLabels([buildResultRow({ name: 'LDL', flag: 'low' })])).toEqual(['# Lipids', 'LDL']);
 });
 
-it('omits the panels when they would only repeat the results to look at', () => {
-  expect(listLabels([highRow])).toEqual(['# Results to look at', 'LDL']);
+it('omits a panel that would only repeat the results to look at', () => {
+  const kidneyRow = buildResultRow({ name: 'Urea', panelName: 'Kidney' });
+
+  expect(listLabels([highRow, kidneyRow])).toEqual([
+    '# Results to look at',
+    'LDL',
+    '# Kidney',
+    'Urea',
+  ]);
 });
 
 it('does not count an unconfirmed row as in range', () => {

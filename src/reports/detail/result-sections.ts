@@ -33,11 +33,10 @@ function listSections(rows: readonly ResultRow[]): ResultSection[] {
   const panelSections = [...groupItems(rows, (row) => row.panelName)].flatMap(
     ([panelName, panelRows]) => (panelName ? createPanelSection(panelName, panelRows) : []),
   );
-  const hasOtherResults = attentionRows.length < (rowsByKind.get('interpreted')?.length ?? 0);
   return [
     { title: text.review, hint: text.reviewHint, rows: rowsByKind.get('unconfirmed') ?? [] },
     { title: text.attention, rows: attentionRows },
-    ...(hasOtherResults ? panelSections : []),
+    ...panelSections.filter((section) => section.rows.some((row) => !row.needsAttention)),
     {
       title: text.notInterpreted,
       hint: text.notInterpretedHint,
@@ -48,7 +47,8 @@ function listSections(rows: readonly ResultRow[]): ResultSection[] {
 
 /**
  * Flattens rows into list items: those to confirm, those worth attention, each panel in printed order,
- * then lines that are not interpreted. A result worth attention also stays in its panel.
+ * then lines that are not interpreted. A result worth attention also stays in its panel, unless the
+ * panel would hold nothing else.
  */
 export function buildResultItems(rows: readonly ResultRow[]): ResultListItem[] {
   return listSections(rows)

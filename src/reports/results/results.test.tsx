@@ -174,3 +174,13 @@ describe('result sheet', () => {
     ]);
   });
 });
+
+it('gathers several critical results in one notice', async () => {
+  const criticalNotice = 'Contact a doctor today.';
+  await renderReport({
+    rows: ['Potassium', 'Sodium'].map((name) => buildResultRow({ name, criticalNotice })),
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/contact one today/);
+  expect(screen.getAllByRole('button', { name: /^(Potassium|Sodium)$/ })).toHaveLength(2);
+});
