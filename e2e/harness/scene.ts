@@ -14,9 +14,13 @@ const MAX_FULL_HEIGHT_PIXELS = 4000;
 // Layout callbacks and overlay timers run in JavaScript, where Playwright cannot await them.
 const LAYOUT_DELAY_MS = 300;
 
+export function getScreenshotPath(fileName: string) {
+  return path.join(rootDirectory, 'screenshots', fileName);
+}
+
 async function saveScreenshot(page: Page, fileName: string) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.screenshot({ path: path.join(rootDirectory, 'screenshots', `${fileName}.png`) });
+  await page.screenshot({ path: getScreenshotPath(`${fileName}.png`) });
 }
 
 /** The app scrolls inside a view, which Playwright's `fullPage` option does not expand. */

@@ -24,6 +24,7 @@ export function FailureCard({ report }: { report: Report }): ReactElement {
   const errorCode = report.errorCode ?? 'processing_failed';
   const { title, message } = text.failures[errorCode];
   const isUnreadable = errorCode === 'unreadable_document' || errorCode === 'unreadable_photo';
+  const isTransient = errorCode === 'processing_failed';
   useAnnouncement(title);
 
   return (
@@ -42,22 +43,24 @@ export function FailureCard({ report }: { report: Report }): ReactElement {
       <Text color="secondary">{message}</Text>
       <ErrorNotice error={retryMutation.error} />
       <View className="gap-2">
+        {!isTransient && (
+          <Button
+            label={isUnreadable ? text.addAnother : text.menu.addResult.label}
+            size="compact"
+            isDisabled={!isOnline}
+            onPress={() =>
+              isUnreadable ? openAddReport() : openResultEditor({ reportId: report.id })
+            }
+          />
+        )}
         <Button
           label={strings.common.retry}
           icon={RefreshCw}
+          variant={isTransient ? 'primary' : 'secondary'}
           size="compact"
           isDisabled={!isOnline}
           isLoading={retryMutation.isPending}
           onPress={retryMutation.mutate}
-        />
-        <Button
-          label={isUnreadable ? text.addAnother : text.menu.addResult.label}
-          variant="secondary"
-          size="compact"
-          isDisabled={!isOnline}
-          onPress={() =>
-            isUnreadable ? openAddReport() : openResultEditor({ reportId: report.id })
-          }
         />
       </View>
     </Card>
