@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -26,8 +27,14 @@ const (
 	maxHeaderBytes      = 32 << 10
 )
 
+// heapBallast raises the garbage collector's target, and is never touched, so it is not resident. The live heap is
+// otherwise so small that a collection would start every 15 reads. A higher GOGC would also multiply the memory of
+// large files.
+var heapBallast = make([]byte, 48<<20)
+
 // Run serves listener and runs jobs, as Config.Role selects, until ctx ends. It then drains both.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	defer runtime.KeepAlive(heapBallast)
 	handler := a.Handler
 	if a.Config.Role == config.RoleWorker {
 		handler = restrictToHealthChecks(handler)
