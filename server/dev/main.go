@@ -53,10 +53,7 @@ func runServer(ctx context.Context, settings config.Config, listener net.Listene
 		return err
 	}
 	defer identityProvider.Close()
-	reader, err := document.NewReader(document.Options{})
-	if err != nil {
-		return err
-	}
+	reader := document.NewReader(document.Options{})
 	defer reader.Close()
 	if err := reader.Preload(); err != nil {
 		return err

@@ -71,10 +71,7 @@ func readPages(ctx context.Context, paths []string) ([]document.Page, error) {
 		}
 		files = append(files, data)
 	}
-	reader, err := document.NewReader(document.Options{})
-	if err != nil {
-		return nil, err
-	}
+	reader := document.NewReader(document.Options{})
 	defer reader.Close()
 	return reader.ReadPages(ctx, files...)
 }

@@ -60,10 +60,7 @@ func runServer(ctx context.Context, settings config.Config, logger *slog.Logger)
 	if err != nil {
 		return fmt.Errorf("SMTP_URL or MAIL_FROM: %w", err)
 	}
-	reader, err := document.NewReader(document.Options{})
-	if err != nil {
-		return err
-	}
+	reader := document.NewReader(document.Options{})
 	defer reader.Close()
 	if err := reader.Preload(); err != nil {
 		return err

@@ -24,9 +24,8 @@ var getBloodTestImage = sync.OnceValue(func() []byte {
 
 func withTesseractPath(t *testing.T, path string) testserver.Option {
 	t.Helper()
-	reader, err := document.NewReader(document.Options{TesseractPath: path})
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, reader.Close()) })
+	reader := document.NewReader(document.Options{TesseractPath: path})
+	t.Cleanup(reader.Close)
 	return func(options *app.Options) { options.DocumentReader = reader }
 }
 

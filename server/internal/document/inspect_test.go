@@ -50,7 +50,7 @@ func TestInspectFileDescribesSupportedFiles(t *testing.T) {
 		"PNG":                {documentfixture.EncodePNG(blankImage), document.FileInfo{ContentType: "image/png", PageCount: 1}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			info, err := getReader(t).InspectFile(t.Context(), testCase.data, password)
+			info, err := sharedReader.InspectFile(t.Context(), testCase.data, password)
 
 			require.NoError(t, err)
 			assert.Equal(t, testCase.expectedInfo, info)
@@ -77,7 +77,7 @@ func TestInspectFileRefusesBadFiles(t *testing.T) {
 		"locked PDF":          {lockedPDF, document.ErrPasswordRequired},
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := getReader(t).InspectFile(t.Context(), testCase.data, "")
+			_, err := sharedReader.InspectFile(t.Context(), testCase.data, "")
 
 			assert.ErrorIs(t, err, testCase.expectedError)
 		})
@@ -85,7 +85,7 @@ func TestInspectFileRefusesBadFiles(t *testing.T) {
 }
 
 func TestInspectFileRefusesAnIncorrectPassword(t *testing.T) {
-	_, err := getReader(t).InspectFile(t.Context(), lockedPDF, "incorrect")
+	_, err := sharedReader.InspectFile(t.Context(), lockedPDF, "incorrect")
 
 	assert.ErrorIs(t, err, document.ErrPasswordIncorrect)
 }
@@ -94,7 +94,7 @@ func TestInspectFileAcceptsAFiftyMegapixelPhoto(t *testing.T) {
 	t.Parallel()
 	photo := documentfixture.EncodeJPEG(image.NewGray(image.Rect(0, 0, 8160, 6144)))
 
-	_, err := getReader(t).InspectFile(t.Context(), photo, "")
+	_, err := sharedReader.InspectFile(t.Context(), photo, "")
 
 	assert.NoError(t, err)
 }
@@ -109,10 +109,10 @@ func TestRenderPageStopsAtThePDFTimeout(t *testing.T) {
 }
 
 func TestCopyPagesReturnsTheChosenPagesUnlocked(t *testing.T) {
-	copied, err := getReader(t).CopyPages(t.Context(), lockedPDF, password, []int{3, 1})
+	copied, err := sharedReader.CopyPages(t.Context(), lockedPDF, password, []int{3, 1})
 	require.NoError(t, err)
 
-	pages, err := getReader(t).ReadPages(t.Context(), copied)
+	pages, err := sharedReader.ReadPages(t.Context(), copied)
 
 	require.NoError(t, err)
 	require.Len(t, pages, 2)
@@ -121,10 +121,10 @@ func TestCopyPagesReturnsTheChosenPagesUnlocked(t *testing.T) {
 }
 
 func TestCopyPagesCopiesEveryPageByDefault(t *testing.T) {
-	copied, err := getReader(t).CopyPages(t.Context(), lockedPDF, password, nil)
+	copied, err := sharedReader.CopyPages(t.Context(), lockedPDF, password, nil)
 	require.NoError(t, err)
 
-	info, err := getReader(t).InspectFile(t.Context(), copied, "")
+	info, err := sharedReader.InspectFile(t.Context(), copied, "")
 
 	require.NoError(t, err)
 	assert.Equal(t, 3, info.PageCount)
@@ -132,7 +132,7 @@ func TestCopyPagesCopiesEveryPageByDefault(t *testing.T) {
 
 func TestCopyPagesRefusesAPageOutsideTheFile(t *testing.T) {
 	for _, pageNumber := range []int{0, 4} {
-		_, err := getReader(t).CopyPages(t.Context(), lockedPDF, password, []int{pageNumber})
+		_, err := sharedReader.CopyPages(t.Context(), lockedPDF, password, []int{pageNumber})
 
 		assert.ErrorIs(t, err, document.ErrPageOutOfRange, "pageNumber %d", pageNumber)
 	}

@@ -43,7 +43,7 @@ type Reader struct {
 }
 
 // NewReader returns a Reader. It loads PDFium when it first opens a PDF.
-func NewReader(options Options) (*Reader, error) {
+func NewReader(options Options) *Reader {
 	parallelism := cmp.Or(options.Parallelism, runtime.GOMAXPROCS(0))
 	return &Reader{
 		pdfPool: pdfprocess.NewPool(pdfprocess.Options{
@@ -60,7 +60,7 @@ func NewReader(options Options) (*Reader, error) {
 		}),
 		pixelSemaphore:  semaphore.NewWeighted(MaxPixelCount),
 		renderSemaphore: semaphore.NewWeighted(int64(parallelism)),
-	}, nil
+	}
 }
 
 // Preload loads PDFium now, so that the first PDF does not wait for it.
@@ -69,8 +69,8 @@ func (r *Reader) Preload() error {
 }
 
 // Close releases PDFium. No other call may be in progress.
-func (r *Reader) Close() error {
-	return r.pdfPool.Close()
+func (r *Reader) Close() {
+	r.pdfPool.Close()
 }
 
 func (r *Reader) withPDF(ctx context.Context, data []byte, password string, use func(*pdfprocess.Document) error) error {

@@ -5,7 +5,6 @@ import (
 	"math"
 	"slices"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -16,22 +15,14 @@ import (
 )
 
 var (
-	loadSharedReader = sync.OnceValues(func() (*document.Reader, error) { return document.NewReader(document.Options{}) })
-	collectionDate   = time.Date(2026, time.March, 14, 0, 0, 0, 0, time.UTC)
+	sharedReader   = document.NewReader(document.Options{})
+	collectionDate = time.Date(2026, time.March, 14, 0, 0, 0, 0, time.UTC)
 )
-
-func getReader(t testing.TB) *document.Reader {
-	t.Helper()
-	reader, err := loadSharedReader()
-	require.NoError(t, err)
-	return reader
-}
 
 func createReader(t testing.TB, options document.Options) *document.Reader {
 	t.Helper()
-	reader, err := document.NewReader(options)
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, reader.Close()) })
+	reader := document.NewReader(options)
+	t.Cleanup(reader.Close)
 	return reader
 }
 
@@ -41,7 +32,7 @@ func buildReport(rows []documentfixture.Row, pageCount int) []byte {
 
 func readFirstPage(t testing.TB, data []byte) document.Page {
 	t.Helper()
-	pages, err := getReader(t).ReadPages(t.Context(), data)
+	pages, err := sharedReader.ReadPages(t.Context(), data)
 	require.NoError(t, err)
 	return pages[0]
 }

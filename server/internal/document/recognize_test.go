@@ -104,7 +104,7 @@ func TestReadPagesRecognizesOnlyTheScannedPagesOfAMixedPDF(t *testing.T) {
 	t.Parallel()
 	mixedPDF := documentfixture.BuildMixedPDF([]documentfixture.Text{{X: 50, Y: 80, Content: "Cover letter"}}, lipidPDF)
 
-	pages, err := getReader(t).ReadPages(t.Context(), mixedPDF)
+	pages, err := sharedReader.ReadPages(t.Context(), mixedPDF)
 
 	require.NoError(t, err)
 	assert.False(t, pages[0].IsRecognized)

@@ -18,7 +18,7 @@ import (
 
 func renderPage(t *testing.T, data []byte, options document.RenderOptions) *image.NRGBA {
 	t.Helper()
-	encoded, err := getReader(t).RenderPage(t.Context(), data, options)
+	encoded, err := sharedReader.RenderPage(t.Context(), data, options)
 	require.NoError(t, err)
 	decoded, err := jpeg.Decode(bytes.NewReader(encoded))
 	require.NoError(t, err)
@@ -68,7 +68,7 @@ func TestRenderPageShowsTransparencyAsWhite(t *testing.T) {
 
 func TestRenderPageRefusesAPageOutsideTheFile(t *testing.T) {
 	for name, data := range map[string][]byte{"PDF": buildReport(nil, 1), "PNG": documentfixture.EncodePNG(blankImage)} {
-		_, err := getReader(t).RenderPage(t.Context(), data, document.RenderOptions{PageIndex: 1})
+		_, err := sharedReader.RenderPage(t.Context(), data, document.RenderOptions{PageIndex: 1})
 
 		assert.ErrorIs(t, err, document.ErrPageOutOfRange, name)
 	}

@@ -119,7 +119,7 @@ func TestReadPagesReadsFilledFormFields(t *testing.T) {
 }
 
 func TestReadPagesNumbersPagesAcrossFiles(t *testing.T) {
-	pages, err := getReader(t).ReadPages(t.Context(), buildReport(nil, 2), documentfixture.BuildProsePDF("Addendum"))
+	pages, err := sharedReader.ReadPages(t.Context(), buildReport(nil, 2), documentfixture.BuildProsePDF("Addendum"))
 
 	require.NoError(t, err)
 	require.Len(t, pages, 3)

@@ -12,10 +12,10 @@ import (
 
 func TestReadTextPagesAgreesWithReadPages(t *testing.T) {
 	files := [][]byte{buildReport(nil, 2), buildReport(nil, 1)}
-	expectedPages, err := getReader(t).ReadPages(t.Context(), files...)
+	expectedPages, err := sharedReader.ReadPages(t.Context(), files...)
 	require.NoError(t, err)
 
-	pages, err := getReader(t).ReadTextPages(t.Context(), files...)
+	pages, err := sharedReader.ReadTextPages(t.Context(), files...)
 
 	require.NoError(t, err)
 	assert.Equal(t, expectedPages, pages)
@@ -37,7 +37,7 @@ func TestReadTextPagesRefusesPagesThatNeedRecognition(t *testing.T) {
 		"text as outlines":         {strings.Repeat("50 700 m 55 710 l 60 700 l f ", 30), document.ErrRecognitionNeeded},
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := getReader(t).ReadTextPages(t.Context(), buildRawPDF(mediaBox, testCase.content))
+			_, err := sharedReader.ReadTextPages(t.Context(), buildRawPDF(mediaBox, testCase.content))
 
 			assert.ErrorIs(t, err, testCase.expectedError)
 		})

@@ -5,7 +5,6 @@ import (
 	"context"
 	"image"
 	"strconv"
-	"sync"
 
 	"codeberg.org/go-pdf/fpdf"
 	"github.com/disintegration/imaging"
@@ -19,16 +18,12 @@ const (
 	jpegQuality        = 80
 )
 
-var loadReader = sync.OnceValue(func() *document.Reader {
-	reader, err := document.NewReader(document.Options{})
-	panicOnError(err)
-	return reader
-})
+var reader = document.NewReader(document.Options{})
 
 // BuildScannedPDF returns a PDF that holds each page of textPDF as a 200 dpi image. It draws
 // overlay on every page, as a scanner app draws its stamp or its OCR layer.
 func BuildScannedPDF(textPDF []byte, overlay ...Text) []byte {
-	info, err := loadReader().InspectFile(context.Background(), textPDF, "")
+	info, err := reader.InspectFile(context.Background(), textPDF, "")
 	panicOnError(err)
 	file := newPDF()
 	for pageIndex := range info.PageCount {
@@ -79,7 +74,7 @@ func addScannedPage(file *fpdf.Fpdf, textPDF []byte, pageIndex int) {
 
 func renderJPEG(textPDF []byte, pageIndex, longEdgePixels int) []byte {
 	options := document.RenderOptions{PageIndex: pageIndex, LongEdgePixels: longEdgePixels}
-	encoded, err := loadReader().RenderPage(context.Background(), textPDF, options)
+	encoded, err := reader.RenderPage(context.Background(), textPDF, options)
 	panicOnError(err)
 	return encoded
 }

@@ -33,7 +33,7 @@ const maxIdleConnections = 64
 var StartTime = time.Date(2027, time.January, 15, 4, 0, 0, 0, time.UTC)
 
 // A reader takes seconds to load PDFium, so the tests of one process share it.
-var getSharedReader = sync.OnceValues(func() (*document.Reader, error) { return document.NewReader(document.Options{}) })
+var sharedReader = document.NewReader(document.Options{})
 
 // Server is a running server. The embedded App exposes its DB, Store, Config and services.
 type Server struct {
@@ -95,8 +95,6 @@ func (s *Server) ReadLogs() string {
 
 func (s *Server) startApp(tb testing.TB, options []Option, settings config.Config) {
 	tb.Helper()
-	reader, err := getSharedReader()
-	require.NoError(tb, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(tb, err)
 	s.URL, s.logs = "http://"+listener.Addr().String(), new(logBuffer)
@@ -109,7 +107,7 @@ func (s *Server) startApp(tb testing.TB, options []Option, settings config.Confi
 		Clock:             s.Clock,
 		Mailer:            s.Outbox,
 		IdentityProviders: s.IdentityProvider.BuildProviderConfigs(),
-		DocumentReader:    reader,
+		DocumentReader:    sharedReader,
 	}
 	for _, applyOption := range options {
 		applyOption(&appOptions)

@@ -59,11 +59,10 @@ func (p *Pool) Preload() error {
 }
 
 // Close ends the processes. No document may be open.
-func (p *Pool) Close() error {
+func (p *Pool) Close() {
 	for len(p.idleProcesses) > 0 {
 		(<-p.idleProcesses).Kill()
 	}
-	return nil
 }
 
 // WithDocument opens data and passes it to use. The document is valid until use returns.

@@ -23,7 +23,7 @@ trailer <</Root 1 0 R>>
 func startPool(t *testing.T) (*Pool, *process) {
 	t.Helper()
 	pool := NewPool(Options{MaxProcessCount: 2, MaxIdleCount: 1, Timeout: time.Minute})
-	t.Cleanup(func() { assert.NoError(t, pool.Close()) })
+	t.Cleanup(pool.Close)
 	return pool, openBlankPDF(t, pool)
 }
 

@@ -7,6 +7,7 @@ import (
 	"net/rpc"
 	"os"
 	"os/exec"
+	"runtime"
 	"strings"
 
 	"terang/server/internal/document/pdf"
@@ -40,19 +41,27 @@ func startProcess(cacheDirectory string) (*process, error) {
 	if err := errors.Join(inputErr, outputErr); err != nil {
 		return nil, fmt.Errorf("create pipes for PDF process: %w", err)
 	}
-	if err := command.Start(); err != nil {
+	child := &process{command: command, client: rpc.NewClient(connection{output, input}), exited: make(chan struct{})}
+	startErrors := make(chan error)
+	go child.runCommand(startErrors)
+	if err := <-startErrors; err != nil {
 		return nil, fmt.Errorf("start PDF process: %w", err)
 	}
-	child := &process{command: command, client: rpc.NewClient(connection{output, input}), exited: make(chan struct{})}
-	go func() {
-		_ = command.Wait() // A call in progress reports the failure.
-		close(child.exited)
-	}()
 	if _, err := callWorker[struct{}](child, "LoadEngine", cacheDirectory); err != nil {
 		child.Kill()
 		return nil, err
 	}
 	return child, nil
+}
+
+func (p *process) runCommand(startErrors chan<- error) {
+	// Linux sends the parent-death signal when the thread that started the child exits, so that thread is reserved.
+	runtime.LockOSThread()
+	defer runtime.UnlockOSThread()
+	defer close(p.exited)
+	setParentDeathSignal(p.command)
+	startErrors <- p.command.Start()
+	_ = p.command.Wait() // A call in progress reports the failure.
 }
 
 // Kill returns once the process has exited.
