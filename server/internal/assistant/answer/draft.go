@@ -51,6 +51,11 @@ func (d *draft) isEmpty() bool {
 	return len(d.statements) == 0
 }
 
+// endsWithCitation reports whether the last statement has cited among its citations.
+func (d *draft) endsWithCitation(cited citation.Citation) bool {
+	return !d.isEmpty() && slices.Contains(d.statements[len(d.statements)-1].citations, cited)
+}
+
 // verifyEvidence reports whether every statement has the citation it needs, and one is personal.
 func (d *draft) verifyEvidence() bool {
 	for _, current := range d.statements {

@@ -111,8 +111,8 @@ func (c *composer) addConclusion(interpreted *report.Interpreted) {
 func (c *composer) addQuotations(interpreted *report.Interpreted, passages []extraction.Passage) {
 	subject := "Your " + describeReport(interpreted)
 	c.addPassages(subject+" says:", passages, interpreted)
-	if len(passages) > 0 {
-		subject = "It"
+	if c.endsWithCitation(citation.CiteReport(interpreted)) {
+		subject = "It also"
 	}
 	introduction := subject + " gives this advice, which is worth going through with your doctor:"
 	c.addPassages(introduction, interpreted.Narrative.FollowUps, interpreted)

@@ -1,6 +1,7 @@
 package answer_test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -69,4 +70,10 @@ func TestQuestionOnAFindingIncludesItsFollowUp(t *testing.T) {
 	for _, text := range []string{"is my fatty liver serious", "could the steatosis be cancer?"} {
 		assert.Contains(t, askQuestions(t, buildUltrasoundRecords(t), text).Text, "“Repeat in 12 months.”", text)
 	}
+}
+
+func TestQuotedReportIsIntroducedOnce(t *testing.T) {
+	reply := askQuestions(t, buildUltrasoundRecords(t), "what are gallstones")
+
+	assert.Equal(t, 1, strings.Count(reply.Text, "radiology report of 5 Mar 2026"))
 }
