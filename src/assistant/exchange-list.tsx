@@ -68,6 +68,8 @@ export function ExchangeList({ conversation }: { conversation: Conversation }): 
     <FlatList
       ref={listRef}
       inverted
+      // Android's default of true disables `selectable` text in the rows.
+      removeClippedSubviews={false}
       data={exchanges}
       initialNumToRender={INITIAL_EXCHANGE_COUNT}
       renderItem={({ item, index }) => (

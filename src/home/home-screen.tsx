@@ -4,7 +4,6 @@ import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 
 import { invalidateHealthData } from '@/api/invalidation';
-import type { Report } from '@/api/schema';
 import { reportListQuery } from '@/api/shared-queries';
 import { strings } from '@/i18n';
 import { formatWeekdayDate } from '@/i18n/dates';

@@ -58,6 +58,7 @@ export const auth = {
     resendIn: (countdown: string): string => `Resend code in ${countdown}`,
     resent: 'A new code is on its way.',
     changeEmail: 'Change email',
+    lockedHeading: 'Sign-in is paused.',
     lockedTitle: 'Too many wrong codes',
     lockedMessage: (minutes: number): string =>
       `To keep your records safe, wait ${formatCount(minutes, 'minute')} and then ask for a new code.`,

@@ -26,7 +26,7 @@ function OnboardingSteps({ user }: { user: User }): ReactElement {
       navigation={
         <Button
           label={text.signOut}
-          variant="secondary"
+          variant="tinted"
           size="compact"
           isLoading={signOut.isPending}
           onPress={signOut.mutate}

@@ -59,7 +59,9 @@ export function Sheet({
             onClose={requestClose}
           />
           <FormScrollView className="gap-4 px-gutter pb-3 pt-1">{children}</FormScrollView>
-          {footer ? <View className="gap-2 px-gutter py-2">{footer}</View> : null}
+          {footer ? (
+            <View className="gap-2 border-t border-border px-gutter pb-2 pt-3">{footer}</View>
+          ) : null}
         </View>
       </Animated.View>
       <DiscardChangesDialog

@@ -27,12 +27,14 @@ export function CodeStep({ email, resendAfterSeconds, onBack }: CodeStepProps): 
 
   const footer = (
     <>
-      <Button
-        label={text.signIn}
-        isDisabled={entry.code.length < CODE_LENGTH}
-        isLoading={entry.isVerifying}
-        onPress={() => entry.verifyCode(entry.code)}
-      />
+      {!isLocked && (
+        <Button
+          label={text.signIn}
+          isDisabled={entry.code.length < CODE_LENGTH}
+          isLoading={entry.isVerifying}
+          onPress={() => entry.verifyCode(entry.code)}
+        />
+      )}
       <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-4 px-1">
         {entry.resendSeconds > 0 && !isLocked ? (
           <Text variant="overline" color="tertiary" isNumeric>
@@ -53,7 +55,7 @@ export function CodeStep({ email, resendAfterSeconds, onBack }: CodeStepProps): 
   return (
     <PanelScreen
       overline={text.overline}
-      title={text.codeTitle}
+      title={isLocked ? text.lockedHeading : text.codeTitle}
       subtitle={isLocked ? undefined : text.codeSubtitle(email)}
       navigation={<PreviousStepButton onPress={onBack} />}
       footer={footer}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-interface ChartFrameProps {
+interface ChartFrameProps extends Omit<ViewProps, 'children' | 'style' | 'onLayout'> {
   /** The chart's text summary. */
   accessibilityLabel: string;
   height: number;
@@ -13,10 +13,12 @@ export function ChartFrame({
   accessibilityLabel,
   height,
   children,
+  ...viewProps
 }: ChartFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View
+      {...viewProps}
       accessible
       role="img"
       aria-label={accessibilityLabel}

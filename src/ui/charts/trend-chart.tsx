@@ -4,7 +4,6 @@ import { LineChart } from 'react-native-chart-kit/v2';
 
 import { formatDayMonth, formatShortMonthYear } from '@/i18n/dates';
 
-import { playSelectionHaptic } from '../haptics';
 import { useTheme } from '../theme';
 import type { Tone } from '../tokens';
 import { ChartDot } from './chart-dot';
@@ -13,6 +12,7 @@ import type { ChartPoint } from './chart-point';
 import { createBandProps } from './reference-band';
 import type { Band } from './scale';
 import { useChartTheme } from './use-chart-theme';
+import { useTapSelection } from './use-tap-selection';
 
 /** With more points than this, full-size dots would overlap. */
 const DENSE_POINT_COUNT = 20;
@@ -54,14 +54,10 @@ export function TrendChart({
   const chartTheme = useChartTheme();
   const dotRadius = points.length > DENSE_POINT_COUNT ? 2 : 5;
   const getDotTone = (index: number): Tone => points[index]?.tone ?? tone;
-
-  function selectPoint({ index }: { index: number }): void {
-    playSelectionHaptic();
-    onSelect?.(index);
-  }
+  const { interaction, releaseHandlers } = useTapSelection(onSelect);
 
   return (
-    <ChartFrame accessibilityLabel={accessibilityLabel} height={height}>
+    <ChartFrame accessibilityLabel={accessibilityLabel} height={height} {...releaseHandlers}>
       {(width) => (
         <LineChart
           {...createBandProps(points, band ?? {}, colors.accentFill)}
@@ -80,11 +76,7 @@ export function TrendChart({
           selectedIndex={selectedIndex}
           crosshair={{ color: colors.borderStrong, strokeWidth: 1, opacity: 1 }}
           tooltip={false}
-          interaction={
-            onSelect
-              ? { mode: 'tap', deselectOnOutsidePress: false, onSelect: selectPoint }
-              : 'none'
-          }
+          interaction={interaction}
           renderDot={({ x, y, dataIndex }) => (
             <ChartDot x={x} y={y} radius={dotRadius} tone={getDotTone(dataIndex)} />
           )}

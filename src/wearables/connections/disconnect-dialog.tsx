@@ -5,8 +5,8 @@ import { api } from '@/api/client';
 import { invalidateHealthData } from '@/api/invalidation';
 import type { Connection } from '@/api/schema';
 import { strings } from '@/i18n';
-import { DestructiveDialog } from '@/ui/destructive-dialog';
 import { Checkbox } from '@/ui/checkbox';
+import { DestructiveDialog } from '@/ui/destructive-dialog';
 
 import { eraseCachedMetrics } from '../wearable-queries';
 

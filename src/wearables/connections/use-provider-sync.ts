@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Connection, Provider } from '@/api/schema';
 import { useDevice } from '@/device/device';
 import { strings } from '@/i18n';
-import { showErrorToast } from '@/ui/request-error';
 import { playSuccessHaptic } from '@/ui/haptics';
+import { showErrorToast } from '@/ui/request-error';
 import { showToast } from '@/ui/toast';
 
 import { connectProvider, syncConnection, type SyncOutcome } from '../sync/sync-connection';
