@@ -127,3 +127,47 @@ func TestReadsResultsThatWrapWithinAParagraph(t *testing.T) {
 		"urea 4.2 mmol/L [2.8,7.7]",
 		"uric_acid 0.3 mmol/L [0.2,0.42]")
 }
+
+func TestReadsTheValueOverAGaugeBesideItsTitle(t *testing.T) {
+	assertRows(t, `
+		                      4.82
+		TSH                                  0.4-2.5 mIU/L
+		           0    0.4    2.5    6
+
+		                 2.3
+		Free T3                              2.5-3.9 pg/mL
+		           0    2.5    3.9    6`,
+		"tsh 4.82 mIU/L [0.4,2.5]",
+		"free_t3 2.3 pg/mL [2.5,3.9]")
+}
+
+func TestSkipsTheVerticalAxisOfAChartBesideACard(t *testing.T) {
+	assertRows(t, `
+		Total Cholesterol      250
+		231 mg/dL              200
+		                       150
+		                       100`,
+		"total_cholesterol 231 mg/dL")
+}
+
+func TestKeepsResultsThatDescendInEqualSteps(t *testing.T) {
+	assertRows(t, `
+		ALP    80    U/L
+		GGT    60    U/L
+		ALT    40    U/L
+		AST    20    U/L`,
+		"alkaline_phosphatase 80 U/L", "ggt 60 U/L", "alt 40 U/L", "ast 20 U/L")
+}
+
+func TestReadsACardWithALabelledName(t *testing.T) {
+	assertRows(t, `
+		Test Name: Ferritin
+		Result: 88 ng/mL
+		Reference Range: 30-400
+
+		Test Name: TSH
+		Result: 2.2 mIU/L
+		Reference Range: 0.4-4.0`,
+		"ferritin 88 ng/mL [30,400]",
+		"tsh 2.2 mIU/L [0.4,4]")
+}

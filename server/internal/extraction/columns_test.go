@@ -131,3 +131,29 @@ func TestReadsTablesSideBySideWithTheirOwnSections(t *testing.T) {
 		"urine_glucose Negative",
 		"urine_creatinine 12.1 mmol/L")
 }
+
+func TestReadsADateThatSharesACellWithTheNextHeader(t *testing.T) {
+	assertRows(t, `
+		Test         17-Jun-25    11-Dec-24 Units
+		Sodium             131          139 mmol/L
+		Phosphate                      1.12 mmol/L`,
+		"sodium 131 mmol/L")
+}
+
+func TestReadsResultsInLowNormalAndHighColumns(t *testing.T) {
+	assertRows(t, `
+		Test         Low    Normal    High    Flag    Reference
+		Potassium    3.2                      L       3.5-5.1 mmol/L
+		Glucose                       131     H       74-106 mg/dL`,
+		"potassium 3.2 mmol/L [3.5,5.1] low",
+		"glucose 131 mg/dL [74,106] high")
+}
+
+func TestReadsResultsInRiskColumnsBesideTheirCutOffs(t *testing.T) {
+	assertRows(t, `
+		                 Current                                                               Historical
+		Test             Optimal    Moderate    High    Optimal    Moderate    High    Units   11/02/2021
+		Triglycerides                           228     <150       150-199     >199    mg/dL   240
+		ApoB                                            <90        90-119      >119    mg/dL   101`,
+		"triglycerides 228 mg/dL [,150]")
+}

@@ -3,6 +3,7 @@
 package extraction
 
 import (
+	"cmp"
 	"slices"
 
 	"terang/server/internal/biomarker"
@@ -34,7 +35,9 @@ func (e *Extractor) ExtractReport(sourcePages []document.Page) Report {
 	}
 	subject := patient.ReadDetails(pages)
 	dates := reportdate.FindDates(pages)
-	results := table.FindResults(pages, e.matcher, table.Options{Sex: subject.Sex, IsMonthFirst: dates.IsMonthFirst})
+	results := table.FindResults(pages, e.matcher, table.Options{
+		Sex: subject.Sex, AgeYears: cmp.Or(dates.ComputeAge(), subject.AgeYears), IsMonthFirst: dates.IsMonthFirst,
+	})
 	prose := narrative.ReadNarrative(pages, collectNameCells(results))
 
 	report := Report{

@@ -1,6 +1,12 @@
 package extraction
 
-import "testing"
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"terang/server/internal/extraction/pagefixture"
+)
 
 func TestJoinsANameThatContinuesBelowTheValue(t *testing.T) {
 	assertRows(t, `
@@ -106,4 +112,47 @@ func TestAppliesAStatedFastingStatusToGlucose(t *testing.T) {
 		Glucose          5.5    mmol/L    3.9-6.0
 		Specimen type    Fasting`,
 		"glucose_fasting 5.5 mmol/L [3.9,6]")
+}
+
+func TestKeepsALabelledSpecimenUnderAPanelHeading(t *testing.T) {
+	assertRows(t, `
+		Sample Type: Saliva
+		Adrenal Hormones
+		Cortisol    14     nmol/L    7-30
+		Sample Type: Serum
+		TSH         2.1    mIU/L     0.4-4.0`,
+		"?Cortisol 14 nmol/L [7,30]",
+		"tsh 2.1 mIU/L [0.4,4]")
+}
+
+func TestDoesNotInterpretAVariantOfACatalogueTest(t *testing.T) {
+	for _, name := range []string{"LDL-P", "Pre-Albumin", "Testosterone (DHT)", "Creatinine (Dialysate)", "eGFR African American"} {
+		assertRows(t, name+"    25    mg/dL    20-40", "?"+name+" 25 mg/dL [20,40]")
+	}
+}
+
+func TestDoesNotInterpretARatioAsItsAnalyte(t *testing.T) {
+	assertRows(t, `
+		Albumin    2.15    ratio    0-2.6`,
+		"?Albumin 2.15 ratio [0,2.6]")
+}
+
+func TestReadsAnInitialismWithFullStopsBesideOtherWords(t *testing.T) {
+	assertRows(t, `
+		E.S.R. (Modified Westergren)    10    mm/h`,
+		"esr 10 mm/h")
+}
+
+func TestReadsANameThatIsAlsoAUnit(t *testing.T) {
+	assertRows(t, `
+		% SATURATION    30    20-48 %`,
+		"transferrin_saturation 30 % [20,48]")
+}
+
+func TestIgnoresAMethodInSmallPrintAfterTheName(t *testing.T) {
+	pages := pagefixture.BuildPages("Platelets optical laser scatter    250    10^9/L")
+	for index := 1; index <= 3; index++ {
+		pages[0].Words[index].LayoutBox.Height *= 0.8
+	}
+	assert.Equal(t, []string{"platelet_count 250 10^9/L"}, describeRows(getExtractor().ExtractReport(pages)))
 }

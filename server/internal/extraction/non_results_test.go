@@ -89,3 +89,39 @@ func TestMergesARepeatedResultFromASummaryPage(t *testing.T) {
 		LDL Cholesterol    4.1 H    mmol/L    <3.4`,
 		"ldl_cholesterol 4.1 mmol/L [,3.4] high")
 }
+
+func TestSkipsExactValuesInAListOfGoals(t *testing.T) {
+	assertRows(t, `
+		Sodium    140    mmol/L    135-145
+		Your goals for next year:
+		Weight: 72 kg
+		HbA1c: 6.0 %`,
+		"sodium 140 mmol/L [135,145]")
+}
+
+func TestSkipsATableOfSerologyPatterns(t *testing.T) {
+	assertRows(t, `
+		HBsAg       Anti-HBc
+		Negative    Negative
+		Negative    Positive
+		Positive    Positive`)
+}
+
+func TestSkipsAConversionTable(t *testing.T) {
+	assertRows(t, `
+		HbA1c        7.4 %
+
+		HbA1c (%)    6    7    8    9    10`,
+		"hba1c 7.4 %")
+}
+
+func TestSkipsAConversionFactor(t *testing.T) {
+	assertRows(t, `
+		Conversion: Testosterone 1 ng/mL = 3.47 nmol/L`)
+}
+
+func TestSkipsAListOfReferenceLimits(t *testing.T) {
+	assertRows(t, `
+		Test         Lower limit    Upper limit    Units     Turnaround
+		Potassium    3.5            5.3            mmol/L    4 h`)
+}

@@ -110,3 +110,10 @@ func TestReadsATitre(t *testing.T) {
 		EBV VCA IgA    <1:5    (<1:10)`,
 		"ebv_vca_iga <1:5")
 }
+
+func TestGivesABracketedUnitToTheValueInItsBrackets(t *testing.T) {
+	assertRows(t, `
+		Neutrophils    3.10 (55.2%)    10^9/L    2.00 - 7.50 (40 - 75%)`,
+		"neutrophils_absolute 3.1 10^9/L [2,7.5]",
+		"neutrophils_percent 55.2 % [40,75]")
+}

@@ -3,6 +3,7 @@ package extraction
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/table"
@@ -103,8 +104,9 @@ func isPossible(option draft) bool {
 			return false
 		}
 	}
-	// A percentage of an analyte, such as "HDL % of total", is another test.
-	if result.Match.Quality < analyte.QualityExact || result.Match.IsGeneric || option.Unit == "%" {
+	// A proportion of an analyte, such as "HDL % of total" or "Calcium : Albumin", is another test.
+	isProportion := option.Unit == "%" || strings.EqualFold(option.Unit, "ratio")
+	if result.Match.Quality < analyte.QualityExact || result.Match.IsGeneric || isProportion {
 		return fitsValue(option) && (option.isPlausible() || result.Match.Quality > analyte.QualityPartial)
 	}
 	return true

@@ -15,7 +15,8 @@ non_report_words: [invoice, tax invoice, receipt, bill, billing, amount due, amo
   sub total, gst, charges, payment, payments, paid, unit price, price, qty, cashier, medisave, quotation, prescription, rx,
   dispense, dispensed, pharmacy, pharmacist, refill, refills, tablet, tablets, capsule, capsules, leaflet, brochure,
   side effects, what is, learn more, find out more, book now, promotion, request form, requisition form,
-  medical certificate, unfit for, appointment, nutrition, servings, kcal, ingredients]
+  medical certificate, unfit for, appointment, nutrition, servings, kcal, ingredients, tariff, fee, fees, test menu,
+  tests required, turnaround]
 
 # Words of a table of results.
 report_words: [reference, ref range, result, results, units, analyte, investigation, specimen, laboratory, pathology]

@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"terang/server/internal/biomarker"
+	"terang/server/internal/extraction/vocabulary"
 )
 
 // Quality is the strength of a Match.
@@ -93,6 +94,9 @@ func (m *Matcher) addProfile(markers []*biomarker.Biomarker, aliases []string) {
 
 // MatchName matches a printed name. With isRecognized it also corrects OCR errors.
 func (m *Matcher) MatchName(text string, isRecognized bool) Match {
+	if lexicon.OtherTestNames.OccursIn(vocabulary.SplitWords(text)) {
+		return Match{}
+	}
 	match := m.matchParsedName(parseName(text))
 	if expanded := expandSpecimenPrefix(text); expanded != text && match.Quality < QualityExact {
 		text, match = expanded, m.matchParsedName(parseName(expanded))

@@ -2,6 +2,7 @@ package analyte
 
 import (
 	_ "embed"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -15,13 +16,14 @@ import (
 var vocabularyData []byte
 
 var lexicon = vocabulary.MustDecode[struct {
-	Synonyms         map[string]string `yaml:"synonyms"`
-	SpecimenPrefixes map[string]string `yaml:"specimen_prefixes"`
-	UrineWords       []string          `yaml:"urine_words"`
-	SerumWords       []string          `yaml:"serum_words"`
-	NeutralWords     []string          `yaml:"neutral_words"`
-	ModifierWords    []string          `yaml:"modifier_words"`
-	OtherTestWords   []string          `yaml:"other_test_words"`
+	Synonyms         map[string]string    `yaml:"synonyms"`
+	SpecimenPrefixes map[string]string    `yaml:"specimen_prefixes"`
+	UrineWords       []string             `yaml:"urine_words"`
+	SerumWords       []string             `yaml:"serum_words"`
+	NeutralWords     []string             `yaml:"neutral_words"`
+	ModifierWords    []string             `yaml:"modifier_words"`
+	OtherTestWords   []string             `yaml:"other_test_words"`
+	OtherTestNames   vocabulary.PhraseSet `yaml:"other_test_names"`
 	Pairs            []struct {
 		Codes   []string `yaml:"codes"`
 		Aliases []string `yaml:"aliases"`
@@ -38,10 +40,14 @@ var (
 
 	symbolReplacer = strings.NewReplacer(
 		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " (absolute) ", "é", "e",
+		"mass spectrometry", " method ", "mass spec", " method ", "lc-ms/ms", " method ", "lc/ms/ms", " method ", "lc/ms", " method ",
 		" to ", "/", ":", "/", "[", "(", "]", ")")
 	spellingReplacer = strings.NewReplacer(
 		"ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
 )
+
+// initialismPattern matches letters with full stops, as in "e.s.r.".
+var initialismPattern = regexp.MustCompile(`\b(?:[a-z]\.){2,}(?:[a-z]\b)?`)
 
 type termSet map[string]bool
 
@@ -56,7 +62,11 @@ type name struct {
 }
 
 func normalizeText(text string) string {
-	return symbolReplacer.Replace(strings.ToLower(norm.NFKC.String(text)))
+	text = symbolReplacer.Replace(strings.ToLower(norm.NFKC.String(text)))
+	if !strings.Contains(text, ".") {
+		return text
+	}
+	return initialismPattern.ReplaceAllStringFunc(text, func(letters string) string { return strings.ReplaceAll(letters, ".", "") + " " })
 }
 
 // expandSpecimenPrefix spells out the IUPAC-style prefix of "fP-Glucose" or "U-Albumin".

@@ -9,22 +9,27 @@ synonyms:
   basophiles: basophil
   bili: bilirubin
   calc: calculated
+  calculation: calculated
   casts: cast
   cells: cell
   chol: cholesterol
   cholest: cholesterol
   cnt: count
   conc: concentration
+  cor: corrected
   corp: corpuscular
   corpusc: corpuscular
   corr: corrected
   creat: creatinine
+  ct: count
   dist: distribution
   distrib: distribution
+  distribut: distribution
   eosinophiles: eosinophil
   est: estimated
   estim: estimated
   filt: filtration
+  gen: generation
   glom: glomerular
   glu: glucose
   hep: hepatitis
@@ -32,12 +37,15 @@ synonyms:
   hours: hour
   hr: hour
   hrs: hour
+  inorg: inorganic
   kalium: potassium
   mins: min
   minutes: min
   natrium: sodium
   neutrophiles: neutrophil
   rbcs: rbc
+  refl: reflex
+  rfx: reflex
   sat: saturation
   sens: sensitivity
   sensitive: sensitivity
@@ -47,6 +55,7 @@ synonyms:
   vit: vitamin
   vol: volume
   wbcs: wbc
+  wrfx: reflex
 
 specimen_prefixes: {B: blood, Erc: blood, P: plasma, S: serum, fP: fasting plasma, fS: fasting serum, Pt: patient, U: urine}
 urine_words: [urine, urinary, ur, urinalysis]
@@ -61,7 +70,8 @@ neutral_words: [
   hplc, clia, cmia, eclia, eia, elisa, ia, ise, ifcc, ngsp, dcct, idms, enzymatic, jaffe, hexokinase, kinetic,
   photometry, colorimetric, immunoassay, immunoturbidimetry, turbidimetry, impedance, microscopy, dipstick,
   friedewald, martin, hopkins, sampson, westergren, ckd, epi, mdrd, formula, equation, standardised, si, percent,
-  observation, basal, using, oral, sitting, seated, resting, new, marker, tumour, virus]
+  observation, basal, using, oral, sitting, seated, resting, new, marker, tumour, virus,
+  male, males, female, females, abbreviated, modified]
 
 # Words that make a name mean a different test, unless one of the biomarker's own aliases has them.
 modifier_words: [
@@ -71,8 +81,13 @@ modifier_words: [
   size, pattern, small, medium, large, dense, oxidised, remnant, atypical, reactive, immature, band, variant,
   foetal, electrophoresis, morphology, clumps, rbc, red, erythrocyte, saliva, salivary, csf, fluid, stool,
   faecal, faeces, semen, hair, sweat, arterial, hour, min, post, tolerance, dihydroxy, ideal, target, goal,
-  previous, desirable, loss, gain, change, control, vision, pressure, mass, function, resistance, sensitivity,
-  pancreatic, bone, ratio, feet, inches, tablet, capsule, supplement, intake, profile, panel, studies]
+  previous, desirable, optimal, loss, gain, change, control, vision, pressure, mass, function, resistance, sensitivity,
+  pancreatic, bone, feet, inches, tablet, capsule, supplement, intake, profile, panel, studies,
+  pre, macro, monomeric, peak, maximum, predicted, recovery, birth, dht, idl, nk, cd, intracellular,
+  dialysate, drain, pleural, peritoneal, ascitic, synovial, cord]
+
+# Names of tests outside the catalogue whose words are all neutral or in a biomarker's aliases.
+other_test_names: [LDL-P, HDL-P, VLDL-P, Lp(a)-P, eGFR African, eGFR if African, GFR African, eGFR Afr, eGFR Black]
 
 # Tests outside the catalogue whose names resemble an alias, and must not be corrected to it after OCR.
 other_test_words: [haptoglobin, myoglobin, cortisone, oestriol, estriol, oestrone, estrone, proinsulin, procalcitonin,

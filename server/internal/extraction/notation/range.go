@@ -10,7 +10,7 @@ import (
 const (
 	upperComparatorExpression = `(?:< ?or ?=|</?=|< =|=<|[<≤≦⩽＜]|less than or equal to|less than|up ?to|below|under|max\.?)`
 	lowerComparatorExpression = `(?:> ?or ?=|>/?=|> =|=>|[>≥≧⩾＞]|(?:greater|more) than(?: or equal to)?|above|over|at least)`
-	dashExpression            = `(?:--?|[‐‑‒–—−~～]|to|\.{2,3}|…)`
+	dashExpression            = `(?:--?|[‐‑‒–—−~～∼〜]|to|\.{2,3}|…)`
 	signedNumberExpression    = `[-−+]?` + numberExpression
 
 	intervalExpression = `(?:>=? ?|≥ ?)?(` + signedNumberExpression + `)(?: ?%| ?\pL{1,4}/\pL{1,3})? ?(?:` +

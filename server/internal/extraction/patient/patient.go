@@ -37,13 +37,15 @@ const (
 )
 
 // ageAndSexPattern matches the unlabelled forms "45Y/F" and "45 years, Male".
-var ageAndSexPattern = regexp.MustCompile(`(?i)\b\d{1,3} ?(?:y|yo|yrs?|years?)(?: old)?[ /,|·]+(m|f|male|female)\b`)
+var ageAndSexPattern = regexp.MustCompile(`(?i)\b(\d{1,3}) ?(?:y|yo|yrs?|years?)(?: old)?[ /,|·]+(m|f|male|female)\b`)
 
 // Details holds the facts about the subject that affect how results are read. The name is kept
 // only to mask it.
 type Details struct {
 	// Sex is empty when the report does not print it.
-	Sex       biomarker.Sex
+	Sex biomarker.Sex
+	// AgeYears is nil when the report does not print it.
+	AgeYears  *int
 	IsFasting bool
 	nameWords map[string]bool
 }
@@ -61,6 +63,9 @@ func ReadDetails(pages []layout.Page) Details {
 			if details.Sex == "" {
 				details.Sex = readSex(line, words)
 			}
+			if details.AgeYears == nil {
+				details.AgeYears = readAge(line)
+			}
 			details.IsFasting = details.IsFasting || lexicon.FastingStatements.OccursIn(words)
 			isNonFasting = isNonFasting || lexicon.NonFastingStatements.OccursIn(words)
 			details.readNames(line)
@@ -75,7 +80,7 @@ func readSex(line layout.Line, words vocabulary.Words) biomarker.Sex {
 	if index := slices.IndexFunc(words, func(word string) bool { return lexicon.SexLabels.Matches(vocabulary.Words{word}) }); index >= 0 {
 		candidates = words[index:min(index+1+maxSexLabelDistance, len(words))]
 	} else if groups := ageAndSexPattern.FindStringSubmatch(line.String()); groups != nil {
-		candidates = vocabulary.SplitWords(groups[1])
+		candidates = vocabulary.SplitWords(groups[2])
 	}
 	if line.Tokens.Contains(notation.KindBound) || slices.Contains(candidates, "hormone") {
 		return ""

@@ -34,6 +34,14 @@ type Dates struct {
 	IsMonthFirst  bool
 }
 
+// ComputeAge returns the subject's age in years on ReportDate, or nil when the dates do not settle it.
+func (d Dates) ComputeAge() *int {
+	if d.ReportDate == nil || len(d.BirthDates) != 1 {
+		return nil
+	}
+	return new(calendar.CountYears(d.BirthDates[0], *d.ReportDate))
+}
+
 // FindDates returns the dates of pages.
 func FindDates(pages []layout.Page) Dates {
 	mentions := listMentions(pages)

@@ -18,7 +18,8 @@ const (
 // attachCard collects the value, unit and range that a card or a gauge prints under or over its title.
 func (p *page) attachCard(title *entry) {
 	isPartOfSentence := title.name[0].Index > maxBulletTokenCount || len(title.name) > maxNameTokenCount
-	if isPartOfSentence || title.isParenthesised() || title.match.IsGeneric {
+	isNoteTitle := lexicon.NoteLabels.OccursIn(listSentenceStart(title).SplitWords())
+	if isPartOfSentence || isNoteTitle || title.isParenthesised() || title.match.IsGeneric {
 		return
 	}
 	cells := p.listCardCells(title)
@@ -91,7 +92,7 @@ func isNextRow(title *entry, source *line) bool {
 }
 
 // listValueCellsAbove returns a value that no earlier title has claimed and that stands directly
-// over title, as on a dashboard tile, or over the range beside title.
+// over title, as on a dashboard tile, or over the range or gauge beside title.
 func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*layout.Cell {
 	above := title.line.above
 	if above == nil || above.isHeader || len(above.entries) > 0 {
@@ -111,10 +112,21 @@ func (p *page) listValueCellsAbove(title *entry, cellsBelow []*layout.Cell) []*l
 	hasCloserValueBelow := slices.ContainsFunc(cellsBelow, func(cell *layout.Cell) bool {
 		return containsOwnValue(cell.Tokens) && cell.Box.Y-titleBox.Bottom() <= distanceTolerance*gap
 	})
-	if slices.ContainsFunc(title.fields, isUnderValue) || (slices.ContainsFunc(title.name, isUnderValue) && !hasCloserValueBelow) {
+	isOverTitleOrGauge := slices.ContainsFunc(title.name, isUnderValue) || isGaugePointer(title, above)
+	if slices.ContainsFunc(title.fields, isUnderValue) || (isOverTitleOrGauge && !hasCloserValueBelow) {
 		return cells
 	}
 	return nil
+}
+
+// isGaugePointer reports whether source is one cell right of title, and closer to title than to the line above it.
+func isGaugePointer(title *entry, source *line) bool {
+	if len(source.Cells) > 1 || source.Box.X <= title.getNameCell().Box.Right() {
+		return false
+	}
+	upper := source.above
+	return upper == nil || upper.isHeader ||
+		measureDistance(upper.Box, source.Box) > distanceTolerance*measureDistance(source.Box, title.getNameBox())
 }
 
 // isCardResult tells a card from a column of an interpretation table, whose header also names a test.

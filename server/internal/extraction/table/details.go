@@ -31,6 +31,7 @@ func (p *page) attachDetails() {
 			p.attachCard(current)
 		default:
 			p.attachLinesBelow(current)
+			p.attachRangeBesideProse(current)
 		}
 	}
 }
@@ -56,7 +57,7 @@ func (e *entry) isEndedBy(other *entry) bool {
 	if !slices.ContainsFunc(slices.Concat(other.name, other.fields), func(token *layout.Token) bool { return e.spansCell(token.Cell) }) {
 		return false
 	}
-	isMidSentence := other.name[0].Index > 0 && (other.isInline() || !other.hasPlainValue())
+	isMidSentence := other.name[0].Index > 0 && !followsNameLabel(other) && (other.isInline() || !other.hasPlainValue())
 	if isMidSentence || other.isParenthesised() || isAnnotation(other) || other.match.IsGeneric {
 		return other.match.IsConfident() && other.hasOwnValue()
 	}
@@ -72,28 +73,6 @@ func (p *page) claimCells(cells []*layout.Cell) layout.Tokens {
 		tokens = append(tokens, cell.Tokens...)
 	}
 	return tokens
-}
-
-// attachBandsAbove handles a range of several lines that is centred on its row. The lines between
-// two rows are divided at the widest gap.
-func (p *page) attachBandsAbove(owner *entry) {
-	var run []*line
-	lower := owner.line
-	widestGap, ownedCount := 0.0, 0
-	for upper := lower.above; upper != nil && len(run) <= maxDetailLineCount; lower, upper = upper, upper.above {
-		if gap := measureDistance(upper.Box, lower.Box); gap > distanceTolerance*widestGap || upper.isHeader {
-			widestGap, ownedCount = gap, len(run)
-		}
-		if len(upper.entries) > 0 || !upper.Tokens.Contains(rangeKinds...) || upper.Tokens.Contains(plainValueKinds...) {
-			break
-		}
-		run = append(run, upper)
-	}
-	for _, source := range run[:ownedCount] {
-		if source.Box.X > owner.getNameCell().Box.Right() || p.claimedCells[source.Cells[0]] {
-			owner.details = append(p.claimCells(p.listFreeCells(owner, source)), owner.details...)
-		}
-	}
 }
 
 func (p *page) attachLinesBelow(owner *entry) {
@@ -122,6 +101,19 @@ func (p *page) attachLinesBelow(owner *entry) {
 			return
 		}
 		owner.details = append(owner.details, p.claimCells(details)...)
+	}
+}
+
+// attachRangeBesideProse handles a labelled range under the value whose line starts with a description of the test.
+func (p *page) attachRangeBesideProse(owner *entry) {
+	source := owner.line.below
+	if source == nil || len(source.Cells) != 2 || owner.details.Contains(rangeKinds...) || len(owner.fields.Filter(valueKinds...)) > 1 {
+		return
+	}
+	prose, cell := source.Cells[0], source.Cells[1]
+	if len(prose.Terms) >= minNoteWordCount && lexicon.RangeLabels.MeasurePrefix(cell.Terms) > 0 &&
+		isDirectlyAbove(owner.getFirstValue().Cell.Box, cell.Box) {
+		owner.details = append(owner.details, p.claimCells(source.Cells[1:])...)
 	}
 }
 

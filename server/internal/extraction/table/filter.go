@@ -25,7 +25,7 @@ func (p *page) isResult(candidate *entry) bool {
 	isDose := notation.IsDoseUnit(first.unit) || lexicon.DoseWords.OccursIn(candidate.fields.SplitWords())
 	followsGuidance := candidate.isInline() && lexicon.GuidanceWords.OccursIn(listSentenceStart(candidate).SplitWords())
 	switch {
-	case isDose && !hasReference:
+	case !hasReference && (isDose || isInTargetList(candidate)):
 		return false
 	case candidate.isInSentence():
 		return candidate.match.IsConfident() && statesResult(candidate)
@@ -38,6 +38,23 @@ func (p *page) isResult(candidate *entry) bool {
 	default:
 		return candidate.hasExactResult() || p.isComparatorResult(candidate)
 	}
+}
+
+// isInTargetList reports whether candidate is an item of a list with a heading such as "Your goals".
+func isInTargetList(candidate *entry) bool {
+	source := candidate.line.above
+	for range maxNoteLineCount {
+		if source == nil || source.isHeader {
+			return false
+		}
+		if !source.Tokens.Contains(valueKinds...) {
+			words := source.Tokens.SplitWords()
+			return len(source.Cells) == 1 && len(words) <= maxHeadingWordCount && lexicon.TargetHeadings.OccursIn(words) &&
+				!lexicon.ValueLabels.OccursIn(words)
+		}
+		source = source.above
+	}
+	return false
 }
 
 // isInTable reports whether the value of candidate is in the same column as the plain values of its neighbours.

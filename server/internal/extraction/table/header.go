@@ -135,7 +135,8 @@ func mergeHeaders(active, parsed *header) *header {
 		return parsed
 	}
 	distance := parsed.box.Y - active.box.Y
-	if !active.hasRows && distance > 0 && distance <= maxHeaderHeight*parsed.box.Height && active.hasHistory() != parsed.hasHistory() {
+	isComplementary := active.hasHistory() != parsed.hasHistory() || (active.hasHistory() && active.hasRole(roleName) != parsed.hasRole(roleName))
+	if !active.hasRows && distance > 0 && distance <= maxHeaderHeight*parsed.box.Height && isComplementary {
 		active.columns = append(active.columns, parsed.columns...)
 		return active
 	}

@@ -45,7 +45,7 @@ func (h *header) isLineOfFields() bool {
 	hasValueColumn := slices.ContainsFunc(h.columns, func(current *column) bool {
 		return !current.isDated && current.hasRole(roleResult, rolePrevious, roleUnit)
 	})
-	if firstIndex < 0 || hasValueColumn {
+	if firstIndex < 0 || hasValueColumn || (h.hasRole(roleRange) && h.hasRole(roleHigh)) {
 		return false
 	}
 	following := h.columns[firstIndex+1:]
@@ -57,16 +57,22 @@ func (h *header) isLineOfFields() bool {
 }
 
 // resolveBandColumns settles "Low", "Normal" and "High". They hold the result itself when no other
-// column does, and "Normal" also does beside "Abnormal".
+// column does or when the same headers follow again, and "Normal" also does beside "Abnormal".
 func (h *header) resolveBandColumns() {
-	holdsResults := !h.hasRole(roleResult) && h.hasRole(roleNormal) && h.hasRole(roleUnit)
-	for _, current := range h.columns {
+	isResultTable := h.hasRole(roleUnit) || (h.hasRole(roleLow) && h.hasRole(roleHigh) && h.hasRole(rolePrevious, roleFlag))
+	holdsResults := isResultTable && !h.hasRole(roleResult) && h.hasRole(roleNormal)
+	hasMiddleBand := slices.ContainsFunc(h.columns, func(other *column) bool {
+		return other.role == roleRange && lexicon.Bands.Adverse.OccursIn(other.words)
+	})
+	for index, current := range h.columns {
+		isRepeated := slices.ContainsFunc(h.columns[index+1:], func(other *column) bool { return slices.Equal(other.words, current.words) })
 		switch {
-		case holdsResults && current.hasRole(roleLow, roleHigh, roleNormal):
+		case holdsResults && current.hasRole(roleLow, roleHigh, roleNormal),
+			hasMiddleBand && isResultTable && isRepeated && current.hasRole(roleLow, roleHigh, roleNormal, roleRange):
 			current.role = roleResult
 		case current.role == roleNormal && h.hasRole(roleRange) && h.hasRole(roleResult):
 			current.role = roleUnknown
-		case current.role == roleNormal:
+		case current.role == roleNormal, hasMiddleBand && current.hasRole(roleLow, roleHigh):
 			current.role = roleRange
 		}
 	}
@@ -77,6 +83,9 @@ func (h *header) resolveBandColumns() {
 func (p *page) parseHeaderCell(cell *layout.Cell) []*column {
 	if dated := p.parseDatedColumn(cell); dated != nil {
 		return []*column{dated}
+	}
+	if columns := p.parseAdjacentDates(cell); len(columns) > 0 {
+		return columns
 	}
 	hasData := cell.Tokens.Contains(numericKinds...) || cell.Tokens.Contains(notation.KindDate)
 	if hasData || len(cell.Terms) > maxHeaderWordCount || cell.Tokens.ContainsText(":") {

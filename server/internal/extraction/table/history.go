@@ -48,6 +48,23 @@ func (p *page) parseDatedColumn(cell *layout.Cell) *column {
 	return dated
 }
 
+// parseAdjacentDates parses dates that share a cell with each other or with the next header, as in "11-Dec-24 Units".
+func (p *page) parseAdjacentDates(cell *layout.Cell) []*column {
+	var columns []*column
+	tokens := cell.Tokens
+	for ; tokens.GetFirst().HasKind(notation.KindDate); tokens = tokens[1:] {
+		columns = append(columns, &column{role: roleResult, box: tokens[0].Box, isDated: true, date: p.parseDate(tokens[0])})
+	}
+	if len(columns) == 0 || len(tokens) == 0 {
+		return columns
+	}
+	last := &column{box: tokens[0].Box.Union(tokens.GetLast().Box), words: tokens.SplitWords()}
+	if last.role, _ = classifyHeader(last.words); !last.hasRole(roleUnit, roleRange) {
+		return nil
+	}
+	return append(columns, last)
+}
+
 func (h *header) hasHistory() bool {
 	return slices.ContainsFunc(h.columns, (*column).isHistory)
 }
@@ -169,7 +186,10 @@ func (h *header) markPreviousColumns(isRecognized bool) {
 	latest := slices.MaxFunc(dated, compareDates).date
 	hasUndatedResult := slices.ContainsFunc(h.columns, func(current *column) bool { return current.role == roleResult && !current.isDated })
 	for _, current := range dated {
-		if hasUndatedResult || (current.date.Before(latest) && !current.date.IsZero()) {
+		isHeadedPrevious := slices.ContainsFunc(h.columns, func(other *column) bool {
+			return other.role == rolePrevious && !other.isDated && layout.OverlapsHorizontally(other.box, current.box)
+		})
+		if hasUndatedResult || isHeadedPrevious || (current.date.Before(latest) && !current.date.IsZero()) {
 			current.role = rolePrevious
 		}
 	}

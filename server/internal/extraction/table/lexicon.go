@@ -24,20 +24,25 @@ var lexicon = vocabulary.MustDecode[struct {
 	Bands            struct {
 		Acceptable, Adverse, Conditional vocabulary.PhraseSet
 	} `yaml:"bands"`
+	Ages struct {
+		Years, Adult, Child, Infant vocabulary.PhraseSet
+	} `yaml:"ages"`
 	Sections struct {
-		Stool, Urine, Other, Blood vocabulary.PhraseSet
-		BloodPanels                vocabulary.PhraseSet `yaml:"blood_panels"`
+		Labels, Stool, Urine, Other, Blood vocabulary.PhraseSet
+		BloodPanels                        vocabulary.PhraseSet `yaml:"blood_panels"`
 	} `yaml:"sections"`
-	StatusLabels        vocabulary.PhraseSet `yaml:"status_labels"`
-	MethodLabels        vocabulary.PhraseSet `yaml:"method_labels"`
-	NameEndings         vocabulary.PhraseSet `yaml:"name_endings"`
-	Placeholders        vocabulary.PhraseSet `yaml:"placeholders"`
-	MethodModifiers     vocabulary.PhraseSet `yaml:"method_modifiers"`
-	NoteLabels          vocabulary.PhraseSet `yaml:"note_labels"`
-	StatusWords         vocabulary.PhraseSet `yaml:"status_words"`
-	GuidanceWords       vocabulary.PhraseSet `yaml:"guidance_words"`
-	DoseWords           vocabulary.PhraseSet `yaml:"dose_words"`
-	AdministrativeWords vocabulary.PhraseSet `yaml:"administrative_words"`
+	StandardRangeHeaders vocabulary.PhraseSet `yaml:"standard_range_headers"`
+	TargetHeadings       vocabulary.PhraseSet `yaml:"target_headings"`
+	StatusLabels         vocabulary.PhraseSet `yaml:"status_labels"`
+	MethodLabels         vocabulary.PhraseSet `yaml:"method_labels"`
+	NameEndings          vocabulary.PhraseSet `yaml:"name_endings"`
+	Placeholders         vocabulary.PhraseSet `yaml:"placeholders"`
+	MethodModifiers      vocabulary.PhraseSet `yaml:"method_modifiers"`
+	NoteLabels           vocabulary.PhraseSet `yaml:"note_labels"`
+	StatusWords          vocabulary.PhraseSet `yaml:"status_words"`
+	GuidanceWords        vocabulary.PhraseSet `yaml:"guidance_words"`
+	DoseWords            vocabulary.PhraseSet `yaml:"dose_words"`
+	AdministrativeWords  vocabulary.PhraseSet `yaml:"administrative_words"`
 }](vocabularyData)
 
 // allLabels holds every phrase that may accompany a value without being prose or a name.

@@ -63,7 +63,7 @@ func listNameEnds(cellTokens layout.Tokens, nextCellStart *layout.Token) []int {
 		next := cellTokens[index]
 		// Before a value, the last word of "LDL Small" or "Haemoglobin A" is neither a result nor a flag.
 		isModifier := next.Text == "A" || (next.Kind == notation.KindQualitative && analyte.HasModifier(next.Text))
-		if mayFollowName(next) && (!isValueInNextCell || !isModifier) {
+		if (mayFollowName(next) && (!isValueInNextCell || !isModifier)) || startsSmallPrint(cellTokens, index) {
 			ends = append(ends, index)
 		}
 		if isMeasuredValue(next) && !isBracketed(next) {
@@ -71,6 +71,13 @@ func listNameEnds(cellTokens layout.Tokens, nextCellStart *layout.Token) []int {
 		}
 	}
 	return ends
+}
+
+// startsSmallPrint reports whether a method in smaller print follows the name at cellTokens[index].
+func startsSmallPrint(cellTokens layout.Tokens, index int) bool {
+	rest := cellTokens[index:]
+	return rest[0].Kind == notation.KindWord && rest[0].Box.Height <= maxAnnotationHeight*cellTokens[index-1].Box.Height &&
+		rest.CountLetters() > maxNoiseLetterCount && !analyte.HasModifier(rest.String())
 }
 
 // mayFollowName is false for a word, so that "Haemoglobin A2" cannot match as "Haemoglobin".

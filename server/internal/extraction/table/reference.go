@@ -63,9 +63,10 @@ func isFarOutside(number float64, bounds biomarker.Range) bool {
 	return number > *bounds.High*maxValueToBoundRatio
 }
 
-// selectBands returns the bands that make up the reference range, or none when that is ambiguous.
-func (p *page) selectBands(bands []band, valueLine *line) []band {
-	bands = slices.CompactFunc(p.filterBandsBySex(bands), func(first, second band) bool { return first.text == second.text })
+// selectBands returns the bands that make up the reference range of owner, or none when that is ambiguous.
+func (p *page) selectBands(owner *entry, bands []band, valueLine *line) []band {
+	bands = p.filterBandsByAge(p.filterBandsBySex(bands))
+	bands = slices.CompactFunc(bands, func(first, second band) bool { return first.text == second.text })
 	if len(bands) == 1 && bands[0].class != bandAdverse {
 		return bands
 	}
@@ -73,17 +74,34 @@ func (p *page) selectBands(bands []band, valueLine *line) []band {
 	if len(onValueLine) == 1 && onValueLine[0].isUnconditional() {
 		return onValueLine
 	}
+	if standard := filterBands(onValueLine, p.isInStandardRangeColumn); len(standard) == 1 && len(onValueLine) > 1 {
+		return standard
+	}
 	if acceptable := filterBands(bands, func(candidate band) bool { return candidate.class == bandAcceptable }); len(acceptable) > 0 {
 		return acceptable
 	}
 	unlabelled := filterBands(bands, func(candidate band) bool { return candidate.class == bandUnlabelled })
-	if bracketed := filterBands(unlabelled, func(candidate band) bool { return isBracketed(candidate.Token) }); len(bracketed) == 1 {
-		return bracketed
-	}
-	if len(unlabelled) == 1 {
-		return unlabelled
+	// Brackets mark the range, unless they mark a second unit as in "5.4 (97)  3.9-6.1 (70-110)".
+	hasBracketedValue := slices.ContainsFunc(owner.fields.Filter(notation.KindNumber), isBracketed)
+	marked := filterBands(unlabelled, func(candidate band) bool { return isBracketed(candidate.Token) != hasBracketedValue })
+	for _, selected := range [][]band{filterBands(bands, owner.namesCondition), marked, unlabelled} {
+		if len(selected) == 1 {
+			return selected
+		}
 	}
 	return nil
+}
+
+// isInStandardRangeColumn tells the laboratory's range from an optimal range or a target beside it.
+func (p *page) isInStandardRangeColumn(candidate band) bool {
+	return lexicon.StandardRangeHeaders.MeasurePrefix(p.findColumn(candidate.Token).words) > 0 &&
+		candidate.class != bandAdverse && candidate.class != bandConditional && len(candidate.Cell.Tokens.Filter(rangeKinds...)) == 1
+}
+
+// namesCondition reports whether the name repeats the label of candidate, as "Cortisol (AM)" does "AM: 133-537".
+func (e *entry) namesCondition(candidate band) bool {
+	words := candidate.label.SplitWords()
+	return len(words) > 0 && candidate.class != bandAdverse && slices.Contains(e.name.SplitWords(), words[0])
 }
 
 // isUnconditional reports whether the band has no label, known or not.

@@ -26,7 +26,7 @@ func (p *page) buildResults(owner *entry, format notation.NumberFormat) []Result
 		result.BoundingBox = result.BoundingBox.Union(token.ImageBox)
 	}
 	for index, current := range owner.values {
-		bands := p.selectBands(p.listBandsOfValue(owner, index, format), p.linesByCell[current.Cell])
+		bands := p.selectBands(owner, p.listBandsOfValue(owner, index, format), p.linesByCell[current.Cell])
 		quantity := p.buildQuantity(owner, current, bands, format)
 		if owner.match.IsPair {
 			return splitPair(result, quantity, bands)

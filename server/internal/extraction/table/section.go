@@ -24,18 +24,31 @@ const (
 	SpecimenOther
 )
 
-// assignSections gives each line the specimen of the closest heading above it.
+// assignSections gives each line the specimen of the closest heading above it. After a field such
+// as "Specimen: Saliva", a heading that only names a panel leaves the specimen as it is.
 func (p *page) assignSections() {
+	isLabelled := false
 	for _, current := range p.lines {
 		if current.predecessor != nil {
 			current.specimen = current.predecessor.specimen
 		}
 		for _, cell := range p.listHeadingCells(current) {
-			if specimen, isStated := classifyHeading(cell); isStated {
-				current.specimen = specimen
+			specimen, isStated := classifyHeading(cell)
+			namesOnlyPanel := specimen == SpecimenBlood && !lexicon.Sections.Blood.OccursIn(cell.Terms)
+			if isStated && (!isLabelled || !namesOnlyPanel) {
+				current.specimen, isLabelled = specimen, specimen != SpecimenUnknown && hasSpecimenLabel(current)
 			}
 		}
 	}
+}
+
+func hasSpecimenLabel(source *line) bool {
+	for index, token := range source.Tokens {
+		if token.Text == ":" && lexicon.Sections.Labels.Matches(takeTrailingLabel(source.Tokens[:index]).SplitWords()) {
+			return true
+		}
+	}
+	return false
 }
 
 // listHeadingCells returns the cells of source that precede its first result.

@@ -34,7 +34,7 @@ func (p *page) segmentLine(source *line) []*entry {
 			tokens = tokens[len(tokens[0].Cell.Tokens):]
 		}
 		next := p.startEntry(tokens, current)
-		if next == nil {
+		if next == nil || (current == nil && isBandLabel(next, leading)) {
 			if current == nil && len(leading) < maxFieldCount {
 				leading = append(leading, tokens[0])
 			} else if current != nil && len(current.fields) < maxFieldCount {
@@ -46,6 +46,8 @@ func (p *page) segmentLine(source *line) []*entry {
 		next.line, next.left, next.right = source, math.Inf(-1), math.Inf(1)
 		if current == nil {
 			next.leading = leading
+		} else if followsNameLabel(next) && current.getNameCell() == next.getNameCell() {
+			next.left, entries = current.left, entries[:len(entries)-1]
 		} else {
 			next.left = next.getNameBox().X - next.getNameBox().Height
 			current.right = next.left
@@ -53,6 +55,22 @@ func (p *page) segmentLine(source *line) []*entry {
 		current, entries, tokens = next, append(entries, next), tokens[len(next.name):]
 	}
 	return entries
+}
+
+// isBandLabel reports whether an unknown name after a value labels its range, as "Diabetes mellitus: >=126" does.
+func isBandLabel(candidate *entry, leading layout.Tokens) bool {
+	if candidate.isMatched() || !leading.Contains(plainValueKinds...) || !candidate.getNameCell().Tokens.Contains(rangeKinds...) {
+		return false
+	}
+	class, _ := classifyBand(candidate.name.SplitWords())
+	return class != bandUnlabelled
+}
+
+// followsNameLabel reports whether a label introduces the name, as in "Test name: Ferritin".
+func followsNameLabel(candidate *entry) bool {
+	first := candidate.name[0]
+	return first.Index <= maxBulletTokenCount && first.GetPrevious().HasText(":") &&
+		lexicon.Headers[roleName].Matches(first.Cell.Tokens[:first.Index].SplitWords())
 }
 
 // isMisreadTranslation reports whether tokens start with a cell of uncertain letters and digits
@@ -70,7 +88,9 @@ func isMisreadTranslation(tokens layout.Tokens, current *entry) bool {
 // startEntry returns the entry whose name starts tokens, or nil when tokens[0] is a field of current.
 func (p *page) startEntry(tokens layout.Tokens, current *entry) *entry {
 	isMisreadUnit := p.IsRecognized && current != nil && strings.Contains(tokens[0].Text, "/") && current.resemblesUnit(tokens[0])
-	if !mayStartName(tokens[0]) || isPlaceholder(tokens[0]) || isMisreadUnit {
+	// "% Saturation" is a unit after a value and a name before one.
+	isPercentageName := current == nil && strings.HasPrefix(tokens[0].Text, "% ")
+	if (!mayStartName(tokens[0]) && !isPercentageName) || isPlaceholder(tokens[0]) || isMisreadUnit {
 		return nil
 	}
 	if name, match := p.matchLongestName(tokens); match.Quality > analyte.QualityNone {

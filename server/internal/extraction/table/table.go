@@ -50,6 +50,8 @@ type Quantity struct {
 type Options struct {
 	// Sex selects among ranges that are split by sex.
 	Sex biomarker.Sex
+	// AgeYears selects among ranges that are split by age. It is nil when unknown.
+	AgeYears *int
 	// IsMonthFirst settles ambiguous dates.
 	IsMonthFirst bool
 }
@@ -103,7 +105,7 @@ func FindResults(pages []layout.Page, matcher *analyte.Matcher, options Options)
 }
 
 func (p *page) findEntries(previousPageLine *line) {
-	p.lines = p.splitPanes(p.segmentLines(joinParagraphs(p.Lines)), nil)
+	p.lines = p.splitPanes(p.segmentLines(joinParagraphs(removeAxisLabels(p.Lines))), nil)
 	p.indexLines(previousPageLine)
 	p.assignHeaders()
 	p.joinWrappedNames()

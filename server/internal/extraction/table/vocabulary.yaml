@@ -7,7 +7,7 @@ headers:
     observed, observation, test result, test results, patient result, patient value, lab result, reading, readings,
     finding, findings, measured, actual, current, latest, this visit, this year, this time, this screening,
     this report, today, now, present, most recent, new result, in range, out of range, within range,
-    outside range, abnormal, normal result, si, s i, conv, conventional,
+    outside range, non optimal, abnormal, normal result, si, s i, conv, conventional,
     si unit, si units, s i unit, s i units, conv unit, conv units, conventional unit, conventional units, traditional, keputusan, absolute, abs]
   previous: [previous, prev, prior, last, past, earlier, historical, history, baseline, old, former, preceding]
   unit: [unit, units, uom]
@@ -21,7 +21,11 @@ headers:
     assessment, abnormal flag, result flag, result status, category, classification, rating]
   ignored: [lab, site, loc, location, code, test code, loinc, method, methodology, technology, specimen, sample, "no", s no, s n,
     sr no, sl no, change, delta, difference, diff, trend, date, collection date, collected, sample date, time, result date, test date, qty, quantity, price,
-    unit price, amount, charge, charges, fee, cost, dose, dosage]
+    unit price, amount, charge, charges, fee, cost, dose, dosage, cpt, turnaround, tat, tube, percentile, population, median,
+    footnote, footnotes]
+
+# Headers of the laboratory's own range, which outranks an optimal range in another column.
+standard_range_headers: [reference, ref, standard, lab range, lab reference, bio ref, biological, normal range]
 
 # Labels that stand before a value or a range on the same line or card.
 value_labels: [result, results, value, your result, your value, your level, your reading, reading, current, latest,
@@ -47,22 +51,37 @@ bands:
   acceptable: [normal, optimal, optimum, desirable, ideal, acceptable, satisfactory, sufficient, sufficiency, adequate,
     healthy, good, target, low risk, lower risk, no risk, near optimal, non diabetic, nondiabetic, non diabetes,
     no diabetes, negative, non reactive, nonreactive, adult, adults, non smoker, non smokers, nonsmoker, nonsmokers,
-    non pregnant, replete, euthyroid]
+    non pregnant, replete, euthyroid, low desirable, high desirable, immune, protective,
+    normal or high, negative risk]
   adverse: [low, high, borderline, elevated, raised, increased, decreased, moderate, intermediate, average, abnormal,
     deficient, deficiency, insufficient, insufficiency, toxic, toxicity, excess, diabetes, diabetic, prediabetes,
     prediabetic, impaired, at risk, high normal, above optimal, sub optimal, suboptimal, undesirable, poor, fair,
-    good control, positive, reactive, equivocal, underweight, overweight, obese, stage, mild, severe, critical]
+    good control, positive, reactive, equivocal, underweight, overweight, obese, stage, mild, severe, critical,
+    non immune, not immune, non protective, hypervitaminosis, intoxication, indeterminate, above desirable,
+    above normal, below normal, below optimal, non optimal, not optimal, major]
   conditional: [premenopausal, child, children, infant, newborn, paediatric, pediatric, smoker, smokers, pregnant, pregnancy, trimester,
     follicular, luteal, ovulation, ovulatory, midcycle, mid cycle, menopause, menopausal, postmenopausal]
 
+# Words in the label of a band that limit it to an age group.
+ages:
+  years: [year, years, yr, yrs, y, age, aged]
+  adult: [adult, adults]
+  child: [child, children, paediatric, pediatric]
+  infant: [newborn, newborns, neonate, neonates, infant, infants, cord, days, weeks, months]
+
+# Words of a heading over values that the member should reach.
+target_headings: [targets, goals, target values, target levels]
+
 # Words of a heading that state the specimen of the results below it.
 sections:
+  labels: [specimen, specimen type, sample, sample type]
   stool: [stool, stools, faeces, feces, faecal, fecal]
   urine: [urine, urinalysis, urinary, ufeme, feme, dipstick, microalbumin, microalbuminuria]
   other: [saliva, salivary, blood spot, bloodspot, dried blood, dried urine, csf, cerebrospinal, semen, seminal,
-    sputum, pleural fluid, synovial, ascitic, body fluid, hair analysis]
-  blood: [serum, plasma, blood, edta]
-  blood_panels: [haematology, hematology, haemogram, hemogram, fbc, cbc, differential, biochemistry, lipid, lipids,
+    sputum, pleural fluid, synovial, ascitic, body fluid, hair, rbc elements, erythrocyte elements,
+    peritoneal fluid, amniotic, dialysate]
+  blood: [serum, plasma, blood, edta, haematology, hematology, haemogram, hemogram, fbc, cbc]
+  blood_panels: [differential, biochemistry, lipid, lipids,
     liver, renal, kidney, electrolytes, thyroid, diabetes, diabetic, metabolic, endocrinology, hormone, hormones,
     serology, immunology, hepatitis, tumour, tumor, cancer, cardiac, bone, iron, anaemia, anemia, vitamin, vitamins]
 
@@ -71,7 +90,8 @@ guidance_words: [target, targets, goal, goals, aim, should, may, might, can, if,
   recommends, guideline, guidelines, threshold, indicates, indicate, indicative, suggests, suggest, defined,
   considered, consider, diagnostic, diagnosis, patients, people, individuals, adults, keep, maintain, every, each,
   example, previous, previously, last, prior, usually, typically, corresponds, equivalent, associated, exceeding,
-  exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means]
+  exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means, conversion,
+  convert, detection limit, e g]
 # Words that may be all that a wrapped name leaves on its last line.
 name_endings: [ratio, index, b, c, d, i, t]
 # Modifiers of some names that, under other names, state the method.

@@ -57,7 +57,7 @@
   specimen: serum_or_plasma
   loinc: 1963-8
   aliases: [Bicarbonate, HCO3, Bicarb, CO2, Total CO2, "CO2, Total", TCO2, Carbon Dioxide, "Carbon Dioxide, Total",
-    Total Carbon Dioxide, Bicarbonate (HCO3), Bicarbonate Level]
+    Total Carbon Dioxide, Bicarbonate (HCO3), Bicarbonate Level, CO2 Content, ECO2]
   canonical_unit: mmol/L
   other_units: [{unit: mEq/L, factor: 1}]
   direction: range

@@ -72,7 +72,7 @@
     Glycated Hemoglobin, Glycosylated Haemoglobin, Glycosylated Hemoglobin, Glycated Hb, Glycosylated Hb,
     Glycohaemoglobin, Glycohemoglobin, Glycated Haemoglobin (HbA1c), Glycated Hemoglobin (HbA1c),
     Glycosylated Haemoglobin (HbA1c), Glycosylated Hemoglobin (HbA1c), HbA1c (NGSP), HbA1c (DCCT), HbA1c (IFCC),
-    HbA1c (SI), IFCC HbA1c, DCCT HbA1c, NGSP HbA1c, HbA1c Level, Haemoglobin A1c Level - IFCC Standardised]
+    HbA1c (SI), IFCC HbA1c, DCCT HbA1c, NGSP HbA1c, HbA1c Level, Haemoglobin A1c Level - IFCC Standardised, GHb]
   canonical_unit: "%"
   other_units: [{unit: mmol/mol, factor: 0.09148, offset: 2.152}]
   direction: lower_better

@@ -6,7 +6,7 @@
   aliases: [Hepatitis B surface antigen, HBsAg, HBs Ag, HBs Antigen, Hep Bs Antigen, Hep Bs Ag,
     Hepatitis Bs Antigen, Hepatitis Bs Ag, Hep B Surface Antigen, Hep B Surface Ag, Hep B sAg,
     Hepatitis B Surface Ag, Hepatitis B Surface Antigen (HBsAg), HBsAg Screen, "HBsAg, Qualitative",
-    Hepatitis B Antigen, Australia Antigen]
+    Hepatitis B Antigen, Australia Antigen, HBsAg II]
   assay_units: [S/CO, COI, index, IU/mL]
   direction: lower_better
   benign_flags: [low]

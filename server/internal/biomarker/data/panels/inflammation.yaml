@@ -27,7 +27,7 @@
     High Sensitivity C-Reactive Protein, High Sensitive CRP, Highly Sensitive CRP,
     High Sensitive C-Reactive Protein, "C-Reactive Protein, High Sensitivity", hs C-Reactive Protein,
     C-Reactive Protein (hs), C-Reactive Protein (hs-CRP), "C-Reactive Protein, Cardiac", Cardiac CRP, Cardio CRP,
-    Ultrasensitive CRP]
+    Ultrasensitive CRP, Ultra Sensitive CRP]
   canonical_unit: mg/L
   other_units: [{unit: mg/dL, factor: 10}]
   direction: lower_better
@@ -46,7 +46,8 @@
   specimen: blood
   loinc: 30341-2
   aliases: [Erythrocyte sedimentation rate (ESR), ESR, Erythrocyte Sedimentation Rate, Sedimentation Rate, Sed Rate,
-    ESR (Westergren), "Sedimentation Rate, Westergren", Sed Rate by Modified Westergren, Erythrocyte Sed Rate]
+    ESR (Westergren), "Sedimentation Rate, Westergren", Sed Rate by Modified Westergren, Erythrocyte Sed Rate,
+    ESR (1st hour), ESR (first hour)]
   canonical_unit: mm/h
   direction: lower_better
   benign_flags: [low]

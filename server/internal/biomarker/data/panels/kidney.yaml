@@ -31,7 +31,7 @@
     "Glomerular Filtration Rate, Estimated", eGFR (CKD-EPI), eGFR (CKD-EPI 2021), eGFR (CKD-EPI 2009), CKD-EPI eGFR,
     eGFR (MDRD), eGFRcr, eGFRcreat, eGFR (Creatinine), eGFR Non-African American, eGFR Non-Afr. American,
     eGFR If NonAfricn Am,
-    eGFR using creatinine per 1.73 square metres]
+    eGFR using creatinine per 1.73 square metres, eGFR Non-Black]
   canonical_unit: mL/min/1.73m2
   other_units: [{unit: mL/s/1.73m2, factor: 60}]
   direction: higher_better
@@ -186,7 +186,8 @@
   specimen: urine
   loinc: 14683-7
   aliases: [Urine creatinine, "Creatinine, Urine", Urinary Creatinine, Creatinine, "Creatinine, Random Urine",
-    "Creatinine, Spot Urine", Spot Urine Creatinine, Random Urine Creatinine, U. Creatinine, Urine Creat]
+    "Creatinine, Spot Urine", Spot Urine Creatinine, Random Urine Creatinine, U. Creatinine, Urine Creat,
+    Urine Creatinine per Volume]
   canonical_unit: mmol/L
   other_units: [{unit: umol/L, factor: 0.001}, {unit: mg/dL, factor: 0.0884}, {unit: g/L, factor: 8.84}]
   direction: range

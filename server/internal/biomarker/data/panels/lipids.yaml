@@ -4,7 +4,7 @@
   specimen: serum_or_plasma
   loinc: 14647-2
   aliases: [Total cholesterol, Cholesterol, "Cholesterol, Total", Chol, Total Chol, Chol Total, T. Cholesterol,
-    T. Chol, TC, Cholesterol Level, Total Cholesterol Level]
+    T. Chol, TC, Cholesterol Level, Total Cholesterol Level, TCHOL]
   canonical_unit: mmol/L
   other_units: [{unit: mg/dL, factor: 0.02586}]
   direction: lower_better
@@ -47,7 +47,7 @@
   loinc: 14646-4
   aliases: [HDL cholesterol, HDL, HDL-C, HDLC, HDL Chol, "Cholesterol, HDL", High Density Lipoprotein,
     High Density Lipoprotein Cholesterol, High Density Lipoprotein (HDL), "HDL Cholesterol, Direct", HDL Direct,
-    Direct HDL, Direct HDL Cholesterol, HDL Cholesterol Level, HDL (Good) Cholesterol]
+    Direct HDL, Direct HDL Cholesterol, HDL Cholesterol Level, HDL (Good) Cholesterol, D-HDL]
   canonical_unit: mmol/L
   other_units: [{unit: mg/dL, factor: 0.02586}]
   direction: higher_better

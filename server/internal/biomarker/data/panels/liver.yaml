@@ -99,7 +99,7 @@
   loinc: 2324-2
   aliases: [Gamma-glutamyl transferase (GGT), GGT, GGTP, Gamma GT, G-GT, "γ-GT", Gamma-Glutamyl Transferase,
     Gamma-Glutamyltransferase, Gamma-Glutamyl Transpeptidase, G-Glutamyl Transferase, "γ-Glutamyl Transferase",
-    Gamma GT (GGT), Gamma GTP, Gamma GT Level, Gamma-Glutamyl Transferase Level]
+    Gamma GT (GGT), Gamma GTP, Gamma GT Level, Gamma-Glutamyl Transferase Level, G-Glutamyl Transpeptidase, r-GT]
   canonical_unit: U/L
   other_units: [{unit: IU/L, factor: 1}, {unit: ukat/L, factor: 60}]
   direction: lower_better

@@ -6,7 +6,8 @@
   aliases: [HIV antigen/antibody screen, HIV, HIV Screen, HIV Screening, HIV Ag/Ab, HIV Ab/Ag, HIV Ag/Ab Combo,
     HIV Ag/Ab Screen, HIV Combo, HIV Antigen/Antibody, HIV Antibody, HIV Ab, Anti-HIV, Anti-HIV 1/2, HIV 1/2,
     HIV I & II, HIV I & II Antibody, HIV 1/2 Antibody, HIV 1/2 Antibodies, HIV 1 and 2 Antibodies, HIV 1/2 Ag/Ab,
-    HIV 1/2 Ag/Ab Combo, HIV 1/2 Antigen/Antibody, "HIV Ag/Ab, 4th Generation", HIV Ab/p24 Ag Screen]
+    HIV 1/2 Ag/Ab Combo, HIV 1/2 Antigen/Antibody, "HIV Ag/Ab, 4th Generation", HIV Ab/p24 Ag Screen,
+    HIV Ag/Ab 4th Generation]
   assay_units: [S/CO, COI, index]
   direction: lower_better
   benign_flags: [low]

@@ -4,7 +4,7 @@
   specimen: blood
   loinc: 777-3
   aliases: [Platelet count, Platelets, Platelet, Platelets Count, Plt, Plts, Plt Count, Thrombocytes,
-    Thrombocyte Count, Total Platelet Count]
+    Thrombocyte Count, Total Platelet Count, Plats]
   canonical_unit: 10^9/L
   other_units:
     - {unit: 10^3/uL, factor: 1}

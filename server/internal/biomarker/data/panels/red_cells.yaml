@@ -123,7 +123,7 @@
     Mean Corpuscular Hemoglobin Concentration, Mean Cell Haemoglobin Concentration,
     Mean Cell Hemoglobin Concentration, Mean Corpuscular Hb Concentration, Mean Corpuscular Hb Conc,
     Mean Corpuscular Haemoglobin Conc, Mean Corpuscular Hemoglobin Conc, Mean Cell Hb Conc,
-    Mean Cell Hb Concentration, Mean Corp Hb Conc, Mean Corpusc. Hb. Conc.]
+    Mean Cell Hb Concentration, Mean Corp Hb Conc, Mean Corpusc. Hb. Conc., MCH Concentration]
   canonical_unit: g/dL
   other_units: [{unit: g/L, factor: 0.1}, {unit: mmol/L, factor: 1.611}, {unit: "%", factor: 1}]
   direction: range

@@ -5,7 +5,7 @@
   loinc: 3016-3
   aliases: [Thyroid-stimulating hormone (TSH), TSH, Thyroid Stimulating Hormone, Thyrotropin, Thyrotrophin,
     Thyroid Stim. Hormone, "TSH, Ultrasensitive", Ultrasensitive TSH, TSH Ultra Sensitive, TSH 3rd Generation,
-    "TSH, Third Generation", hs-TSH, uTSH, TSH Level]
+    "TSH, Third Generation", hs-TSH, uTSH, TSH Level, High Sensitivity TSH, hTSH, sTSH]
   canonical_unit: mIU/L
   other_units: [{unit: uIU/mL, factor: 1}, {unit: mU/L, factor: 1}, {unit: uU/mL, factor: 1}]
   direction: range

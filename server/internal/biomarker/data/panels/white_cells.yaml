@@ -7,7 +7,7 @@
     White Blood Cell, White Blood Count, White Blood Cells Count, Total WBC, Total WBC Count,
     Total White Cell Count, Total White Count, Total White Blood Cell Count, Total White Cells, TWBC, TWC, TLC,
     Total Leucocyte Count, Total Leukocyte Count, Total Leucocytes Count, Leucocytes, Leukocytes, Leucocyte Count,
-    Leukocyte Count, Total Count (WBC), White Blood Cell (WBC) Count]
+    Leukocyte Count, Total Count (WBC), White Blood Cell (WBC) Count, Total White]
   canonical_unit: 10^9/L
   other_units: [{unit: 10^3/uL, factor: 1}, {unit: /uL, factor: 0.001}, {unit: G/L, factor: 1}]
   direction: range
@@ -33,7 +33,7 @@
     Neutrophils Percent, Neutrophils Percentage, Neutrophils Relative, Relative Neutrophils, Neutrophils Count,
     Neutrophil Percent, Neutrophil Percentage, Neutrophil Relative, Relative Neutrophil, Neutrophil Count, Segs,
     "Neutrophils, Segmented", Polymorphonuclear Cells, PMN,
-    Neutrophil Granulocytes]
+    Neutrophil Granulocytes, Segmenters, Neutro]
   canonical_unit: "%"
   direction: range
   default_range: {low: 40, high: 75}
@@ -99,7 +99,7 @@
   loinc: 713-8
   aliases: [Eosinophils (%), Eosinophils, Eosinophil, Eos, Eosino, Eo, Eosinophils Percent, Eosinophils Percentage,
     Eosinophils Relative, Relative Eosinophils, Eosinophils Count, Eosinophil Percent, Eosinophil Percentage,
-    Eosinophil Relative, Relative Eosinophil, Eosinophil Count]
+    Eosinophil Relative, Relative Eosinophil, Eosinophil Count, Eosins]
   canonical_unit: "%"
   direction: range
   benign_flags: [low]
@@ -152,7 +152,7 @@
     Abs Segmented Neutrophils, Segmented Neutrophils Abs, Neutrophils Count, Absolute Neutrophils Count,
     Abs Neutrophils Count, Neutrophils Absolute Count, Neutrophil Count, Absolute Neutrophil Count,
     Abs Neutrophil Count, Neutrophil Absolute Count, ANC,
-    Neutrophil Granulocytes]
+    Neutrophil Granulocytes, Neutro]
   canonical_unit: 10^9/L
   other_units: [{unit: 10^3/uL, factor: 1}, {unit: /uL, factor: 0.001}, {unit: G/L, factor: 1}]
   direction: range
@@ -230,7 +230,7 @@
     Absolute Eos, Eos Absolute, Abs Eos, Eos Abs, Eosino, Absolute Eosino, Eosino Absolute, Abs Eosino, Eosino Abs,
     Eo, Absolute Eo, Eo Absolute, Abs Eo, Eo Abs, Eosinophils Count, Absolute Eosinophils Count,
     Abs Eosinophils Count, Eosinophils Absolute Count, Eosinophil Count, Absolute Eosinophil Count,
-    Abs Eosinophil Count, Eosinophil Absolute Count, AEC]
+    Abs Eosinophil Count, Eosinophil Absolute Count, AEC, Eosins]
   canonical_unit: 10^9/L
   other_units: [{unit: 10^3/uL, factor: 1}, {unit: /uL, factor: 0.001}, {unit: G/L, factor: 1}]
   direction: range
