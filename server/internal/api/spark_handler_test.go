@@ -43,8 +43,14 @@ func TestSparkEvidenceOpensTheRowsBehindIt(t *testing.T) {
 	reports := storeYearlyRows(t, server, member, newLDLRow(120), newLDLRow(150))
 
 	assert.Equal(t, []openapi.Citation{
-		{Kind: "data", Ref: "row:" + reports[1].Rows[0].ID.String(), ReportID: &reports[1].ID, Label: "LDL cholesterol · 5 Jan 2027"},
-		{Kind: "data", Ref: "row:" + reports[0].Rows[0].ID.String(), ReportID: &reports[0].ID, Label: "LDL cholesterol · 5 Jan 2026"},
+		{
+			Kind: "data", Ref: "row:" + reports[1].Rows[0].ID.String(), ReportID: &reports[1].ID,
+			Label: "LDL cholesterol · 5 Jan 2027", PrintedQuantity: new("150 mg/dL"),
+		},
+		{
+			Kind: "data", Ref: "row:" + reports[0].Rows[0].ID.String(), ReportID: &reports[0].ID,
+			Label: "LDL cholesterol · 5 Jan 2026", PrintedQuantity: new("120 mg/dL"),
+		},
 	}, getOnlySpark(t, member).Evidence)
 }
 
