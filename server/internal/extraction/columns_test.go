@@ -157,3 +157,27 @@ func TestReadsResultsInRiskColumnsBesideTheirCutOffs(t *testing.T) {
 		ApoB                                            <90        90-119      >119    mg/dL   101`,
 		"triglycerides 228 mg/dL [,150]")
 }
+
+func TestReadsAWrappedHeaderOverEarlierResults(t *testing.T) {
+	for _, header := range []string{`
+		                       Previous
+		Test         Result    Result      Units`, `
+		                       Previous<half>
+		Test         Result                Units<half>
+		                       Result`,
+	} {
+		assertRows(t, header+`
+		Sodium       141       138         mmol/L
+		Potassium              4.0         mmol/L`,
+			"sodium 141 mmol/L")
+	}
+}
+
+func TestReadsAValueWhoseNameIsLevelWithAnEarlierResult(t *testing.T) {
+	assertRows(t, `
+		Test                  Result    Range    Previous
+		Cholesterol, Total                       188<half>
+		                      207       <200<half>
+		(mg/dL)                                  05/14/2021`,
+		"total_cholesterol 207 mg/dL [,200]")
+}

@@ -65,12 +65,12 @@ func TestOffersTheOtherReadingOfAnAmbiguousDate(t *testing.T) {
 	assertReportDates(t, "Collected: 07/11/2025", "2025-11-07", "2025-07-11")
 }
 
-func TestSettlesDayAndMonthByAnotherDate(t *testing.T) {
+func TestResolvesDayAndMonthByAnotherDate(t *testing.T) {
 	assertReportDates(t, "DOB: 04/28/1970    Collected: 07/11/2025", "2025-07-11")
 	assertReportDates(t, "DOB: 28/04/1970    Collected: 07/11/2025", "2025-11-07")
 }
 
-func TestSettlesDayAndMonthByTheTurnaroundTime(t *testing.T) {
+func TestResolvesDayAndMonthByTheTurnaroundTime(t *testing.T) {
 	assertReportDates(t, "Collected: 03/04/2025    Reported: 03/06/2025", "2025-03-04")
 }
 

@@ -8,8 +8,8 @@ import (
 	"terang/server/internal/extraction/notation"
 )
 
-// minDecimalSlipRatio is how far above its range a value lies before a lost decimal point is suspected.
-const minDecimalSlipRatio = 1.5
+// minLostDecimalRatio is how far above its range a value lies before a lost decimal point is suspected.
+const minLostDecimalRatio = 1.5
 
 // restoreDecimalPoints proposes the decimal points that OCR most likely lost. A changed draft always needs review.
 func restoreDecimalPoints(current *draft, printsFlags bool) {
@@ -35,16 +35,16 @@ func restoreDecimalPoints(current *draft, printsFlags bool) {
 // restoreRangePoints turns "35-51" into "3.5-5.1" if that is the biomarker's usual range.
 func restoreRangePoints(current *draft) bool {
 	const maxDecimals = 2
-	shift := func(bound *float64, decimals int) *float64 {
+	shiftDecimalPoint := func(bound *float64, decimals int) *float64 {
 		if bound == nil || *bound != math.Trunc(*bound) {
 			return bound
 		}
 		return new(*bound / math.Pow10(decimals))
 	}
 	for decimals := 1; decimals <= maxDecimals; decimals++ {
-		for _, low := range []*float64{current.Range.Low, shift(current.Range.Low, decimals)} {
+		for _, low := range []*float64{current.Range.Low, shiftDecimalPoint(current.Range.Low, decimals)} {
 			candidate := *current
-			candidate.Range, candidate.RangeDecimals = biomarker.Range{Low: low, High: shift(current.Range.High, decimals)}, decimals
+			candidate.Range, candidate.RangeDecimals = biomarker.Range{Low: low, High: shiftDecimalPoint(current.Range.High, decimals)}, decimals
 			if hasUsualRange(candidate) {
 				*current = candidate
 				return true
@@ -61,7 +61,7 @@ func mayLackDecimalPoint(current draft) bool {
 		return false
 	}
 	if current.Value != nil {
-		return current.Decimals == 0 && *current.Value > *bound*minDecimalSlipRatio
+		return current.Decimals == 0 && *current.Value > *bound*minLostDecimalRatio
 	}
 	limits, _ := notation.ParseRange(current.ValueText, notation.DecimalPoint)
 	return limits.Low == nil && limits.High != nil && *limits.High > *bound

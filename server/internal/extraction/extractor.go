@@ -5,6 +5,7 @@ package extraction
 import (
 	"cmp"
 	"slices"
+	"time"
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/document"
@@ -42,7 +43,7 @@ func (e *Extractor) ExtractReport(sourcePages []document.Page) Report {
 
 	report := Report{
 		ReportDate: dates.ReportDate, AlternateDate: dates.AlternateDate, BirthDates: dates.BirthDates,
-		Rows:        e.buildRows(results, subject),
+		Rows:        e.buildRows(results, subject, dates.ReportDate),
 		Impressions: maskPassages(prose.Impressions, subject),
 		FollowUps:   maskPassages(prose.FollowUps, subject),
 		Findings:    maskPassages(prose.Findings, subject),
@@ -57,7 +58,7 @@ func (e *Extractor) ExtractReport(sourcePages []document.Page) Report {
 	return report
 }
 
-func (e *Extractor) buildRows(results []table.Result, subject patient.Details) []Row {
+func (e *Extractor) buildRows(results []table.Result, subject patient.Details, reportDate *time.Time) []Row {
 	var drafts []draft
 	for _, result := range results {
 		drafts = append(drafts, resolveResult(result)...)
@@ -67,6 +68,7 @@ func (e *Extractor) buildRows(results []table.Result, subject patient.Details) [
 		e.applyFastingStatus(drafts)
 	}
 	reviewDrafts(drafts)
+	reviewEarlierResults(drafts, reportDate)
 
 	var rows []Row
 	for _, current := range mergeDuplicates(drafts) {

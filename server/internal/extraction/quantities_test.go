@@ -61,7 +61,7 @@ func TestReadsSeveralVitalsOnOneLine(t *testing.T) {
 		"pulse_rate 72 bpm")
 }
 
-func TestSettlesSeparatorsByTheDocumentsOtherNumbers(t *testing.T) {
+func TestResolvesSeparatorsByTheDocumentsOtherNumbers(t *testing.T) {
 	assertRows(t, `
 		Potassium           4,4        mmol/L    3,5 - 5,1
 		Specific Gravity    1,025                1,005-1,030

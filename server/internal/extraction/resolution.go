@@ -50,7 +50,7 @@ func mergeUnits(first, second draft) draft {
 	if areValuesEquivalent(first, second) {
 		first.IsValueUncertain = first.IsValueUncertain && second.IsValueUncertain
 	} else if _, isConvertible := first.marker.ConvertValue(1, second.Unit, first.Unit); isConvertible && !second.IsValueUncertain {
-		first.HasRivalValue = true
+		first.HasCompetingValue = true
 	}
 	return first
 }
@@ -85,10 +85,10 @@ func resolveQuantity(result table.Result, quantity table.Quantity) draft {
 		return uninterpreted
 	}
 	best := slices.MaxFunc(options, func(first, second draft) int { return cmp.Compare(scoreOption(first), scoreOption(second)) })
-	hasRivalSpecimen := slices.ContainsFunc(options, func(other draft) bool {
+	isSpecimenAmbiguous := slices.ContainsFunc(options, func(other draft) bool {
 		return other.marker.Specimen != best.marker.Specimen && scoreOption(best)-scoreOption(other) < minSpecimenMargin
 	})
-	if hasRivalSpecimen || result.Match.Quality == analyte.QualityPartial {
+	if isSpecimenAmbiguous || result.Match.Quality == analyte.QualityPartial {
 		best.addReviewReason(ReviewUncertainName)
 	}
 	return best

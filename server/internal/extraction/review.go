@@ -3,8 +3,10 @@ package extraction
 import (
 	"math"
 	"slices"
+	"time"
 
 	"terang/server/internal/biomarker"
+	"terang/server/internal/calendar"
 )
 
 const (
@@ -13,6 +15,8 @@ const (
 	// minUnusualRangeRatio exceeds the spread between laboratories and is less than the factor of
 	// ten that a lost decimal point or a wrong unit makes.
 	minUnusualRangeRatio = 4.0
+	// maxVisitDays spans the specimens of one check-up, and a date that states only the month.
+	maxVisitDays = 31
 )
 
 // reviewDrafts adds a reason to each draft whose evidence disagrees.
@@ -36,11 +40,34 @@ func reviewDrafts(drafts []draft) {
 			{!current.isPlausible() || (current.isQualitative() && !fitsValue(*current)), ReviewImplausibleValue},
 			{hasFlagConflict(*current, printsFlags), ReviewFlagConflict},
 			{hasUnusualRange(*current), ReviewUnusualRange},
-			{current.HasRivalValue, ReviewMultipleValues},
+			{current.HasCompetingValue, ReviewMultipleValues},
 		} {
 			if check.hasFailed {
 				current.addReviewReason(check.reason)
 			}
+		}
+	}
+}
+
+// reviewEarlierResults marks a result whose own date shows that it is from an earlier visit than the
+// others, since every row is stored under reportDate. An undated result counts as dated reportDate.
+func reviewEarlierResults(drafts []draft, reportDate *time.Time) {
+	var latest time.Time
+	for _, current := range drafts {
+		date := current.result.Date
+		if date.IsZero() && reportDate != nil {
+			date = *reportDate
+		}
+		if current.marker != nil && date.After(latest) {
+			latest = date
+		}
+	}
+	for index, current := range drafts {
+		date := current.result.Date
+		// A column headed by a year alone has the date 1 January.
+		isLatestYear := date.YearDay() == 1 && date.Year() == latest.Year()
+		if current.marker != nil && !date.IsZero() && !isLatestYear && calendar.CountDays(date, latest) > maxVisitDays {
+			drafts[index].addReviewReason(ReviewUncertainReading)
 		}
 	}
 }

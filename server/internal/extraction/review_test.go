@@ -83,3 +83,36 @@ func TestReviewsANegativeWordBesideAReactiveIndex(t *testing.T) {
 		HBsAg    250.3    S/CO    Non-reactive`,
 		"hbsag Non-reactive !multiple_values")
 }
+
+func TestReviewsAResultFromAnEarlierVisit(t *testing.T) {
+	for date, expected := range map[string]string{
+		"Jan 2024":   "hba1c 7.1 % !uncertain_reading",
+		"12/04/2025": "hba1c 7.1 % !uncertain_reading",
+		"13/04/2025": "hba1c 7.1 %",
+	} {
+		assertRows(t, `
+			Date: 14/05/2025
+			Sodium 140 mmol/L
+			HbA1c 7.1 % (`+date+`)`,
+			"sodium 140 mmol/L", expected)
+	}
+}
+
+func TestDoesNotDateAResultByTheDateOfItsPreviousValue(t *testing.T) {
+	assertRows(t, `
+		Collected: 14/05/2025
+		Test      Result      Previous Result and Date    Units
+		Sodium    140                                     mmol/L
+		CRP       3           <1          13/02/2024      mg/L
+		HBsAg     Negative    Negative    13/02/2024`,
+		"sodium 140 mmol/L", "crp 3 mg/L", "hbsag Negative")
+}
+
+func TestAcceptsAResultHeadedByTheYearOfTheReport(t *testing.T) {
+	assertRows(t, `
+		Date: 14/05/2025
+		Weight: 70 kg
+		Test     Unit    2025    2024
+		HbA1c    %       6.2     6.0`,
+		"weight 70 kg", "hba1c 6.2 %")
+}

@@ -34,9 +34,9 @@ func restoreSpelling(unit string) string {
 // unit, it proposes one that suits the numbers, for review.
 func repairUnit(option *draft) {
 	readings := analyte.ListUnitReadings(option.marker, option.Unit)
-	suitableUnits := slices.DeleteFunc(option.marker.ListUnits(), func(unit string) bool { return !suitsNumbers(*option, unit) })
+	consistentUnits := slices.DeleteFunc(option.marker.ListUnits(), func(unit string) bool { return !isConsistentUnit(*option, unit) })
 	readings = slices.DeleteFunc(readings, func(reading analyte.UnitReading) bool {
-		return len(suitableUnits) > 0 && !slices.Contains(suitableUnits, reading.Unit) && (reading.EditCount > 0 || len(readings) > 1)
+		return len(consistentUnits) > 0 && !slices.Contains(consistentUnits, reading.Unit) && (reading.EditCount > 0 || len(readings) > 1)
 	})
 	if len(readings) > 0 {
 		option.Unit = readings[0].Unit
@@ -50,9 +50,9 @@ func repairUnit(option *draft) {
 	}
 	option.addReviewReason(ReviewUncertainUnit)
 	isLegible := biomarker.IsKnownUnit(option.Unit) && strings.Contains(option.Unit, "/")
-	if !isLegible && len(suitableUnits) > 0 {
-		usualIndex := slices.IndexFunc(suitableUnits, func(unit string) bool { return hasUsualRange(replaceUnit(*option, unit)) })
-		option.Unit = suitableUnits[max(usualIndex, 0)]
+	if !isLegible && len(consistentUnits) > 0 {
+		usualIndex := slices.IndexFunc(consistentUnits, func(unit string) bool { return hasUsualRange(replaceUnit(*option, unit)) })
+		option.Unit = consistentUnits[max(usualIndex, 0)]
 	}
 }
 
@@ -61,7 +61,7 @@ func replaceUnit(option draft, unit string) draft {
 	return option
 }
 
-func suitsNumbers(option draft, unit string) bool {
+func isConsistentUnit(option draft, unit string) bool {
 	option = replaceUnit(option, unit)
 	return option.isPlausible() && !hasUnusualRange(option)
 }

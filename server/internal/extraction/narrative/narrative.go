@@ -42,7 +42,7 @@ type Narrative struct {
 // ReadNarrative returns the passages of pages. A line with one of resultCells is a row of a
 // result table, which ends a section.
 func ReadNarrative(pages []layout.Page, resultCells map[*layout.Cell]bool) Narrative {
-	if !mentionsAny(pages, lexicon.ClinicalWords) && !mentionsAny(pages, lexicon.Modalities) {
+	if !containsAnyPhrase(pages, lexicon.ClinicalWords) && !containsAnyPhrase(pages, lexicon.Modalities) {
 		return Narrative{}
 	}
 	var narrative Narrative
@@ -64,7 +64,7 @@ func ReadNarrative(pages []layout.Page, resultCells map[*layout.Cell]bool) Narra
 	}
 }
 
-func mentionsAny(pages []layout.Page, phrases vocabulary.PhraseSet) bool {
+func containsAnyPhrase(pages []layout.Page, phrases vocabulary.PhraseSet) bool {
 	for cell := range layout.IterateCells(pages) {
 		if phrases.OccursIn(cell.Terms) {
 			return true
@@ -87,7 +87,7 @@ func removeRepetitions(passages []Passage) []Passage {
 // removeAdvice drops the items that FollowUps quotes whole, unless no impression would remain.
 func removeAdvice(impressions []Passage) []Passage {
 	remaining := slices.DeleteFunc(slices.Clone(impressions), func(item Passage) bool {
-		return len(splitSentences(item.Text)) == 1 && asksForFollowUp(item.Text)
+		return len(splitSentences(item.Text)) == 1 && isFollowUpAdvice(item.Text)
 	})
 	if len(remaining) == 0 {
 		return impressions
@@ -99,17 +99,17 @@ func listAdvice(source paragraph) []string {
 	sentences := splitSentences(source.Text)
 	if source.kind == sectionFollowUp {
 		if slices.ContainsFunc(sentences, func(sentence string) bool {
-			return asksForFollowUp(sentence) || !lexicon.NonFollowUpPhrases.OccursIn(vocabulary.SplitWords(sentence))
+			return isFollowUpAdvice(sentence) || !lexicon.NonFollowUpPhrases.OccursIn(vocabulary.SplitWords(sentence))
 		}) {
 			return []string{source.Text}
 		}
 		return nil
 	}
-	return slices.DeleteFunc(sentences, func(sentence string) bool { return !asksForFollowUp(sentence) })
+	return slices.DeleteFunc(sentences, func(sentence string) bool { return !isFollowUpAdvice(sentence) })
 }
 
-// asksForFollowUp judges each clause alone, so that "No further lesion; repeat in a year" is advice.
-func asksForFollowUp(sentence string) bool {
+// isFollowUpAdvice judges each clause alone, so that "No further lesion; repeat in a year" is advice.
+func isFollowUpAdvice(sentence string) bool {
 	return slices.ContainsFunc(clauseSeparatorPattern.Split(sentence, -1), func(clause string) bool {
 		words := vocabulary.SplitWords(clause)
 		return lexicon.FollowUpWords.OccursIn(words) && !lexicon.NonFollowUpPhrases.OccursIn(words)

@@ -103,7 +103,7 @@ func (r *sectionReader) readHeading(line layout.Line) (rest string, isHeading bo
 	case len(line.Cells) == 2 && lexicon.Modalities.OccursIn(line.Cells[0].Terms) && IsClinicalText(line.Cells[1].Text):
 		// A check-up lists each examination beside its outcome.
 		kind, rest = sectionFindings, text
-	case isTitle && namesModality && (r.kind != sectionFollowUp || text == strings.ToUpper(text)) && !asksForFollowUp(text):
+	case isTitle && namesModality && (r.kind != sectionFollowUp || text == strings.ToUpper(text)) && !isFollowUpAdvice(text):
 		kind, isImplied = sectionFindings, true
 	default:
 		return text, false

@@ -31,7 +31,7 @@ func TestParseNumberReadsPrintedNotations(t *testing.T) {
 	}
 }
 
-func TestParseNumberSettlesThreeDigitGroupsByFormat(t *testing.T) {
+func TestParseNumberResolvesThreeDigitGroupsByFormat(t *testing.T) {
 	for _, test := range []struct {
 		text     string
 		format   NumberFormat

@@ -45,7 +45,7 @@ func (d Dates) ComputeAge() *int {
 // FindDates returns the dates of pages.
 func FindDates(pages []layout.Page) Dates {
 	mentions := listMentions(pages)
-	isMonthFirst, isSettled := settleOrder(mentions)
+	isMonthFirst, isSettled := resolveDateOrder(mentions)
 	dates := Dates{IsMonthFirst: isMonthFirst}
 	if chosen, isFound := chooseReportMention(mentions, isMonthFirst); isFound && isReliable(chosen, mentions, isMonthFirst) {
 		dates.ReportDate = new(chosen.Resolve(isMonthFirst))
@@ -63,9 +63,9 @@ func filterMentions(mentions []mention, labels ...label) []mention {
 	return slices.DeleteFunc(slices.Clone(mentions), func(candidate mention) bool { return !slices.Contains(labels, candidate.label) })
 }
 
-// settleOrder decides between day-first and month-first: by the dates that only one order can
+// resolveDateOrder decides between day-first and month-first: by the dates that only one order can
 // read, or else by the order in which the report follows the collection closely.
-func settleOrder(mentions []mention) (isMonthFirst, isSettled bool) {
+func resolveDateOrder(mentions []mention) (isMonthFirst, isSettled bool) {
 	balance := 0
 	for _, current := range mentions {
 		// A footnote or a browser's print header may follow another convention than the report.
@@ -87,11 +87,11 @@ func settleOrder(mentions []mention) (isMonthFirst, isSettled bool) {
 	if len(starts) == 0 || len(ends) == 0 {
 		return false, false
 	}
-	isPrompt := func(isMonthFirst bool) bool {
+	isWithinTurnaround := func(isMonthFirst bool) bool {
 		dayCount := calendar.CountDays(findLatest(starts, isMonthFirst).Resolve(isMonthFirst), ends[0].Resolve(isMonthFirst))
 		return dayCount >= 0 && dayCount <= maxTurnaroundDays
 	}
-	return isPrompt(true) && !isPrompt(false), isPrompt(true) != isPrompt(false)
+	return isWithinTurnaround(true) && !isWithinTurnaround(false), isWithinTurnaround(true) != isWithinTurnaround(false)
 }
 
 func findLatest(mentions []mention, isMonthFirst bool) mention {

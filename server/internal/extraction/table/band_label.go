@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"terang/server/internal/biomarker"
-	"terang/server/internal/document"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
 	"terang/server/internal/extraction/patient"
@@ -93,10 +92,6 @@ func findStackedLabel(token *layout.Token, entryTokens layout.Tokens, lastRange 
 	return labelTokens.FilterFunc(func(other *layout.Token) bool {
 		return isDirectlyAbove(other.Cell.Box, token.Cell.Box) && !other.Cell.Tokens.Contains(plainValueKinds...)
 	}).SplitWords()
-}
-
-func isDirectlyAbove(upper, lower document.Box) bool {
-	return lower.Y > upper.Center().Y && lower.Y-upper.Bottom() < upper.Height && layout.OverlapsHorizontally(upper, lower)
 }
 
 // readBandHeader returns the header over token, in a table that has a column for each band.

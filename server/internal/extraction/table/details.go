@@ -36,8 +36,8 @@ func (p *page) attachDetails() {
 	}
 }
 
-// listFreeCells returns the unclaimed cells of source within the horizontal bounds of owner.
-func (p *page) listFreeCells(owner *entry, source *line) []*layout.Cell {
+// listUnclaimedCells returns the unclaimed cells of source within the horizontal bounds of owner.
+func (p *page) listUnclaimedCells(owner *entry, source *line) []*layout.Cell {
 	return slices.DeleteFunc(slices.Clone(source.Cells), func(cell *layout.Cell) bool {
 		return p.claimedCells[cell] || !owner.spansCell(cell)
 	})
@@ -84,7 +84,7 @@ func (p *page) attachLinesBelow(owner *entry) {
 			return
 		}
 		upper = source
-		cells := p.listFreeCells(owner, source)
+		cells := p.listUnclaimedCells(owner, source)
 		if len(cells) == 0 {
 			continue
 		}
@@ -97,6 +97,9 @@ func (p *page) attachLinesBelow(owner *entry) {
 			return
 		}
 		details := p.selectDetailCells(owner, cells)
+		if isBracketedUnit(cells[0]) && !slices.Contains(details, cells[0]) {
+			details = slices.Concat(cells[:1], details)
+		}
 		if len(details) == 0 && !isNameAnnotation(source, cells) {
 			return
 		}

@@ -1,7 +1,6 @@
 package table
 
 import (
-	"math"
 	"slices"
 
 	"terang/server/internal/biomarker"
@@ -112,16 +111,6 @@ func (e *entry) acceptsUnit(unit string) bool {
 // resemblesUnit reports whether OCR may have made token of one of the entry's units.
 func (e *entry) resemblesUnit(token *layout.Token) bool {
 	return e.hasCandidate(func(marker *biomarker.Biomarker) bool { return len(analyte.ListUnitReadings(marker, token.Text)) > 0 })
-}
-
-func areLeftAligned(first, second document.Box) bool {
-	return math.Abs(first.X-second.X) <= maxIndent*first.Height
-}
-
-func areInSameColumn(first, second *layout.Token) bool {
-	// Numbers that are aligned on their decimal point may only touch.
-	const tolerance = 0.5
-	return layout.MeasureHorizontalOverlap(first.Box, second.Box) > -tolerance*first.Box.Height
 }
 
 func (p *page) linkNeighbours() {

@@ -2,10 +2,8 @@ package table
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
-	"terang/server/internal/document"
 	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/layout"
 	"terang/server/internal/extraction/notation"
@@ -27,10 +25,6 @@ const (
 func getAbove(source *line) *line { return source.above }
 
 func getBelow(source *line) *line { return source.below }
-
-func measureDistance(first, second document.Box) float64 {
-	return math.Abs(first.Center().Y - second.Center().Y)
-}
 
 // getFragment returns the entry of a line that has a name and no value.
 func getFragment(source *line) *entry {
@@ -101,7 +95,7 @@ func (p *page) findNameOfValueLine(source *line) {
 	} else if len(source.entries) > 0 || source.isHeader || source.absorbed != nil {
 		return
 	}
-	owner := cmp.Or(findOverlappingName(source, getAbove), findOverlappingName(source, getBelow), findAnnotatedName(source))
+	owner := cmp.Or(p.findOverlappingName(source, getAbove), p.findOverlappingName(source, getBelow), findAnnotatedName(source))
 	if owner == nil || len(tokens) > maxFieldCount {
 		return
 	}
@@ -118,16 +112,18 @@ func (p *page) findNameOfValueLine(source *line) {
 }
 
 // findOverlappingName returns the name without a value that is less than one line from source.
-func findOverlappingName(source *line, step func(*line) *line) *entry {
+func (p *page) findOverlappingName(source *line, step func(*line) *line) *entry {
 	maxDistance := maxCentringOffset * source.Box.Height
 	for other := step(source); other != nil && measureDistance(source.Box, other.Box) < maxDistance; other = step(other) {
 		if len(other.entries) != 1 || isAnnotation(other.entries[0]) {
 			continue
 		}
-		// The range under a value may be level with the name.
+		// The range under a value, or an earlier result over its date, may be level with the name.
 		name := other.entries[0]
-		hasOnlyRange := !name.hasPlainValue() && !name.fields.Contains(notation.KindQualitative)
-		if getFragment(other) != nil || (hasOnlyRange && source.Tokens.Contains(plainValueKinds...)) {
+		hasCurrentValue := slices.ContainsFunc(name.fields, func(token *layout.Token) bool {
+			return token.HasKind(notation.KindNumber, notation.KindPair, notation.KindQualitative) && !p.isPreviousResult(token)
+		})
+		if getFragment(other) != nil || (!hasCurrentValue && source.Tokens.Contains(plainValueKinds...)) {
 			return name
 		}
 	}

@@ -1,6 +1,7 @@
 package table
 
 import (
+	"cmp"
 	"slices"
 
 	"terang/server/internal/extraction/layout"
@@ -14,9 +15,12 @@ func (p *page) parseHeader(source *line) *header {
 	}) {
 		return nil
 	}
+	if isBracketedUnit(source.Cells[0]) && source.Tokens.Contains(notation.KindDate) {
+		return nil
+	}
 	parsed := &header{box: source.Box}
 	knownCount := 0
-	for index, cell := range source.Cells {
+	for index, cell := range listHeaderCells(source) {
 		columns := p.parseHeaderCell(cell)
 		switch {
 		case len(columns) > 0:
@@ -39,6 +43,29 @@ func (p *page) parseHeader(source *line) *header {
 	return parsed
 }
 
+// listHeaderCells returns the cells of source with the first lines of its wrapped headers: those that
+// are centred on source, and "Previous" in place of the "Result" under it.
+func listHeaderCells(source *line) []*layout.Cell {
+	above := source.above
+	if above == nil || above.isHeader || above.Tokens.Contains(numericKinds...) {
+		return source.Cells
+	}
+	cells := slices.Clone(source.Cells)
+	for _, upper := range above.Cells {
+		upperRole, _ := classifyHeader(upper.Terms)
+		index := slices.IndexFunc(source.Cells, func(lower *layout.Cell) bool { return layout.OverlapsHorizontally(upper.Box, lower.Box) })
+		switch {
+		case index < 0 && upperRole != roleUnknown && measureDistance(upper.Box, source.Box) < maxCentringOffset*upper.Box.Height:
+			cells = append(cells, upper)
+		case index > 0 && isDirectlyAbove(upper.Box, cells[index].Box) &&
+			lexicon.Headers[roleResult].Matches(cells[index].Terms) && lexicon.Headers[rolePrevious].Matches(upper.Terms):
+			cells[index] = upper
+		}
+	}
+	slices.SortStableFunc(cells, func(first, second *layout.Cell) int { return cmp.Compare(first.Box.X, second.Box.X) })
+	return cells
+}
+
 // isLineOfFields recognises labelled dates, as in "Ref by  Dr Tan  Date  12/03/25", which head no column.
 func (h *header) isLineOfFields() bool {
 	firstIndex := slices.IndexFunc(h.columns, func(current *column) bool { return current.isDated })
@@ -59,7 +86,7 @@ func (h *header) isLineOfFields() bool {
 // resolveBandColumns settles "Low", "Normal" and "High". They hold the result itself when no other
 // column does or when the same headers follow again, and "Normal" also does beside "Abnormal".
 func (h *header) resolveBandColumns() {
-	isResultTable := h.hasRole(roleUnit) || (h.hasRole(roleLow) && h.hasRole(roleHigh) && h.hasRole(rolePrevious, roleFlag))
+	isResultTable := h.hasRole(roleUnit) || (h.hasRole(roleHigh) && h.hasRole(rolePrevious, roleFlag))
 	holdsResults := isResultTable && !h.hasRole(roleResult) && h.hasRole(roleNormal)
 	hasMiddleBand := slices.ContainsFunc(h.columns, func(other *column) bool {
 		return other.role == roleRange && lexicon.Bands.Adverse.OccursIn(other.words)

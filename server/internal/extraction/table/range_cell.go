@@ -23,8 +23,8 @@ func (p *page) attachBandsAbove(owner *entry) {
 	for start > 0 && start < len(sequence) && areConsecutiveBands(sequence[start-1], sequence[start]) {
 		start--
 	}
-	freeCells := slices.DeleteFunc(cells[start:], func(cell *layout.Cell) bool { return p.claimedCells[cell] || !owner.spansCell(cell) })
-	owner.details = append(p.claimCells(freeCells), owner.details...)
+	unclaimed := slices.DeleteFunc(cells[start:], func(cell *layout.Cell) bool { return p.claimedCells[cell] || !owner.spansCell(cell) })
+	owner.details = append(p.claimCells(unclaimed), owner.details...)
 }
 
 // listCellsAboveRange returns the cells of the range column between the previous row and owner,

@@ -53,10 +53,25 @@ func (p *page) findDate(owner *entry) time.Time {
 		return found.date
 	}
 	dates := slices.Concat(owner.leading, owner.fields).Filter(notation.KindDate)
-	if len(dates) != 1 || len(owner.fields.Filter(plainValueKinds...)) > len(owner.values) {
+	if len(dates) == 0 {
+		return findBracketedPeriod(owner.values[0].Cell)
+	}
+	// Beside an earlier result, the date is that result's.
+	hasEarlierResult := owner.line.header.hasRole(rolePrevious) || lexicon.PreviousLabels.OccursIn(owner.fields.SplitWords())
+	if hasEarlierResult || len(dates) > 1 || len(owner.fields.Filter(plainValueKinds...)) > len(owner.values) {
 		return time.Time{}
 	}
 	return p.parseDate(dates[0])
+}
+
+// findBracketedPeriod returns the start of the month that ends cell, as in "7.1 % (Jan 2024)".
+func findBracketedPeriod(cell *layout.Cell) time.Time {
+	last := cell.Tokens.GetLast()
+	if !last.HasText(")") || !last.GetPrevious().HasKind(notation.KindNumber) || !last.GetPrevious().GetPrevious().HasKind(notation.KindWord) {
+		return time.Time{}
+	}
+	start, _ := notation.ParsePeriodSuffix(strings.TrimSuffix(cell.Text, ")"))
+	return start
 }
 
 func (p *page) parseDate(token *layout.Token) time.Time {
@@ -67,9 +82,9 @@ func (p *page) parseDate(token *layout.Token) time.Time {
 func (p *page) buildQuantity(owner *entry, current value, bands []band, format notation.NumberFormat) Quantity {
 	active := owner.line.header
 	quantity := Quantity{
-		Measurement:      biomarker.Measurement{Unit: current.unit, PrintedFlag: p.findFlag(owner, current)},
-		HasRivalValue:    current.hasRival || (active != nil && active.isOrderUncertain),
-		IsValueUncertain: current.IsUncertain && current.Kind != notation.KindQualitative,
+		Measurement:       biomarker.Measurement{Unit: current.unit, PrintedFlag: p.findFlag(owner, current)},
+		HasCompetingValue: current.isAmbiguous || (active != nil && active.isOrderUncertain),
+		IsValueUncertain:  current.IsUncertain && current.Kind != notation.KindQualitative,
 	}
 	if number, isNumber := notation.ParseNumber(current.Text, format); isNumber {
 		quantity.Value, quantity.Decimals = &number.Value, number.Decimals

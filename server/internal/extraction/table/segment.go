@@ -44,11 +44,12 @@ func (p *page) segmentLine(source *line) []*entry {
 			continue
 		}
 		next.line, next.left, next.right = source, math.Inf(-1), math.Inf(1)
-		if current == nil {
+		switch {
+		case current == nil:
 			next.leading = leading
-		} else if followsNameLabel(next) && current.getNameCell() == next.getNameCell() {
+		case followsNameLabel(next) && current.getNameCell() == next.getNameCell():
 			next.left, entries = current.left, entries[:len(entries)-1]
-		} else {
+		default:
 			next.left = next.getNameBox().X - next.getNameBox().Height
 			current.right = next.left
 		}
@@ -95,8 +96,8 @@ func (p *page) startEntry(tokens layout.Tokens, current *entry) *entry {
 	}
 	if name, match := p.matchLongestName(tokens); match.Quality > analyte.QualityNone {
 		next := &entry{name: name, match: match}
-		isStraySymbol := len(name.String()) <= maxSymbolLength && !findNextField(tokens, len(name)-1).HasKind(plainValueKinds...)
-		if current != nil && (isStraySymbol || p.isSecondName(next, current)) {
+		isIsolatedSymbol := len(name.String()) <= maxSymbolLength && !findNextField(tokens, len(name)-1).HasKind(plainValueKinds...)
+		if current != nil && (isIsolatedSymbol || p.isSecondName(next, current)) {
 			return nil
 		}
 		return next

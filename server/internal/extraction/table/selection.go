@@ -36,7 +36,7 @@ func (p *page) selectValues(owner *entry) []value {
 		best.unit = findSharedUnit(owner)
 	}
 
-	best.hasRival = owner.isCard && p.isCloserToNextName(owner, best)
+	best.isAmbiguous = owner.isCard && p.isCloserToNextName(owner, best)
 
 	var values []value
 	for _, other := range candidates {
@@ -45,13 +45,13 @@ func (p *page) selectValues(owner *entry) []value {
 		}
 		if other.unit = p.findOwnUnit(owner, other, candidates); other.unit != "" && !areUnitsEqual(other.unit, best.unit) {
 			values = append(values, other)
-		} else if p.isRival(owner, other, best) {
-			best.hasRival = true
+		} else if p.isCompetingValue(owner, other, best) {
+			best.isAmbiguous = true
 		}
 	}
 	if best.Kind == notation.KindQualitative && len(candidates) > 1 {
 		// The unit belongs to the assay index beside the word.
-		best.unit, best.hasRival = "", contradictsIndex(owner, best, candidates[0])
+		best.unit, best.isAmbiguous = "", contradictsIndex(owner, best, candidates[0])
 	}
 	values = append(values, best)
 	slices.SortFunc(values, func(first, second value) int { return cmp.Compare(first.fieldIndex, second.fieldIndex) })
@@ -72,8 +72,8 @@ func (p *page) isLookupTable(owner *entry, best value, candidates []value) bool 
 	return len(ticks) >= minRowLength && len(ticks) == len(owner.fields) && isAscending(ticks) && !p.findColumn(best.Token).isDated
 }
 
-// isRival also holds for a column of numbers in a cumulative table whose date is missing or unreadable.
-func (p *page) isRival(owner *entry, other, best value) bool {
+// isCompetingValue also holds for a column of numbers in a cumulative table whose date is missing or unreadable.
+func (p *page) isCompetingValue(owner *entry, other, best value) bool {
 	if other.Text == best.Text || hasSiteCodeShape(other.Token) {
 		return false
 	}

@@ -38,8 +38,8 @@ type Result struct {
 // Quantity is a measurement with the doubts that its position on the page raises.
 type Quantity struct {
 	biomarker.Measurement
-	// HasRivalValue means that another value on the line could be the result.
-	HasRivalValue bool
+	// HasCompetingValue means that another value on the line could be the result.
+	HasCompetingValue bool
 	// IsValueUncertain and IsRangeUncertain mean that OCR may have misread them.
 	IsValueUncertain, IsRangeUncertain bool
 	// RangeDecimals is the most decimals that a bound of the range is printed with.

@@ -82,3 +82,9 @@ func chooseUnit(owner *entry, units layout.Tokens) string {
 func areUnitsEqual(first, second string) bool {
 	return biomarker.NormalizeUnit(first) == biomarker.NormalizeUnit(second)
 }
+
+// isBracketedUnit reports whether cell holds only a unit in brackets, as the last line of a wrapped name may.
+func isBracketedUnit(cell *layout.Cell) bool {
+	content := cell.Tokens.FilterFunc(func(token *layout.Token) bool { return token.Kind != notation.KindPunctuation })
+	return len(content) == 1 && content[0].Kind == notation.KindUnit && isBracketed(content[0])
+}

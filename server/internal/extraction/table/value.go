@@ -19,10 +19,10 @@ func hasSiteCodeShape(token *layout.Token) bool { return siteCodePattern.MatchSt
 type value struct {
 	*layout.Token
 	// fieldIndex is the position in entry.fields.
-	fieldIndex int
-	score      float64
-	unit       string
-	hasRival   bool
+	fieldIndex  int
+	score       float64
+	unit        string
+	isAmbiguous bool
 }
 
 // listCandidates returns the fields of owner that may be its current result, in printed order.
@@ -38,26 +38,6 @@ func (p *page) listCandidates(owner *entry) []value {
 		return p.dropEarlierValues(candidates)
 	}
 	return candidates
-}
-
-// findAxisLabels returns the numbers on a gauge that repeat the bounds of the card's range.
-func findAxisLabels(owner *entry) layout.Tokens {
-	numbers := owner.fields.Filter(notation.KindNumber)
-	if !owner.isCard || len(numbers) < 2 {
-		return nil
-	}
-	var labels layout.Tokens
-	for _, rangeToken := range owner.fields.Filter(rangeKinds...) {
-		for _, bound := range notation.ListNumbers(rangeToken.Text) {
-			for _, number := range slices.Backward(numbers) {
-				if number.Text == bound {
-					labels = append(labels, number)
-					break
-				}
-			}
-		}
-	}
-	return labels
 }
 
 func (p *page) isExcluded(owner *entry, index int) bool {

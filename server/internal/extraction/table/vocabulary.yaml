@@ -13,7 +13,8 @@ headers:
   unit: [unit, units, uom]
   range: [reference, ref, range, ranges, interval, normal range, normal ranges, normal value, normal values,
     normal limits, normals, bio ref, biological, expected, limits, target, targets, goal, desirable, optimal, ideal,
-    healthy, standard, recommended, cut off, cutoff, threshold, borderline, moderate, julat, male, female, men, women, lab range, lab reference]
+    healthy, standard, recommended, cut off, cutoff, threshold, borderline, moderate, julat, male, female, men, women,
+    lab range, lab reference, in control]
   low: [low, lower, min, minimum, ref low, ref min, reference low, range low, normal low, from]
   high: [high, upper, max, maximum, ref high, ref max, reference high, range high, normal high, to]
   normal: [normal]
@@ -52,7 +53,7 @@ bands:
     healthy, good, target, low risk, lower risk, no risk, near optimal, non diabetic, nondiabetic, non diabetes,
     no diabetes, negative, non reactive, nonreactive, adult, adults, non smoker, non smokers, nonsmoker, nonsmokers,
     non pregnant, replete, euthyroid, low desirable, high desirable, immune, protective,
-    normal or high, negative risk]
+    normal or high, negative risk, in control]
   adverse: [low, high, borderline, elevated, raised, increased, decreased, moderate, intermediate, average, abnormal,
     deficient, deficiency, insufficient, insufficiency, toxic, toxicity, excess, diabetes, diabetic, prediabetes,
     prediabetic, impaired, at risk, high normal, above optimal, sub optimal, suboptimal, undesirable, poor, fair,

@@ -33,15 +33,15 @@ func (p *page) joinWrappedNames() {
 		}
 	}
 	for _, current := range p.lines {
-		if len(current.entries) > 0 && p.hasLeftoverModifier(current.entries[0]) {
+		if len(current.entries) > 0 && p.hasUnjoinedModifier(current.entries[0]) {
 			current.entries[0].match.Quality = analyte.QualityPartial
 		}
 	}
 }
 
-// hasLeftoverModifier reports whether a single word under the name, such as "(Ionised)" under
+// hasUnjoinedModifier reports whether a single word under the name, such as "(Ionised)" under
 // "Calcium", may make it a test outside the catalogue.
-func (p *page) hasLeftoverModifier(owner *entry) bool {
+func (p *page) hasUnjoinedModifier(owner *entry) bool {
 	fragments := p.listFragments(owner, getBelow)
 	if !owner.isMatched() || !owner.hasOwnValue() || len(fragments) == 0 || len(fragments[0].fields) > 0 {
 		return false
@@ -54,7 +54,7 @@ func (p *page) hasLeftoverModifier(owner *entry) bool {
 // extendName joins the most adjacent lines with which the name still matches as well as before.
 func (p *page) extendName(owner *entry, upper []*entry) bool {
 	lower := p.listFragments(owner, getBelow)
-	if len(lower) > 0 && startsSection(lower[0].getNameCell()) && !lower[0].isParenthesised() && owner.isMatched() && !endsOpen(owner.name) {
+	if len(lower) > 0 && startsSection(lower[0].getNameCell()) && !lower[0].isParenthesised() && owner.isMatched() && !endsWithSeparator(owner.name) {
 		lower = nil
 	}
 	slices.Reverse(upper)
@@ -72,7 +72,7 @@ func (p *page) extendName(owner *entry, upper []*entry) bool {
 }
 
 func isWholeName(owner *entry, parts []*entry, joined analyte.Match) bool {
-	if joined.Quality < max(owner.match.Quality, analyte.QualityLikely) || losesUnit(owner, joined) || isAnnotation(parts[0]) {
+	if joined.Quality < max(owner.match.Quality, analyte.QualityLikely) || invalidatesUnit(owner, joined) || isAnnotation(parts[0]) {
 		return false
 	}
 	// A line above that adds nothing is a heading.
@@ -93,13 +93,13 @@ func isSeparateName(fragment, owner *entry, joined analyte.Match) bool {
 		slices.ContainsFunc(fragment.name.SplitWords(), func(word string) bool { return slices.Contains(ownWords, word) })
 }
 
-// endsOpen reports whether name ends in a separator, so that the next line must continue it.
-func endsOpen(name layout.Tokens) bool {
+// endsWithSeparator reports whether name ends in a separator, so that the next line must continue it.
+func endsWithSeparator(name layout.Tokens) bool {
 	return name.GetLast().HasText(",", "-", "/", "(")
 }
 
-// losesUnit reports whether the printed unit fits the entry's own name but not the longer one.
-func losesUnit(owner *entry, longer analyte.Match) bool {
+// invalidatesUnit reports whether the printed unit fits the entry's own name but not the longer one.
+func invalidatesUnit(owner *entry, longer analyte.Match) bool {
 	units := owner.fields.Filter(notation.KindUnit)
 	return len(units) > 0 && owner.acceptsUnit(units[0].Text) && !(&entry{match: longer}).acceptsUnit(units[0].Text)
 }

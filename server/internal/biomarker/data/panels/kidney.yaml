@@ -95,7 +95,8 @@
   sentence_name: uric acid
   specimen: serum_or_plasma
   loinc: 14933-6
-  aliases: [Uric acid, Urate, Urate Level, Uric Acid (Urate), Uric Acid Level]
+  aliases: [Uric acid, Urate, Urate Level, Uric Acid (Urate), Uric Acid Level,
+    BUA]
   canonical_unit: umol/L
   other_units: [{unit: mg/dL, factor: 59.48}, {unit: mmol/L, factor: 1000}]
   direction: lower_better
