@@ -82,13 +82,6 @@ defineScene('metric-selected-day', async ({ app, page }) => {
   await app.findText('Show average').waitFor();
 });
 
-defineScene('metric-tiles', async ({ app, page }) => {
-  await app.openScreen('/', await signInDemoMember());
-  await page
-    .getByRole('button', { name: /^Sleep, / })
-    .evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
-});
-
 defineScene('metric-report-context', async ({ app }) => {
   const member = await signInDemoMember();
   const [trend] = (await member.api.GET('/trends')).data!.items;

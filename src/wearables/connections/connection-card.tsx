@@ -21,7 +21,7 @@ import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 
 import { ConnectionActions, ProviderButton } from './connection-actions';
-import { findProblem, type ConnectionProblem, type ProviderState } from './connection-state';
+import type { ConnectionProblem, ProviderState } from './connection-state';
 import { MetricAvailability } from './metric-availability';
 import { useProviderSync, type ProviderSync } from './use-provider-sync';
 
@@ -109,8 +109,8 @@ function ProblemNotice({ problem }: { problem: ConnectionProblem }): ReactElemen
 
 export function ConnectionCard({ state }: { state: ProviderState }): ReactElement {
   const { provider, connection, isActive, storeName, unavailableReason } = state;
-  const sync = useProviderSync(provider);
-  const problem = findProblem(state, sync.wasAccessDenied);
+  const sync = useProviderSync(state);
+  const { problem } = sync;
   const availableMetrics = connection?.availableMetrics ?? [];
   const hasStoredData = availableMetrics.length > 0;
   const needsSharingSteps =

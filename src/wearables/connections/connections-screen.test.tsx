@@ -105,6 +105,17 @@ describe('Connections', () => {
     expect(getButton('Open Settings')).toBeOnTheScreen();
   });
 
+  it('shows a failure as a toast only when the card already explains one', async () => {
+    const { device } = await renderConnections();
+    device.healthStore.hasAccess.mockResolvedValue(false);
+    await pressButton('Connect: Apple Health');
+    expect(screen.queryByText(/Nothing came through/)).toBeNull();
+
+    await pressButton('Connect: Apple Health');
+
+    expect(screen.getByText(/Nothing came through/)).toBeOnTheScreen();
+  });
+
   it('reconnects after access was lost', async () => {
     const { device } = await renderConnections({ status: 'expired' }, (healthStore) =>
       healthStore.hasAccess.mockResolvedValue(false),

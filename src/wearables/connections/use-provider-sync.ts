@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import type { Connection, Provider } from '@/api/schema';
+import type { Connection } from '@/api/schema';
 import { useDevice } from '@/device/device';
 import { strings } from '@/i18n';
 import { playSuccessHaptic } from '@/ui/haptics';
@@ -9,30 +10,35 @@ import { showToast } from '@/ui/toast';
 
 import { connectProvider, syncConnection, type SyncOutcome } from '../sync/sync-connection';
 import { runSyncMutation, useIsSyncing } from '../sync/sync-mutation';
+import { findProblem, type ConnectionProblem, type ProviderState } from './connection-state';
 
 const text = strings.wearables.connections;
 
 export interface ProviderSync {
   isSyncing: boolean;
-  wasAccessDenied: boolean;
+  problem: ConnectionProblem | undefined;
   startConnection: () => void;
   startSync: (connection: Connection) => void;
 }
 
 /** The syncs that a member starts, which report their outcome. */
-export function useProviderSync(provider: Provider): ProviderSync {
+export function useProviderSync(state: ProviderState): ProviderSync {
+  const { provider, name } = state;
   const { healthStore } = useDevice();
   const isSyncing = useIsSyncing(provider);
   const [wasAccessDenied, setWasAccessDenied] = useState(false);
-  const name = strings.wearables.providers[provider];
+  const problem = findProblem(state, wasAccessDenied);
 
   function reportOutcome(outcome: SyncOutcome): void {
     setWasAccessDenied(outcome === 'denied');
     if (outcome === 'synced') {
       playSuccessHaptic();
       showToast({ message: text.synced(name) });
-    } else {
+    } else if (problem) {
+      // The card already shows a problem, so the failed retry would otherwise go unnoticed.
       showToast({ message: text.nothingSynced(name), isError: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(text.nothingSynced(name));
     }
   }
 
@@ -42,7 +48,7 @@ export function useProviderSync(provider: Provider): ProviderSync {
 
   return {
     isSyncing,
-    wasAccessDenied,
+    problem,
     startConnection: () => runAndReport(() => connectProvider(healthStore, provider)),
     startSync: (connection) => runAndReport(() => syncConnection(healthStore, connection)),
   };
