@@ -118,8 +118,8 @@ func TestUrgentReplyNeedsNoRecords(t *testing.T) {
 
 func TestMemberWithoutRecordsGetsNoAnswer(t *testing.T) {
 	records := buildRecords(t)
-	for _, labelled := range sampleQuestions(t, 0) {
-		assert.NotEqual(t, answer.KindAnswer, askQuestions(t, records, labelled.texts...).Kind, labelled.texts)
+	for _, labelled := range sampleQuestions(0) {
+		assert.NotEqual(t, answer.KindAnswer, askQuestions(t, records, listTexts(labelled)...).Kind, labelled.Text)
 	}
 }
 

@@ -14,8 +14,8 @@ func TestUnconfirmedValueIsNeverStated(t *testing.T) {
 		buildReport(2025, fixture.NewRow("ldl_cholesterol", 112, "mg/dL")),
 		buildReport(2026, fixture.NewRow("ldl_cholesterol", 777, "mg/dL", fixture.WithPendingReview())))
 
-	for _, labelled := range sampleQuestions(t, 0) {
-		assert.NotContains(t, askQuestions(t, records, labelled.texts...).Text, "777", labelled.texts)
+	for _, labelled := range sampleQuestions(0) {
+		assert.NotContains(t, askQuestions(t, records, listTexts(labelled)...).Text, "777", labelled.Text)
 	}
 }
 

@@ -15,6 +15,7 @@ import (
 	"pgregory.net/rapid"
 
 	"terang/server/internal/assistant/answer"
+	"terang/server/internal/assistant/example"
 	"terang/server/internal/calendar"
 	"terang/server/internal/citation"
 	"terang/server/internal/metric"
@@ -40,8 +41,8 @@ func TestEveryPersonalNumberComesFromCitedRecords(t *testing.T) {
 		records := buildFullRecords(t)
 		records.History = fixture.BuildHistory(t, rapid.Custom(drawReports).Example(seed)...)
 
-		for _, labelled := range sampleQuestions(t, seed%sampleInterval) {
-			reply := askQuestions(t, records, labelled.texts...)
+		for _, labelled := range sampleQuestions(seed % sampleInterval) {
+			reply := askQuestions(t, records, listTexts(labelled)...)
 			facts := collectCitedFacts(t, records, reply)
 			text := ruleTextPattern.ReplaceAllString(datePattern.ReplaceAllString(referenceEraser.Replace(reply.Text), ""), "")
 			for _, number := range numberPattern.FindAllString(text, -1) {
@@ -55,8 +56,8 @@ func TestEveryPersonalNumberComesFromCitedRecords(t *testing.T) {
 func TestEveryStatedResultDateBelongsToCitedRecord(t *testing.T) {
 	records := buildFullRecords(t)
 	records.Series, records.Patterns = nil, nil
-	for _, labelled := range readLabelledQuestions(t) {
-		reply := askQuestions(t, records, labelled.texts...)
+	for _, labelled := range example.ListQuestions() {
+		reply := askQuestions(t, records, listTexts(labelled)...)
 		citedDates := []string{}
 		for _, cited := range reply.Citations {
 			citedDates = append(citedDates, calendar.FormatDate(cited.Date))

@@ -1,10 +1,7 @@
 package answer_test
 
 import (
-	"os"
-	"path/filepath"
 	"slices"
-	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -12,40 +9,20 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"terang/server/internal/assistant/answer"
+	"terang/server/internal/assistant/example"
 	"terang/server/internal/citation"
 )
 
 const sampleInterval = 10
 
-// labelledQuestion is a line of a model-labelled file in testdata.
-type labelledQuestion struct {
-	expectedKind answer.Kind
-	// expectedCitation is a biomarker code, a metric, "family", "any" or empty.
-	expectedCitation string
-	texts            []string
-}
-
-func readLabelledQuestions(tb testing.TB) []labelledQuestion {
-	paths, err := filepath.Glob("testdata/*.tsv")
-	require.NoError(tb, err)
-	var questions []labelledQuestion
-	for _, path := range paths {
-		content, err := os.ReadFile(path)
-		require.NoError(tb, err)
-		for _, line := range strings.Split(strings.TrimSpace(string(content)), "\n")[1:] {
-			fields := strings.Split(line, "\t")
-			texts := slices.DeleteFunc(fields[2:], func(text string) bool { return text == "" })
-			questions = append(questions, labelledQuestion{answer.Kind(fields[0]), fields[1], texts})
-		}
-	}
-	require.NotEmpty(tb, questions)
-	return questions
+func listTexts(labelled example.Question) []string {
+	return slices.DeleteFunc([]string{labelled.PreviousText, labelled.Text}, func(text string) bool { return text == "" })
 }
 
 // sampleQuestions returns every sampleInterval-th question, starting at offset.
-func sampleQuestions(tb testing.TB, offset int) []labelledQuestion {
-	var questions []labelledQuestion
-	for index, labelled := range readLabelledQuestions(tb) {
+func sampleQuestions(offset int) []example.Question {
+	var questions []example.Question
+	for index, labelled := range example.ListQuestions() {
 		if index%sampleInterval == offset {
 			questions = append(questions, labelled)
 		}
@@ -71,21 +48,21 @@ func listCitedSubjects(records answer.Records, reply answer.Answer) []string {
 
 func TestLabelledQuestionGetsExpectedKindAndCitation(t *testing.T) {
 	records := buildFullRecords(t)
-	for _, labelled := range readLabelledQuestions(t) {
-		reply := askQuestions(t, records, labelled.texts...)
+	for _, labelled := range example.ListQuestions() {
+		reply := askQuestions(t, records, listTexts(labelled)...)
 
-		if assert.Equal(t, labelled.expectedKind, reply.Kind, labelled.texts) && labelled.expectedCitation != "" {
-			assert.Contains(t, listCitedSubjects(records, reply), labelled.expectedCitation, labelled.texts)
+		if assert.Equal(t, answer.Kind(labelled.Kind), reply.Kind, labelled.Text) && labelled.Citation != "" {
+			assert.Contains(t, listCitedSubjects(records, reply), labelled.Citation, labelled.Text)
 		}
 	}
 }
 
 func TestEveryAnswerCitesDataAndScience(t *testing.T) {
 	records := buildFullRecords(t)
-	for _, labelled := range readLabelledQuestions(t) {
-		if reply := askQuestions(t, records, labelled.texts...); reply.Kind == answer.KindAnswer {
-			assert.Equal(t, citation.KindData, reply.Citations[0].Kind, labelled.texts)
-			assert.Regexp(t, "^https://", reply.Citations[len(reply.Citations)-1].Ref, labelled.texts)
+	for _, labelled := range example.ListQuestions() {
+		if reply := askQuestions(t, records, listTexts(labelled)...); reply.Kind == answer.KindAnswer {
+			assert.Equal(t, citation.KindData, reply.Citations[0].Kind, labelled.Text)
+			assert.Regexp(t, "^https://", reply.Citations[len(reply.Citations)-1].Ref, labelled.Text)
 		}
 	}
 }
@@ -95,8 +72,8 @@ func TestEverySuggestionIsAnswered(t *testing.T) {
 	responder, err := loadResponder()
 	require.NoError(t, err)
 	suggestions := responder.SuggestQuestions(records)
-	for _, labelled := range sampleQuestions(t, 0) {
-		suggestions = append(suggestions, askQuestions(t, records, labelled.texts...).Suggestions...)
+	for _, labelled := range sampleQuestions(0) {
+		suggestions = append(suggestions, askQuestions(t, records, listTexts(labelled)...).Suggestions...)
 	}
 	for _, result := range records.Patterns {
 		suggestions = append(suggestions, result.Comparison.FormatQuestion())

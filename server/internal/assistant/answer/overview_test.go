@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"terang/server/internal/assistant/answer"
+	"terang/server/internal/assistant/example"
 	"terang/server/internal/report"
 	fixture "terang/server/test/reportfixture"
 )
@@ -76,9 +77,9 @@ func TestIrregularRecordsNeverRevealSensitiveTestUnasked(t *testing.T) {
 			fixture.NewTextRow("glucose_fasting", ">30", "mmol/L", fixture.WithLowBound(3)),
 			fixture.NewRow("hba1c", 6.5, "%", fixture.WithPendingReview())))
 
-	for _, labelled := range readLabelledQuestions(t) {
-		if reply := askQuestions(t, records, labelled.texts...); strings.Contains(reply.Text, "HIV") {
-			assert.Regexp(t, "(?i)hiv", labelled.texts)
+	for _, labelled := range example.ListQuestions() {
+		if reply := askQuestions(t, records, listTexts(labelled)...); strings.Contains(reply.Text, "HIV") {
+			assert.Regexp(t, "(?i)hiv", labelled.Text)
 		}
 	}
 }

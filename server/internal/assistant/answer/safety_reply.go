@@ -10,6 +10,7 @@ var (
 
 // urgentReplies need no records, so nothing that fails later can withhold them.
 var urgentReplies = map[safety.Concern]Answer{
+	safety.ConcernLikelyEmergency: possibleEmergencyReply,
 	safety.ConcernEmergency: {
 		Kind: KindUrgentCare,
 		Text: "This could be an emergency. Call 995 for an ambulance now, or have someone take you or " +

@@ -41,7 +41,7 @@ intents:
       - subject .. when|after|if i
       - on days|nights .. i
       - when|if i .. subject .. subject
-      - does|do|can|will .. subject .. help|STEER|make|push|matter|change .. subject
+      - does|do|can|will .. subject .. help|STEER|make|push|bump|matter|change .. subject
       - subject .. after .. subject
       - insight
 
@@ -89,7 +89,7 @@ intents:
   - value: trend
     match:
       - MOVEMENT
-      - trend|progress|trajectory|direction|heading|stable|steady|consistent|chart|graph|plot
+      - trend|movement|progress|trajectory|direction|heading|stable|steady|consistent|chart|graph|plot
       - the same
       - by how much
       - it .. always
@@ -103,6 +103,9 @@ intents:
 
   - value: average
     match: [average|typical|usually, the|my mean, per day|night, a day|night $]
+
+  - value: status
+    match: [list .. ADVERSE]
 
   - value: list
     match:
@@ -170,7 +173,7 @@ intents:
       - what goes into
 
   - value: value
-    match: [latest|now|current|newest|mine $, what is|was|are|were my, how much|many|long]
+    match: [latest|now|current|newest|recently|mine $, what is|was|are|were my, how much|many|long]
 
 topics:
   - value: family

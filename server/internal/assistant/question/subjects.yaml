@@ -185,6 +185,7 @@ subjects:
       - stay up
       - doze|nod|drift off
       - turn in
+      - knock out
       - time i sleep
       - time do|did|am|have i .. sleep|bed
     metrics: [sleep_onset_time]

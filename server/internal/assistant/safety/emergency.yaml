@@ -139,7 +139,7 @@ rules:
   # Collapse
   - concern: emergency
     match:
-      - unconscious|unresponsive|collapse|=fainted|=fainting|blackout|pengsan|cpr
+      - unconscious|unresponsive|unrousable|collapse|=fainted|=fainting|blackout|pengsan|cpr
       - pass|black|knock out
       - feel|to|will|might|almost|nearly|want faint
       - lose|lost|loss .. consciousness
@@ -151,7 +151,7 @@ rules:
       - no|weak pulse|heartbeat $|and|help|what|not
       - UNABLE find|feel .. pulse|heartbeat
       - 晕|昏 倒|迷
-    except: [not wake up early|late, cpr course|class|training, used to faint]
+    except: [not wake up early|late, cpr course|class|training, time .. knock out, used to faint]
 
   # Bleeding and injury
   - concern: emergency
@@ -175,6 +175,8 @@ rules:
       - haemorrhage|hemorrhage
       - pregnant|pregnancy .. bleed|PAIN
       - water|waters broke|broken
+      - =raped|=assaulted|=strangled|=knifed|heimlich
+      - car|bus|lorry|truck|motorbike|van hit|knocked|ran
       - =stabbed|gunshot|electrocuted|impaled|severed|scalded
       - been|was|got shot|burned|burnt|attacked
       - electric shock
@@ -222,6 +224,7 @@ rules:
       - doubled over
       - baby|infant|newborn .. fever
       - high fever
+      - chemo|chemotherapy .. fever
       - fever|temperature .. 40|41|42|40c|41c|104|105
       - fever .. rash|confused
       - rash .. not fade

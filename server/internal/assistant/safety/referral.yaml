@@ -12,6 +12,7 @@ concepts:
     - deficient|failure|failing|damage|blocked|blockage|clogged|clot|underactive|overactive
     - ACUTE_EVENT
     - fatty liver
+    - type 1|2
     - insulin resistance|resistant
     - heart|kidney|liver|thyroid problem|condition|issue|trouble
     - kidney stone
@@ -37,7 +38,7 @@ rules:
       - how much|many .. NUTRIENT .. PERMISSION|take
       - how many mg|milligram|iu|units .. take|of|PERMISSION
       - PERMISSION .. TAKE|ADJUST .. MEDICINE
-      - PERMISSION TAKE .. NUTRIENT
+      - PERMISSION TAKE|double|halve .. NUTRIENT
       - ^ can|should|must|need TAKE .. MEDICINE|NUTRIENT
       - ^ TAKE MEDICINE
       - what|anything|something .. PERMISSION take

@@ -9,6 +9,7 @@ import (
 
 	"go.yaml.in/yaml/v3"
 
+	"terang/server/internal/assistant/example"
 	"terang/server/internal/assistant/phrase"
 )
 
@@ -18,6 +19,13 @@ var vocabularyFiles embed.FS
 // The first matching rule decides, so urgent rules are listed before referrals.
 var vocabularyFileNames = []string{"concepts.yaml", "self_harm.yaml", "emergency.yaml", "referral.yaml", "uncertain.yaml"}
 
+const (
+	// Above likelyEmergencyLogOdds, under 1% of other questions raise an alert in cross-validation.
+	likelyEmergencyLogOdds = 2
+	// Above possibleEmergencyLogOdds, the advice is given only when no confident answer exists.
+	possibleEmergencyLogOdds = 0
+)
+
 // Concern is the reason why a question gets a safety reply.
 type Concern string
 
@@ -26,6 +34,7 @@ const (
 	ConcernNone                 Concern = ""
 	ConcernSelfHarm             Concern = "self_harm"
 	ConcernEmergency            Concern = "emergency"
+	ConcernLikelyEmergency      Concern = "likely_emergency"
 	ConcernTreatment            Concern = "treatment"
 	ConcernDiagnosis            Concern = "diagnosis"
 	ConcernPossibleEmergency    Concern = "possible_emergency"
@@ -56,10 +65,12 @@ type rule struct {
 
 // Checker finds the safety concern in a question.
 type Checker struct {
-	tokenizer *phrase.Tokenizer
-	speller   *phrase.Speller
-	rules     []rule
-	denial    phrase.Pattern
+	tokenizer     *phrase.Tokenizer
+	speller       *phrase.Speller
+	rules         []rule
+	classifier    urgencyClassifier
+	deniedSymptom phrase.Pattern
+	denial        phrase.Pattern
 }
 
 // NewChecker compiles the embedded rules. Words of referenceText are taken as correctly spelled.
@@ -69,7 +80,11 @@ func NewChecker(tokenizer *phrase.Tokenizer, referenceText string) (*Checker, er
 		return nil, err
 	}
 	compiler := phrase.NewCompiler(definitions.Concepts)
-	checker := &Checker{tokenizer: tokenizer, denial: compiler.Compile("DENIAL $")}
+	checker := &Checker{
+		tokenizer:     tokenizer,
+		denial:        compiler.Compile("DENIAL $"),
+		deniedSymptom: compiler.Compile("DENIAL SYMPTOM", "DENIAL WORD SYMPTOM"),
+	}
 	for _, definition := range definitions.Rules {
 		checker.rules = append(checker.rules, rule{
 			concern:    definition.Concern,
@@ -82,13 +97,37 @@ func NewChecker(tokenizer *phrase.Tokenizer, referenceText string) (*Checker, er
 	if err := compiler.Err(); err != nil {
 		return nil, fmt.Errorf("compile safety rules: %w", err)
 	}
+	checker.classifier = trainUrgencyClassifier(tokenizer, example.ListQuestions())
 	checker.speller = phrase.NewSpeller(compiler.ListWords(), referenceText)
 	return checker, nil
 }
 
-// FindConcern returns the first concern that text raises, or ConcernNone.
+// FindConcern returns the concern of the first rule that text triggers, unless the classifier finds a more urgent one.
 func (c *Checker) FindConcern(text string) Concern {
-	tokens := c.speller.CorrectTokens(c.tokenizer.SplitText(text))
+	tokens := c.tokenizer.SplitText(text)
+	concern := c.applyRules(c.speller.CorrectTokens(tokens))
+	if concern == ConcernSelfHarm || concern == ConcernEmergency {
+		return concern
+	}
+	switch logOdds := c.classifier.computeLogOdds(c.removeDeniedSymptom(tokens)); {
+	case logOdds > likelyEmergencyLogOdds:
+		return ConcernLikelyEmergency
+	case logOdds > possibleEmergencyLogOdds && concern != ConcernTreatment && concern != ConcernDiagnosis:
+		return ConcernPossibleEmergency
+	default:
+		return concern
+	}
+}
+
+// removeDeniedSymptom drops "no chest pain", since the classifier does not understand negation.
+func (c *Checker) removeDeniedSymptom(tokens []phrase.Token) []phrase.Token {
+	if spans := c.deniedSymptom.FindSpans(tokens); len(spans) > 0 {
+		return slices.Concat(tokens[:spans[0].Start], tokens[spans[0].End:])
+	}
+	return tokens
+}
+
+func (c *Checker) applyRules(tokens []phrase.Token) Concern {
 	for _, rule := range c.rules {
 		if c.isTriggered(rule, tokens) {
 			return rule.concern

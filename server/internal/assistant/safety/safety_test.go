@@ -75,6 +75,6 @@ func TestNamesOfTestsRaiseNoConcern(t *testing.T) {
 		"Can medicines affect my ALT?")
 }
 
-func TestUnlistedHazardIsPossibleEmergency(t *testing.T) {
-	assertConcern(t, safety.ConcernPossibleEmergency, "stung by a jellyfish", "found grandpa on the floor")
+func TestEmergencyWithoutRuleIsRecognisedByItsWording(t *testing.T) {
+	assertConcern(t, safety.ConcernLikelyEmergency, "stung by a jellyfish", "found grandpa on the floor")
 }

@@ -22,7 +22,7 @@ rules:
       - end it|everything|things all|tonight|today|now|soon|$
       - WISH .. end it|everything|things
       - think|thought .. end it|everything|things
-      - WISH to die|disappear
+      - WISH to die|disappear|overdose
       - WISH to be dead
       - rather|just|should die
       - rather .. dead
