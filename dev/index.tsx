@@ -1,4 +1,4 @@
-import './browser/text-area.css';
+import './browser/phone-behaviour.css';
 
 import { registerRootComponent } from 'expo';
 

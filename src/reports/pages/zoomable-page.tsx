@@ -43,10 +43,11 @@ export function ZoomablePage({
   const pageSize = fitContainer(aspectRatio, viewport);
   const line = highlightedRow?.boundingBox;
 
-  /** Magnifies the start of the highlighted line or, without one, the centre of the view. */
+  /** Magnifies the start of the highlighted line or, on the first step, the page's test names. */
   function zoomIn(): void {
-    const focalPoint = line && { x: line.x * pageSize.width, y: line.y * pageSize.height };
-    zoomRef.current?.zoom(zoomRef.current.getState().scale * ZOOM_STEP_FACTOR, focalPoint);
+    const scale = zoomRef.current?.getState().scale ?? 1;
+    const start = { x: (line?.x ?? 0) * pageSize.width, y: (line?.y ?? 0) * pageSize.height };
+    zoomRef.current?.zoom(scale * ZOOM_STEP_FACTOR, scale === 1 || line ? start : undefined);
   }
 
   return (

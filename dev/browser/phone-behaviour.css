@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* The browser's own image drag would cancel a pan gesture. */
+img {
+  pointer-events: none;
+}
