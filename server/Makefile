@@ -7,8 +7,14 @@ GENERATED_FILE := internal/api/openapi/openapi.gen.go
 build:
 	go build -o bin/ ./cmd/...
 
+# These packages loop over pixels and start no goroutines. Instrumenting them for the race detector
+# makes OCR so slow that its jobs time out.
+PIXEL_PACKAGES := image/... golang.org/x/image/... \
+	$(addprefix terang/server/internal/document/,raster preprocess glyphmatch)
+
+# Two packages at a time stay within PostgreSQL's default limit of 100 connections.
 test:
-	go test -race -timeout 30m ./...
+	go test -race $(PIXEL_PACKAGES:%=-gcflags=%=-race=false) -p 2 -timeout 30m ./...
 
 # BENCHMARK_FLAGS=-help lists the options.
 benchmark:

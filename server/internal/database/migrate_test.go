@@ -41,8 +41,11 @@ func TestEveryMemberTableCascadesFromUsers(t *testing.T) {
 
 	memberTables := selectTableNames(t, db, `SELECT tablename FROM pg_tables WHERE schemaname = current_schema()
 		AND tablename !~ '^(river|goose)_' AND tablename NOT IN ('users', 'email_codes')`)
-	cascadingTables := selectTableNames(t, db, `SELECT conrelid::regclass::text FROM pg_constraint
-		WHERE confrelid = 'users'::regclass AND confdeltype = 'c'`)
+	cascadingTables := selectTableNames(t, db, `WITH RECURSIVE cascading (table_id) AS (
+			SELECT conrelid FROM pg_constraint WHERE confrelid = 'users'::regclass AND confdeltype = 'c'
+			UNION
+			SELECT conrelid FROM pg_constraint JOIN cascading ON confrelid = table_id WHERE confdeltype = 'c'
+		) SELECT table_id::regclass::text FROM cascading`)
 
 	assert.ElementsMatch(t, memberTables, cascadingTables)
 }

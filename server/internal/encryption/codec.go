@@ -1,10 +1,11 @@
 package encryption
 
 import (
+	"encoding/json"
 	"fmt"
 	"sync"
 
-	"github.com/goccy/go-json"
+	gojson "github.com/goccy/go-json"
 	"github.com/google/uuid"
 )
 
@@ -54,7 +55,8 @@ func (c Codec[Content]) DecryptInto(rowID uuid.UUID, ciphertext []byte, content 
 	if err != nil {
 		return fmt.Errorf("decrypt %s row %s: %w", c.tableName, rowID, err)
 	}
-	if err := json.Unmarshal(buffers.plaintext, content); err != nil {
+	// Decoding is under every read, where encoding/json would take most of the time.
+	if err := gojson.Unmarshal(buffers.plaintext, content); err != nil {
 		return fmt.Errorf("decode %s row %s: %T", c.tableName, rowID, err)
 	}
 	return nil

@@ -4,12 +4,12 @@ import (
 	"archive/zip"
 	"bytes"
 	_ "embed"
+	"encoding/json"
 	"fmt"
 	"io"
 	"text/template"
 	"time"
 
-	"github.com/goccy/go-json"
 	"github.com/klauspost/compress/flate"
 
 	"terang/server/internal/biomarker"
