@@ -16,6 +16,9 @@ const maximumStatedPercentPerYear = 100
 // Describe states the trend in one sentence. Its numbers come from ListFittedPoints and LaterReading.
 func (t Trend) Describe() string {
 	subject, first := "Your "+t.Biomarker.SentenceName, t.ListFittedPoints()[0]
+	if len(t.Points) > len(t.ListFittedPoints()) {
+		subject = "In recent tests, your " + t.Biomarker.SentenceName
+	}
 	switch later := t.LaterReading; {
 	case later != nil:
 		return fmt.Sprintf("%s was %s on %s%s, which can’t be charted; before that, it %s.",

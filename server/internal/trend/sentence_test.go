@@ -56,3 +56,9 @@ func TestDescribeLeadsWithANewerComparatorValue(t *testing.T) {
 	assert.Equal(t, "Your LDL cholesterol was <40 mg/dL on 5 Mar 2023 (within range), which can’t be charted; "+
 		"before that, it was 100 mg/dL on 5 Mar 2022.", computeTrend(t, ldl.buildReading(t, 0, 100), later).Describe())
 }
+
+func TestDescribeSaysWhenItLeavesOutOlderPoints(t *testing.T) {
+	sentence := ldl.computeYearlyTrend(t, 70, 80, 90, 100, 112, 125).Describe()
+
+	assert.Contains(t, sentence, "In recent tests, your LDL cholesterol rose from 80 mg/dL")
+}
