@@ -30,7 +30,7 @@ const (
 // heapBallast raises the garbage collector's target, and is never touched, so it is not resident. The live heap is
 // otherwise so small that a collection would start every 15 reads. A higher GOGC would also multiply the memory of
 // large files.
-var heapBallast = make([]byte, 48<<20)
+var heapBallast = make([]byte, 64<<20)
 
 // Run serves listener and runs jobs, as Config.Role selects, until ctx ends. It then drains both.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {

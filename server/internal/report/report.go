@@ -1,5 +1,5 @@
 // Package report stores members' reports with their files and result rows, extracts them in background jobs
-// and interprets them on every read.
+// and interprets them on read.
 package report
 
 import (

@@ -32,15 +32,16 @@ type Dependencies struct {
 
 // Service creates, extracts, reads, edits and deletes reports.
 type Service struct {
-	db        *gorm.DB
-	keyring   *encryption.Keyring
-	catalogue *biomarker.Catalogue
-	store     *storage.Store
-	jobs      *database.Jobs
-	reader    *document.Reader
-	extractor *extraction.Extractor
-	clock     clockwork.Clock
-	logger    *slog.Logger
+	historyCache *historyCache
+	db           *gorm.DB
+	keyring      *encryption.Keyring
+	catalogue    *biomarker.Catalogue
+	store        *storage.Store
+	jobs         *database.Jobs
+	reader       *document.Reader
+	extractor    *extraction.Extractor
+	clock        clockwork.Clock
+	logger       *slog.Logger
 
 	fileMemory *memorybudget.Budget
 }
@@ -48,23 +49,19 @@ type Service struct {
 // NewService returns the report service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		db:        dependencies.DB,
-		keyring:   dependencies.Keyring,
-		catalogue: dependencies.Catalogue,
-		store:     dependencies.Store,
-		jobs:      dependencies.Jobs,
-		reader:    dependencies.Reader,
-		extractor: extraction.NewExtractor(dependencies.Catalogue),
-		clock:     dependencies.Clock,
-		logger:    dependencies.Logger,
+		historyCache: newHistoryCache(),
+		db:           dependencies.DB,
+		keyring:      dependencies.Keyring,
+		catalogue:    dependencies.Catalogue,
+		store:        dependencies.Store,
+		jobs:         dependencies.Jobs,
+		reader:       dependencies.Reader,
+		extractor:    extraction.NewExtractor(dependencies.Catalogue),
+		clock:        dependencies.Clock,
+		logger:       dependencies.Logger,
 
 		fileMemory: memorybudget.New(maxFileMemoryBytes, maxUserFileMemoryBytes),
 	}
-}
-
-// LoadHistory returns all of user's reports, in one query.
-func (s *Service) LoadHistory(ctx context.Context, user account.User) (*History, error) {
-	return s.selectHistory(s.db.WithContext(ctx), user)
 }
 
 // LoadPartialHistory is LoadHistory limited to reportIDs. It omits an id that is not one of user's reports.

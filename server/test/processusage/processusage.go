@@ -25,6 +25,8 @@ type Usage struct {
 	CPUTime time.Duration
 	// PeakResidentByteCount adds the peaks of the running processes, which need not have coincided.
 	PeakResidentByteCount int
+	// ChildPeakByteCount is the children's part of PeakResidentByteCount.
+	ChildPeakByteCount int
 }
 
 // ReadUsage returns the usage of the process with processID.
@@ -38,6 +40,7 @@ func ReadUsage(processID int) (Usage, error) {
 		// An entry fails if it is not a process, or has just exited.
 		if usage, parentID, err := readProcess(entry.Name()); err == nil && parentID == processID {
 			total.CPUTime += usage.CPUTime
+			total.ChildPeakByteCount += usage.PeakResidentByteCount
 			total.PeakResidentByteCount += usage.PeakResidentByteCount
 		}
 	}
