@@ -181,3 +181,10 @@ func TestReadsAValueWhoseNameIsLevelWithAnEarlierResult(t *testing.T) {
 		(mg/dL)                                  05/14/2021`,
 		"total_cholesterol 207 mg/dL [,200]")
 }
+
+func TestLatestReferenceHeaderIsRangeColumn(t *testing.T) {
+	assertRows(t, `
+		Component    Latest Ref Rng & Units    3/4/2021    9/14/2022
+		WBC          4.0 - 11.0 K/uL           5.2         6.1`,
+		"white_cell_count 6.1 K/uL [4,11]")
+}

@@ -156,3 +156,25 @@ func TestIgnoresAMethodInSmallPrintAfterTheName(t *testing.T) {
 	}
 	assert.Equal(t, []string{"platelet_count 250 10^9/L"}, describeRows(getExtractor().ExtractReport(pages)))
 }
+
+func TestMethodOrAdditiveAfterNameIsNeutral(t *testing.T) {
+	assertRows(t, `
+		Sodium, ISE Direct                  140    mmol/L
+		Uric Acid Uricase                   5.1    mg/dL
+		Glucose Fasting, Sodium Fluoride    90     mg/dL`,
+		"sodium 140 mmol/L",
+		"uric_acid 5.1 mg/dL",
+		"glucose_fasting 90 mg/dL")
+}
+
+func TestFractionInParenthesesIsAnotherTest(t *testing.T) {
+	assertRows(t, `
+		Progesterone (17-OH)    0.8    ng/mL
+		LDL (sd)                30     mg/dL
+		Testosterone (Bio)      110    ng/dL
+		Vitamin D (1,25)        44     pg/mL`,
+		"?Progesterone (17-OH) 0.8 ng/mL",
+		"?LDL (sd) 30 mg/dL",
+		"?Testosterone (Bio) 110 ng/dL",
+		"?Vitamin D (1,25) 44 pg/mL")
+}

@@ -125,3 +125,10 @@ func TestSkipsAListOfReferenceLimits(t *testing.T) {
 		Test         Lower limit    Upper limit    Units     Turnaround
 		Potassium    3.5            5.3            mmol/L    4 h`)
 }
+
+func TestThresholdInNoteIsNotResult(t *testing.T) {
+	assertRows(t, `
+		PSA    0.9    ng/mL    0.0-4.0
+		PSA value 0.2 ng/mL or greater.`,
+		"psa_total 0.9 ng/mL [0,4]")
+}

@@ -117,3 +117,21 @@ func TestGivesABracketedUnitToTheValueInItsBrackets(t *testing.T) {
 		"neutrophils_absolute 3.1 10^9/L [2,7.5]",
 		"neutrophils_percent 55.2 % [40,75]")
 }
+
+func TestMilligramsPercentIsNotMagnesium(t *testing.T) {
+	assertRows(t, `
+		Creatinine    0.9    mg%    0.7-1.3`,
+		"creatinine 0.9 mg% [0.7,1.3]")
+}
+
+func TestNumberSignAfterValueIsIgnored(t *testing.T) {
+	assertRows(t, `
+		Creatinine    1.9#    mg/dL    0.6-1.2`,
+		"creatinine 1.9 mg/dL [0.6,1.2]")
+}
+
+func TestGarbledExponentSelectsAbsoluteCount(t *testing.T) {
+	assertRows(t, `
+		Neutrophils    4.1    10■/L    2.0-7.0`,
+		"neutrophils_absolute 4.1 10■/L [2,7] !uncertain_unit")
+}

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"terang/server/internal/biomarker"
 	"terang/server/internal/extraction/analyte"
 	"terang/server/internal/extraction/table"
 	"terang/server/internal/extraction/vocabulary"
@@ -16,7 +17,7 @@ const (
 	weightUsualRange = 6
 	weightPlausible  = 5
 	weightSpecimen   = 4
-	weightDetail     = 1 // the unit beside a word, or a number for a quantitative test
+	weightDetail     = 1 // the unit beside a word, a garbled unit, or a number for a quantitative test
 
 	// minSpecimenMargin is the lead that settles between a blood test and a urine test.
 	minSpecimenMargin = 4
@@ -81,7 +82,7 @@ func resolveQuantity(result table.Result, quantity table.Quantity) draft {
 			options = append(options, option)
 		}
 	}
-	if len(options) == 0 {
+	if len(options) == 0 || isBloodFilmRemark(uninterpreted) {
 		return uninterpreted
 	}
 	best := slices.MaxFunc(options, func(first, second draft) int { return cmp.Compare(scoreOption(first), scoreOption(second)) })
@@ -92,6 +93,15 @@ func resolveQuantity(result table.Result, quantity table.Quantity) draft {
 		best.addReviewReason(ReviewUncertainName)
 	}
 	return best
+}
+
+// isBloodFilmRemark recognises "WBC  Normal" outside a urine section, which is neither a count nor a urine test.
+func isBloodFilmRemark(current draft) bool {
+	isCellCount := func(marker *biomarker.Biomarker) bool {
+		return marker.AcceptsUnit("10^9/L") || marker.AcceptsUnit("10^12/L")
+	}
+	return current.result.Specimen != table.SpecimenUrine && lexicon.BloodFilmRemarks.Matches(vocabulary.SplitWords(current.ValueText)) &&
+		slices.ContainsFunc(current.result.Match.Candidates, isCellCount)
 }
 
 // isPossible rejects a biomarker of another specimen, and a weak name that nothing else confirms.
@@ -133,6 +143,7 @@ func scoreOption(option draft) int {
 		{option.isPlausible(), weightPlausible},
 		{option.result.Specimen.Admits(option.marker), weightSpecimen},
 		{option.isQualitative() && option.marker.AcceptsUnit(option.Unit), weightDetail},
+		{!isUnitCertain && len(analyte.ListUnitReadings(option.marker, option.Unit)) > 0, weightDetail},
 		{!option.isQualitative() && option.marker.CanonicalUnit != "", weightDetail},
 	} {
 		if evidence.isPresent {

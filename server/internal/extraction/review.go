@@ -7,6 +7,7 @@ import (
 
 	"terang/server/internal/biomarker"
 	"terang/server/internal/calendar"
+	"terang/server/internal/extraction/notation"
 )
 
 const (
@@ -37,7 +38,7 @@ func reviewDrafts(drafts []draft) {
 			reason    ReviewReason
 		}{
 			{current.IsValueUncertain || current.IsRangeUncertain || current.result.IsFromProse, ReviewUncertainReading},
-			{!current.isPlausible() || (current.isQualitative() && !fitsValue(*current)), ReviewImplausibleValue},
+			{!current.isPlausible() || isRangeInsteadOfValue(*current) || (current.isQualitative() && !fitsValue(*current)), ReviewImplausibleValue},
 			{hasFlagConflict(*current, printsFlags), ReviewFlagConflict},
 			{hasUnusualRange(*current), ReviewUnusualRange},
 			{current.HasCompetingValue, ReviewMultipleValues},
@@ -47,6 +48,12 @@ func reviewDrafts(drafts []draft) {
 			}
 		}
 	}
+}
+
+// isRangeInsteadOfValue detects a value such as "4.0 - 11.0" outside urine tests, which alone report intervals.
+func isRangeInsteadOfValue(current draft) bool {
+	bounds, _ := notation.ParseRange(current.ValueText, notation.DecimalPoint)
+	return bounds.Low != nil && bounds.High != nil && !current.isUrineTest()
 }
 
 // reviewEarlierResults marks a result whose own date shows that it is from an earlier visit than the

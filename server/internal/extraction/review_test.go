@@ -116,3 +116,10 @@ func TestAcceptsAResultHeadedByTheYearOfTheReport(t *testing.T) {
 		HbA1c    %       6.2     6.0`,
 		"weight 70 kg", "hba1c 6.2 %")
 }
+
+func TestIntervalAsValueOfBloodTestNeedsReview(t *testing.T) {
+	assertRows(t, `
+		Test    Result
+		WBC     4.0 - 11.0 K/uL`,
+		"white_cell_count 4.0 - 11.0 K/uL !implausible_value")
+}

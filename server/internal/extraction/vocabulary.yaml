@@ -5,6 +5,9 @@ also_measured_in_urine: [sodium, potassium, chloride, calcium, phosphate, magnes
 # Names of urine tests that other examinations use too.
 generic_urine_names: [colour, color, appearance, clarity, ph, reaction, blood, bacteria, organisms, mucus, yeast]
 
+# Words that describe cells on a blood film and that urine tests use too.
+blood_film_remarks: [normal, within normal limits, abnormal, increased, raised]
+
 # The biomarker that a code becomes when the report states that the specimen was taken fasting.
 fasting_codes:
   glucose: glucose_fasting

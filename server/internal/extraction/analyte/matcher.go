@@ -98,7 +98,7 @@ func (m *Matcher) MatchName(text string, isRecognized bool) Match {
 		return Match{}
 	}
 	match := m.matchParsedName(parseName(text))
-	if expanded := expandSpecimenPrefix(text); expanded != text && match.Quality < QualityExact {
+	if expanded := expandSpecimenSymbol(text); expanded != text && match.Quality < QualityExact {
 		text, match = expanded, m.matchParsedName(parseName(expanded))
 	}
 	if !isRecognized || match.Quality == QualityExact {

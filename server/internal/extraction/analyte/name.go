@@ -16,15 +16,15 @@ import (
 var vocabularyData []byte
 
 var lexicon = vocabulary.MustDecode[struct {
-	Synonyms         map[string]string    `yaml:"synonyms"`
-	SpecimenPrefixes map[string]string    `yaml:"specimen_prefixes"`
-	UrineWords       []string             `yaml:"urine_words"`
-	SerumWords       []string             `yaml:"serum_words"`
-	NeutralWords     []string             `yaml:"neutral_words"`
-	ModifierWords    []string             `yaml:"modifier_words"`
-	OtherTestWords   []string             `yaml:"other_test_words"`
-	OtherTestNames   vocabulary.PhraseSet `yaml:"other_test_names"`
-	Pairs            []struct {
+	Synonyms        map[string]string    `yaml:"synonyms"`
+	SpecimenSymbols map[string]string    `yaml:"specimen_symbols"`
+	UrineWords      []string             `yaml:"urine_words"`
+	SerumWords      []string             `yaml:"serum_words"`
+	NeutralWords    []string             `yaml:"neutral_words"`
+	ModifierWords   []string             `yaml:"modifier_words"`
+	OtherTestWords  []string             `yaml:"other_test_words"`
+	OtherTestNames  vocabulary.PhraseSet `yaml:"other_test_names"`
+	Pairs           []struct {
 		Codes   []string `yaml:"codes"`
 		Aliases []string `yaml:"aliases"`
 	} `yaml:"pairs"`
@@ -41,6 +41,8 @@ var (
 	symbolReplacer = strings.NewReplacer(
 		"α", " alpha ", "β", " beta ", "ß", " beta ", "γ", " gamma ", "#", " (absolute) ", "é", "e",
 		"mass spectrometry", " method ", "mass spec", " method ", "lc-ms/ms", " method ", "lc/ms/ms", " method ", "lc/ms", " method ",
+		"ise direct", " ise ", "ise indirect", " ise ", "direct ise", " ise ", "indirect ise", " ise ",
+		"sodium fluoride", " fluoride ", "arsenazo iii", " arsenazo ", "-pap", " method ", "(u)", " urine ",
 		" to ", "/", ":", "/", "[", "(", "]", ")")
 	spellingReplacer = strings.NewReplacer(
 		"ae", "e", "oe", "e", "leuc", "leuk", "our", "or", "sulph", "sulf", "ise", "ize", "ising", "izing")
@@ -69,10 +71,15 @@ func normalizeText(text string) string {
 	return initialismPattern.ReplaceAllStringFunc(text, func(letters string) string { return strings.ReplaceAll(letters, ".", "") + " " })
 }
 
-// expandSpecimenPrefix spells out the IUPAC-style prefix of "fP-Glucose" or "U-Albumin".
-func expandSpecimenPrefix(text string) string {
+// expandSpecimenSymbol spells out the specimen of "fP-Glucose", "U-Albumin" or "Haemoglobin, B".
+func expandSpecimenSymbol(text string) string {
+	if index := strings.LastIndex(text, ", "); index > 0 {
+		if specimen, isKnown := lexicon.SpecimenSymbols[text[index+len(", "):]]; isKnown {
+			return specimen + " " + text[:index]
+		}
+	}
 	prefix, rest, hasPrefix := strings.Cut(text, "-")
-	if specimen, isKnown := lexicon.SpecimenPrefixes[prefix]; hasPrefix && isKnown {
+	if specimen, isKnown := lexicon.SpecimenSymbols[prefix]; hasPrefix && isKnown {
 		return specimen + " " + rest
 	}
 	return text

@@ -32,6 +32,7 @@ synonyms:
   gen: generation
   glom: glomerular
   glu: glucose
+  gluc: glucose
   hep: hepatitis
   hgb: hb
   hours: hour
@@ -57,7 +58,7 @@ synonyms:
   wbcs: wbc
   wrfx: reflex
 
-specimen_prefixes: {B: blood, Erc: blood, P: plasma, S: serum, fP: fasting plasma, fS: fasting serum, Pt: patient, U: urine}
+specimen_symbols: {B: blood, Erc: blood, P: plasma, S: serum, fP: fasting plasma, fS: fasting serum, Pt: patient, U: urine}
 urine_words: [urine, urinary, ur, urinalysis]
 serum_words: [serum, plasma, venous]
 
@@ -71,7 +72,9 @@ neutral_words: [
   photometry, colorimetric, immunoassay, immunoturbidimetry, turbidimetry, impedance, microscopy, dipstick,
   friedewald, martin, hopkins, sampson, westergren, ckd, epi, mdrd, formula, equation, standardised, si, percent,
   observation, basal, using, oral, sitting, seated, resting, new, marker, tumour, virus,
-  male, males, female, females, abbreviated, modified]
+  male, males, female, females, abbreviated, modified, or, interp, naf, cia, chemiluminescence, nephelometry,
+  spectrophotometry, wintrobe, uricase, urease, gldh, arsenazo, ferrozine, ferene, diazo, biuret, molybdate, pnpp,
+  gpo, chod, god, pod, uv]
 
 # Words that make a name mean a different test, unless one of the biomarker's own aliases has them.
 modifier_words: [
@@ -84,10 +87,12 @@ modifier_words: [
   previous, desirable, optimal, loss, gain, change, control, vision, pressure, mass, function, resistance, sensitivity,
   pancreatic, bone, feet, inches, tablet, capsule, supplement, intake, profile, panel, studies,
   pre, macro, monomeric, peak, maximum, predicted, recovery, birth, dht, idl, nk, cd, intracellular,
-  dialysate, drain, pleural, peritoneal, ascitic, synovial, cord]
+  dialysate, drain, pleural, peritoneal, ascitic, synovial, cord, delta, oh, hydroxy, sd, bf, gamma,
+  neonatal, haemolysate, holotranscobalamin]
 
 # Names of tests outside the catalogue whose words are all neutral or in a biomarker's aliases.
-other_test_names: [LDL-P, HDL-P, VLDL-P, Lp(a)-P, eGFR African, eGFR if African, GFR African, eGFR Afr, eGFR Black]
+other_test_names: [LDL-P, HDL-P, VLDL-P, Lp(a)-P, eGFR African, eGFR if African, GFR African, eGFR Afr, eGFR Black,
+  "D 1,25", Testosterone Bio]
 
 # Tests outside the catalogue whose names resemble an alias, and must not be corrected to it after OCR.
 other_test_words: [haptoglobin, myoglobin, cortisone, oestriol, estriol, oestrone, estrone, proinsulin, procalcitonin,

@@ -62,7 +62,7 @@ func ArrangePage(source document.Page) Page {
 	if source.IsRecognized {
 		cells = removeMarginNoise(cells)
 	}
-	return Page{Number: source.Number, Lines: ArrangeLines(cells), IsRecognized: source.IsRecognized}
+	return Page{Number: source.Number, Lines: joinWrappedUnits(ArrangeLines(cells)), IsRecognized: source.IsRecognized}
 }
 
 // ArrangeLines groups cells into lines, from top to bottom.

@@ -124,7 +124,7 @@ func scanNumericToken(text string) (Kind, int) {
 
 // mayFollowNumber tells "5.4H" and "13g/dL", which are two tokens, from words such as "25-Hydroxy".
 func mayFollowNumber(rest string) bool {
-	if measureWord(rest) == 0 || powerUnitPattern.MatchString(rest) {
+	if word := rest[:measureWord(rest)]; word == "" || word == "#" || powerUnitPattern.MatchString(rest) {
 		return true
 	}
 	kind, length := scanPhrase(rest)

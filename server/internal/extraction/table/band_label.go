@@ -20,6 +20,9 @@ func (p *page) labelBand(current *band, entryTokens, rangeTokens layout.Tokens) 
 	}))
 	current.class, current.sex = classifyBand(current.label.SplitWords())
 	if !hasSeveralBands {
+		if current.class == bandUnlabelled && countProseWords(current.label) > 0 {
+			current.class, _ = classifyBand(findStackedLabel(token, entryTokens.Filter(notation.KindWord), token))
+		}
 		return
 	}
 	lineLabel := findAdjacentLabel(token, entryTokens.FilterFunc(func(other *layout.Token) bool {
@@ -37,6 +40,13 @@ func (p *page) labelBand(current *band, entryTokens, rangeTokens layout.Tokens) 
 	}
 	// "Male" may head several bands that have labels of their own.
 	current.sex = cmp.Or(current.sex, patient.ClassifySex(stackedLabel))
+}
+
+// isWrappedBandLabel reports whether cell is the first line of a long label in the range column.
+func (p *page) isWrappedBandLabel(cell *layout.Cell) bool {
+	class, _ := classifyBand(cell.Terms)
+	return class != bandUnlabelled && len(cell.Terms) < minNoteWordCount && !cell.Tokens.Contains(numericKinds...) &&
+		p.findColumn(cell.Tokens[0]).role == roleRange
 }
 
 // findAdjacentLabel returns the text before token or, where the first range has no label before it, after it.

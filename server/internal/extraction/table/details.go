@@ -153,7 +153,7 @@ func (p *page) selectDetailCells(owner *entry, cells []*layout.Cell) []*layout.C
 		return nil
 	}
 	proseWordCount := countProseWords(tokens)
-	if proseWordCount == 0 || (tokens.Contains(rangeKinds...) &&
+	if proseWordCount == 0 || (len(cells) == 1 && p.isWrappedBandLabel(cells[0])) || (tokens.Contains(rangeKinds...) &&
 		(hasRangeLabel || (proseWordCount <= maxDetailProseWordCount && p.isInRangeColumn(owner, cells[0])))) {
 		return cells
 	}

@@ -24,8 +24,9 @@ func (p *page) isResult(candidate *entry) bool {
 	hasReference := len(p.listBands(candidate)) > 0
 	isDose := notation.IsDoseUnit(first.unit) || lexicon.DoseWords.OccursIn(candidate.fields.SplitWords())
 	followsGuidance := candidate.isInline() && lexicon.GuidanceWords.OccursIn(listSentenceStart(candidate).SplitWords())
+	isThreshold := candidate.isInline() && lexicon.ThresholdSuffixes.OccursIn(candidate.fields.Filter(notation.KindWord).SplitWords())
 	switch {
-	case !hasReference && (isDose || isInTargetList(candidate)):
+	case !hasReference && (isDose || isThreshold || isInTargetList(candidate)):
 		return false
 	case candidate.isInSentence():
 		return candidate.match.IsConfident() && statesResult(candidate)

@@ -24,3 +24,10 @@ func areInSameColumn(first, second *layout.Token) bool {
 func isDirectlyAbove(upper, lower document.Box) bool {
 	return lower.Y > upper.Center().Y && lower.Y-upper.Bottom() < upper.Height && layout.OverlapsHorizontally(upper, lower)
 }
+
+// isIndentedBetween reports whether upper and lower share a left edge from which middle is indented.
+func isIndentedBetween(upper, middle, lower document.Box) bool {
+	// minIndent, in text heights, is less than one character.
+	const minIndent = 0.35
+	return middle.X-upper.X > minIndent*middle.Height && math.Abs(lower.X-upper.X) < minIndent*middle.Height/2
+}

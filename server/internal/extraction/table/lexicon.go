@@ -41,6 +41,7 @@ var lexicon = vocabulary.MustDecode[struct {
 	NoteLabels           vocabulary.PhraseSet `yaml:"note_labels"`
 	StatusWords          vocabulary.PhraseSet `yaml:"status_words"`
 	GuidanceWords        vocabulary.PhraseSet `yaml:"guidance_words"`
+	ThresholdSuffixes    vocabulary.PhraseSet `yaml:"threshold_suffixes"`
 	DoseWords            vocabulary.PhraseSet `yaml:"dose_words"`
 	AdministrativeWords  vocabulary.PhraseSet `yaml:"administrative_words"`
 }](vocabularyData)

@@ -28,6 +28,8 @@ const (
 // as "Specimen: Saliva", a heading that only names a panel leaves the specimen as it is.
 func (p *page) assignSections() {
 	isLabelled := false
+	var heading *layout.Cell
+	var lastRow *entry
 	for _, current := range p.lines {
 		if current.predecessor != nil {
 			current.specimen = current.predecessor.specimen
@@ -37,9 +39,23 @@ func (p *page) assignSections() {
 			namesOnlyPanel := specimen == SpecimenBlood && !lexicon.Sections.Blood.OccursIn(cell.Terms)
 			if isStated && (!isLabelled || !namesOnlyPanel) {
 				current.specimen, isLabelled = specimen, specimen != SpecimenUnknown && hasSpecimenLabel(current)
+				heading, lastRow = cell, nil
 			}
 		}
+		if len(current.entries) == 0 || !current.entries[0].isMatched() || !current.entries[0].hasValue() {
+			continue
+		}
+		if current.specimen == SpecimenUrine && !isLabelled && endsUrinePanel(heading, lastRow, current.entries[0]) {
+			current.specimen = SpecimenUnknown
+		}
+		lastRow = current.entries[0]
 	}
+}
+
+// endsUrinePanel reports whether row is a blood test at the indentation of heading, after an indented lastRow.
+func endsUrinePanel(heading *layout.Cell, lastRow, row *entry) bool {
+	return heading != nil && lastRow != nil && isIndentedBetween(heading.Box, lastRow.getNameBox(), row.getNameBox()) &&
+		!row.hasCandidate(SpecimenUrine.Admits)
 }
 
 func hasSpecimenLabel(source *line) bool {

@@ -113,7 +113,7 @@ func (p *page) startEntry(tokens layout.Tokens, current *entry) *entry {
 func mayStartName(token *layout.Token) bool {
 	isUnit := token.Kind == notation.KindUnit
 	isData := token.HasKind(notation.KindBound, notation.KindPair, notation.KindDate, notation.KindTime) ||
-		isMeasuredValue(token) || (isUnit && (strings.ContainsAny(token.Text, "/ ") || token.Text == "mg"))
+		isMeasuredValue(token) || (isUnit && (strings.ContainsAny(token.Text, "/ ") || token.HasText("mg", "mg%", "Mg%", "MG%")))
 	preceding, previous := token.Cell.Tokens[:token.Index], token.GetPrevious()
 	switch {
 	case isData, previous.HasKind(notation.KindBound) && strings.Contains(token.Text, "/"):

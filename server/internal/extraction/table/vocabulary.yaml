@@ -14,7 +14,7 @@ headers:
   range: [reference, ref, range, ranges, interval, normal range, normal ranges, normal value, normal values,
     normal limits, normals, bio ref, biological, expected, limits, target, targets, goal, desirable, optimal, ideal,
     healthy, standard, recommended, cut off, cutoff, threshold, borderline, moderate, julat, male, female, men, women,
-    lab range, lab reference, in control]
+    lab range, lab reference, in control, latest ref, latest reference, current ref, current reference]
   low: [low, lower, min, minimum, ref low, ref min, reference low, range low, normal low, from]
   high: [high, upper, max, maximum, ref high, ref max, reference high, range high, normal high, to]
   normal: [normal]
@@ -93,6 +93,8 @@ guidance_words: [target, targets, goal, goals, aim, should, may, might, can, if,
   example, previous, previously, last, prior, usually, typically, corresponds, equivalent, associated, exceeding,
   exceeds, than, or more, or higher, or above, or less, or lower, or below, between, means, conversion,
   convert, detection limit, e g]
+# Words after a value and its unit that make it a threshold.
+threshold_suffixes: [or more, or greater, or higher, or above, or less, or lower, or below, and above, and below]
 # Words that may be all that a wrapped name leaves on its last line.
 name_endings: [ratio, index, b, c, d, i, t]
 # Modifiers of some names that, under other names, state the method.

@@ -57,7 +57,13 @@ func (p *page) extendName(owner *entry, upper []*entry) bool {
 	if len(lower) > 0 && startsSection(lower[0].getNameCell()) && !lower[0].isParenthesised() && owner.isMatched() && !endsWithSeparator(owner.name) {
 		lower = nil
 	}
-	slices.Reverse(upper)
+	// With a hanging indent, the line that returns to the margin starts the next name.
+	if len(upper) > 0 && len(lower) > 0 && isIndentedBetween(upper[0].getNameBox(), owner.getNameBox(), lower[0].getNameBox()) {
+		lower = nil
+	}
+	if slices.Reverse(upper); p.isWrappedHeading(upper, owner) {
+		upper = nil
+	}
 	for partCount := len(upper) + len(lower); partCount > 0; partCount-- {
 		for upperCount := max(partCount-len(lower), 0); upperCount <= min(partCount, len(upper)); upperCount++ {
 			parts := slices.Concat(upper[len(upper)-upperCount:], []*entry{owner}, lower[:partCount-upperCount])
@@ -69,6 +75,16 @@ func (p *page) extendName(owner *entry, upper []*entry) bool {
 		}
 	}
 	return false
+}
+
+// isWrappedHeading reports whether fragments together are a heading over the complete name of owner.
+func (p *page) isWrappedHeading(fragments []*entry, owner *entry) bool {
+	if len(fragments) < 2 || owner.match.Quality != analyte.QualityExact {
+		return false
+	}
+	heading := &entry{name: joinNames(fragments...)}
+	heading.match = p.matchTokens(heading.name)
+	return isSeparateName(heading, owner, p.matchTokens(joinNames(heading, owner)))
 }
 
 func isWholeName(owner *entry, parts []*entry, joined analyte.Match) bool {

@@ -118,7 +118,7 @@
   sentence_name: insulin
   specimen: serum_or_plasma
   loinc: 20448-7
-  aliases: [Insulin, Fasting Insulin, "Insulin, Fasting", Insulin (F), Insulin Level, Total Insulin]
+  aliases: [Insulin, Fasting Insulin, "Insulin, Fasting", Insulin (F), Insulin Level, Total Insulin, Intact Insulin]
   canonical_unit: mIU/L
   other_units:
     - {unit: uIU/mL, factor: 1}

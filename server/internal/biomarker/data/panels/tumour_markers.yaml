@@ -56,7 +56,7 @@
   specimen: serum_or_plasma
   loinc: 24108-3
   aliases: [CA 19-9, CA19-9, CA 199, CA199, Cancer Antigen 19-9, Carbohydrate Antigen 19-9, Carbohydrate Ag 19-9,
-    CA 19-9 (Pancreas)]
+    CA 19-9 (Pancreas), Cancer Antigen-GI]
   canonical_unit: U/mL
   other_units: [{unit: kU/L, factor: 1}, {unit: IU/mL, factor: 1}, {unit: kIU/L, factor: 1}]
   direction: lower_better
