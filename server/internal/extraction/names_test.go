@@ -178,3 +178,7 @@ func TestFractionInParenthesesIsAnotherTest(t *testing.T) {
 		"?Testosterone (Bio) 110 ng/dL",
 		"?Vitamin D (1,25) 44 pg/mL")
 }
+
+func TestNameInRunningLineFollowsUnknownUnit(t *testing.T) {
+	assertRows(t, "Pulse 76 bpm, Temp 37.1 C, SpO2 98%", "pulse_rate 76 bpm", "oxygen_saturation 98 %")
+}

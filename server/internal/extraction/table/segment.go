@@ -156,7 +156,9 @@ func startsSecondResult(name, following layout.Tokens, current *entry) bool {
 		following = following[1:]
 	}
 	mayBeUnitOrNoise := strings.ContainsAny(name[0].Text, "/(") || name[0].IsUncertain || name.CountLetters() <= maxNoiseLetterCount
-	return current.hasValue() && !mayBeUnitOrNoise &&
+	// Within a running line, the words before a comma end the previous item: "37.1 C, SpO2 98%".
+	spansListItems := name[0].Index > 0 && name.ContainsText(",")
+	return current.hasValue() && !mayBeUnitOrNoise && !spansListItems &&
 		following.GetFirst().HasKind(notation.KindNumber, notation.KindPair, notation.KindQualitative)
 }
 
