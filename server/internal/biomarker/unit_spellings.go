@@ -74,10 +74,13 @@ var unitSpellings = map[string][]string{
 	"pH":       {"pH units"},
 
 	// Cell sizes and rates.
-	"fL":            {"um3", "cu um", "cubic microns", "femtolitre", "femtoliter"},
-	"pg":            {"pg/cell", "picogram", "picograms"},
-	"fmol":          nil,
-	"mm/h":          {"mm/hr", "mm/hour", "mm/1st hr", "mm/1st hour", "mm/1hr", "mm in 1 hr", "mm in 1st hr", "mm at 1 hr"},
+	"fL":   {"um3", "cu um", "cubic microns", "femtolitre", "femtoliter"},
+	"pg":   {"pg/cell", "picogram", "picograms"},
+	"fmol": nil,
+	"mm/h": {
+		"mm/hr", "mm/hour", "mm/1st hr", "mm/1st hour", "mm/1hr", "mm in 1 hr", "mm in 1st hr", "mm at 1 hr",
+		"mm in 1st hour", "mm for 1st hour", "mm at 1st hour",
+	},
 	"mL/min/1.73m2": {"mL/min", "mL/min/1.73", "mL/min/1.73m", "mL/min/1.73 sqm", "mL/minute/1.73m2", "mL/min/BSA"},
 	"mL/s/1.73m2":   {"mL/s", "mL/sec/1.73m2"},
 
