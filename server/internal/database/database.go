@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -58,5 +59,10 @@ func Close(db *gorm.DB) error {
 	if err != nil {
 		return err
 	}
-	return pool.Close()
+	err = pool.Close()
+	// Closing a TLS connection that PostgreSQL has already dropped fails to send the closing alert.
+	if _, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError {
+		return nil
+	}
+	return err
 }
