@@ -40,10 +40,14 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 		handler = restrictToHealthChecks(handler)
 	}
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.serveHTTP(ctx, listener, handler) })
 	if a.Config.Role != config.RoleAPI {
-		group.Go(func() error { return a.runJobs(ctx) })
+		// Workers start first, so that a process which answers requests has finished starting.
+		if err := a.Jobs.Start(ctx); err != nil {
+			return fmt.Errorf("start workers: %w", err)
+		}
+		group.Go(func() error { return a.stopJobsWhenDone(ctx) })
 	}
+	group.Go(func() error { return a.serveHTTP(ctx, listener, handler) })
 	if a.Config.Role != config.RoleWorker {
 		group.Go(func() error {
 			a.ReportEvents.Run(ctx)
@@ -53,10 +57,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	return group.Wait()
 }
 
-func (a *App) runJobs(ctx context.Context) error {
-	if err := a.Jobs.Start(ctx); err != nil {
-		return fmt.Errorf("start workers: %w", err)
-	}
+func (a *App) stopJobsWhenDone(ctx context.Context) error {
 	<-ctx.Done()
 	return a.Jobs.Stop(context.WithoutCancel(ctx))
 }
